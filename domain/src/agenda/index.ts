@@ -1,0 +1,2 @@
+export * from './agendaDays';
+export * from './rangeQueries';

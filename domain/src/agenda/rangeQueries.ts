@@ -1,0 +1,47 @@
+import type { Board } from '../boards/boardSchemas';
+import { MULTIPLE_MONTHS_KEY } from '../events/eventIndex';
+import { listEventOccurrences, type EventOccurrence } from '../events/eventOccurrences';
+import type { Dataset } from '../sync/Dataset';
+import type { Task } from '../tasks/taskSchemas';
+import { addDaysToDate, addMonthsToDate, getMonthKey, getMonthStart, type DateRange } from '../time/localDates';
+import { toInstantRange } from '../time/timeZones';
+
+export interface Deadline {
+  task: Task;
+  board: Board;
+  dueAt: string;
+}
+
+/** Instants are indexed by UTC month, so the range is widened by one day at each end to cover every offset. */
+function listMonthKeys({ firstDate, lastDate }: DateRange): string[] {
+  const monthKeys: string[] = [];
+  const widenedLastDate = addDaysToDate(lastDate, 1);
+  for (
+    let date = getMonthStart(addDaysToDate(firstDate, -1));
+    date <= widenedLastDate;
+    date = addMonthsToDate(date, 1)
+  ) {
+    monthKeys.push(getMonthKey(date));
+  }
+  return monthKeys;
+}
+
+/** Reads only the events of the months that `dateRange` touches. */
+export function listOccurrencesInRange(data: Dataset, dateRange: DateRange, timeZone: string): EventOccurrence[] {
+  const events = [...listMonthKeys(dateRange), MULTIPLE_MONTHS_KEY].flatMap((key) => data.events.listBy('month', key));
+  return listEventOccurrences(events, toInstantRange(dateRange, timeZone), timeZone);
+}
+
+/** Lists the tasks of active boards that are due in `dateRange`, completed ones included. */
+export function listDeadlinesInRange(data: Dataset, dateRange: DateRange, timeZone: string): Deadline[] {
+  const { start, end } = toInstantRange(dateRange, timeZone);
+  const deadlines: Deadline[] = [];
+  for (const task of listMonthKeys(dateRange).flatMap((key) => data.tasks.listBy('dueMonth', key))) {
+    const { dueAt } = task;
+    const board = data.boards.get(task.boardId);
+    if (dueAt !== null && dueAt >= start && dueAt < end && board?.archived === false) {
+      deadlines.push({ task, board, dueAt });
+    }
+  }
+  return deadlines;
+}

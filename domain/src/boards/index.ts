@@ -1,0 +1,4 @@
+export * from './boardSchemas';
+export * from './boardSummaries';
+export * from './members';
+export * from './permissions';

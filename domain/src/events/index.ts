@@ -1,0 +1,4 @@
+export * from './eventIndex';
+export * from './eventOccurrences';
+export * from './eventSchemas';
+export * from './eventTimes';

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { idSchema } from '../common/fieldSchemas';
+
+export const MAX_NOTIFICATIONS_PER_MUTATION = 500;
+
+/** Holds ids and no user text, so an inbox reveals nothing about a board that its user has left. */
+export const notificationSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  kind: z.enum(['assigned', 'dueSoon', 'statusChange']),
+  boardId: z.string(),
+  taskId: z.string(),
+  actorId: z.string().nullable(),
+  /** The new status for `statusChange`, and the task's `dueAt` for `dueSoon`. */
+  value: z.string().nullable(),
+  createdAt: z.string(),
+  readAt: z.string().nullable(),
+});
+export type InboxNotification = z.output<typeof notificationSchema>;
+
+export const pushPayloadSchema = notificationSchema.pick({ id: true, kind: true, boardId: true, taskId: true });
+export type PushPayload = z.output<typeof pushPayloadSchema>;
+
+export const notificationArgsSchemas = {
+  markNotificationsRead: z.object({ notificationIds: z.array(idSchema).max(MAX_NOTIFICATIONS_PER_MUTATION) }),
+};

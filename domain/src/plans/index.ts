@@ -1,0 +1,2 @@
+export * from './planLimits';
+export * from './planSchemas';

@@ -1,0 +1,7 @@
+export * from './applyMutation';
+export * from './collections';
+export * from './Dataset';
+export * from './mutationSchemas';
+export * from './RowTable';
+export * from './rules';
+export * from './syncSchemas';

@@ -1,0 +1,4 @@
+export * from './taskPlacement';
+export * from './taskQueries';
+export * from './taskSchemas';
+export * from './taskWrites';

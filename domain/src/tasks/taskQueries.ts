@@ -1,0 +1,25 @@
+import { requireWritableBoard } from '../boards/permissions';
+import { DomainError } from '../common/DomainError';
+import type { Dataset } from '../sync/Dataset';
+import type { Task } from './taskSchemas';
+
+export interface TaskReference {
+  boardId: string;
+  taskId: string;
+}
+
+export function isTaskOverdue(task: Pick<Task, 'dueAt' | 'status'>, now: string): boolean {
+  return task.dueAt !== null && task.dueAt < now && task.status !== 'done';
+}
+
+export function requireTaskOnBoard(task: Task | undefined, { boardId, taskId }: TaskReference): Task {
+  if (task?.boardId !== boardId) {
+    throw new DomainError(404, 'task_not_found', `taskId=${taskId} does not exist on boardId=${boardId}`);
+  }
+  return task;
+}
+
+export function requireWritableTask(data: Dataset, reference: TaskReference, userId: string): Task {
+  requireWritableBoard(data, reference.boardId, userId);
+  return requireTaskOnBoard(data.tasks.get(reference.taskId), reference);
+}

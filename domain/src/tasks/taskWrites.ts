@@ -1,0 +1,64 @@
+import { deriveId } from '../common/deriveId';
+import type { RowWrite, RuleContext } from '../sync/rules';
+import type { Activity, Task } from './taskSchemas';
+
+export type ActivityContext = Pick<RuleContext, 'actorId' | 'mutationId' | 'writeTime'>;
+type ActivityChange = Pick<Activity, 'kind' | 'fromValue' | 'toValue'>;
+
+const TRACKED_FIELDS = [
+  { kind: 'status', field: 'status' },
+  { kind: 'assigned', field: 'assigneeId' },
+  { kind: 'due', field: 'dueAt' },
+] as const;
+
+function buildActivityWrite(
+  { actorId, mutationId, writeTime }: ActivityContext,
+  task: Task,
+  change: ActivityChange,
+): RowWrite {
+  const id = deriveId(task.id, `${change.kind}:${mutationId}`);
+  const activity: Activity = { ...change, id, boardId: task.boardId, taskId: task.id, actorId, at: writeTime };
+  return { operation: 'insert', collection: 'activities', row: activity };
+}
+
+export function getCompletionFields(
+  { actorId, writeTime }: ActivityContext,
+  status: Task['status'],
+): Pick<Task, 'completedAt' | 'completedBy'> {
+  return status === 'done'
+    ? { completedAt: writeTime, completedBy: actorId }
+    : { completedAt: null, completedBy: null };
+}
+
+/** Returns a task with a default in every field that `fields` leaves out. */
+export function buildNewTask(
+  context: ActivityContext,
+  fields: Pick<Task, 'id' | 'boardId' | 'title' | 'status' | 'position'> & Partial<Task>,
+): Task {
+  return {
+    description: null,
+    priority: 'medium',
+    assigneeId: null,
+    dueAt: null,
+    createdBy: context.actorId,
+    updatedAt: context.writeTime,
+    ...getCompletionFields(context, fields.status),
+    ...fields,
+  };
+}
+
+export function buildTaskInsertWrites(context: ActivityContext, task: Task): RowWrite[] {
+  return [
+    { operation: 'insert', collection: 'tasks', row: task },
+    buildActivityWrite(context, task, { kind: 'created', fromValue: null, toValue: task.status }),
+  ];
+}
+
+/** Writes `nextTask` and one activity for each tracked field that differs from `previousTask`. */
+export function buildTaskUpdateWrites(context: ActivityContext, previousTask: Task, nextTask: Task): RowWrite[] {
+  const activityWrites = TRACKED_FIELDS.filter(({ field }) => previousTask[field] !== nextTask[field]).map(
+    ({ kind, field }) =>
+      buildActivityWrite(context, nextTask, { kind, fromValue: previousTask[field], toValue: nextTask[field] }),
+  );
+  return [{ operation: 'update', collection: 'tasks', row: nextTask }, ...activityWrites];
+}

@@ -1,0 +1,4 @@
+export * from './durations';
+export * from './localDates';
+export * from './timeZoneAliases';
+export * from './timeZones';

@@ -1,0 +1,65 @@
+import { addMonths } from 'date-fns/addMonths';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { DAY_MS, DAYS_PER_WEEK } from './durations';
+
+/** A calendar date without a time zone, as YYYY-MM-DD. */
+export type LocalDate = string;
+
+/** Both ends are inclusive. */
+export interface DateRange {
+  firstDate: LocalDate;
+  lastDate: LocalDate;
+}
+
+const LOCAL_DATE_FORMAT = 'yyyy-MM-dd';
+
+export function toUtcDate(epochMs: number): LocalDate {
+  return new Date(epochMs).toISOString().slice(0, LOCAL_DATE_FORMAT.length);
+}
+
+export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {
+  return toUtcDate(Date.parse(date) + dayCount * DAY_MS);
+}
+
+/** Clamps to the last day of a shorter month. */
+export function addMonthsToDate(date: LocalDate, monthCount: number): LocalDate {
+  return lightFormat(addMonths(parseISO(date), monthCount), LOCAL_DATE_FORMAT);
+}
+
+export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
+/** Monday is 1 and Sunday is 7. */
+export function getIsoWeekday(date: LocalDate): number {
+  return new Date(date).getUTCDay() || DAYS_PER_WEEK;
+}
+
+/** Returns Monday to Sunday of the week that holds `date`. */
+export function getWeekRange(date: LocalDate): DateRange {
+  const firstDate = lightFormat(startOfISOWeek(parseISO(date)), LOCAL_DATE_FORMAT);
+  return { firstDate, lastDate: addDaysToDate(firstDate, DAYS_PER_WEEK - 1) };
+}
+
+/** Returns YYYY-MM of a date, or of an instant in UTC. */
+export function getMonthKey(dateOrInstant: string): string {
+  return dateOrInstant.slice(0, 'YYYY-MM'.length);
+}
+
+export function getMonthStart(date: LocalDate): LocalDate {
+  return `${getMonthKey(date)}-01`;
+}
+
+/** Returns the whole weeks that cover the month of `date`. */
+export function getMonthGridRange(date: LocalDate): DateRange {
+  const monthStart = getMonthStart(date);
+  const monthEnd = addDaysToDate(addMonthsToDate(monthStart, 1), -1);
+  return { firstDate: getWeekRange(monthStart).firstDate, lastDate: getWeekRange(monthEnd).lastDate };
+}
+
+export function listDates({ firstDate, lastDate }: DateRange): LocalDate[] {
+  const dayCount = countDaysBetween(firstDate, lastDate) + 1;
+  return Array.from({ length: dayCount }, (_, dayIndex) => addDaysToDate(firstDate, dayIndex));
+}

@@ -1,0 +1,103 @@
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
+import { DAY_MS, MINUTE_MS } from './durations';
+import { addDaysToDate, toUtcDate, type DateRange, type LocalDate } from './localDates';
+import { listTimeZoneNames } from './timeZoneAliases';
+
+export interface LocalDateTime {
+  date: LocalDate;
+  minuteOfDay: number;
+}
+
+/** ISO instants; `end` is exclusive. */
+export interface InstantRange {
+  start: string;
+  end: string;
+}
+
+interface ZoneOffsetCache {
+  /** The name under which this JavaScript engine knows the zone. */
+  engineName: string;
+  offsetsByEpochMs: Map<number, number>;
+}
+
+const TIME_ZONE_NAME_PATTERN = /^[A-Z][\w+-]+(\/[A-Z][\w+-]+)*$/;
+
+/** Offset transitions fall on this grid. */
+const TRANSITION_GRID_MS = 15 * MINUTE_MS;
+
+const cachesByTimeZone = new Map<string, ZoneOffsetCache>();
+
+function findZoneCache(timeZone: string): ZoneOffsetCache | undefined {
+  if (!cachesByTimeZone.has(timeZone)) {
+    const engineName = listTimeZoneNames(timeZone).find((name) => !Number.isNaN(getTimezoneOffset(name)));
+    if (engineName !== undefined) {
+      cachesByTimeZone.set(timeZone, { engineName, offsetsByEpochMs: new Map() });
+    }
+  }
+  return cachesByTimeZone.get(timeZone);
+}
+
+function readOffsetMs(cache: ZoneOffsetCache, epochMs: number): number {
+  let offsetMs = cache.offsetsByEpochMs.get(epochMs);
+  if (offsetMs === undefined) {
+    // getTimezoneOffset(zone, date) reads `date` as wall-clock time, so it is only used to parse "+01:00".
+    offsetMs = getTimezoneOffset(formatInTimeZone(epochMs, cache.engineName, 'xxx'));
+    cache.offsetsByEpochMs.set(epochMs, offsetMs);
+  }
+  return offsetMs;
+}
+
+/** Calls Intl, which is slow on Hermes, once for each UTC day, and more often only on a transition day. */
+function getOffsetMs(epochMs: number, timeZone: string): number {
+  const cache = findZoneCache(timeZone);
+  if (!cache) {
+    throw new RangeError(`timeZone=${timeZone} is unknown to this JavaScript engine`);
+  }
+  const dayStartMs = Math.floor(epochMs / DAY_MS) * DAY_MS;
+  const dayStartOffsetMs = readOffsetMs(cache, dayStartMs);
+  if (dayStartOffsetMs === readOffsetMs(cache, dayStartMs + DAY_MS)) {
+    return dayStartOffsetMs;
+  }
+  return readOffsetMs(cache, Math.floor(epochMs / TRANSITION_GRID_MS) * TRANSITION_GRID_MS);
+}
+
+export function isValidTimeZone(timeZone: string): boolean {
+  return TIME_ZONE_NAME_PATTERN.test(timeZone) && findZoneCache(timeZone) !== undefined;
+}
+
+/** Returns a timestamp whose UTC fields equal the wall clock in `timeZone`. */
+export function toWallClockMs(epochMs: number, timeZone: string): number {
+  return epochMs + getOffsetMs(epochMs, timeZone);
+}
+
+/** As in RFC 5545, a repeated wall-clock time is its first instant, and a skipped one moves forward by the gap. */
+export function toEpochMs(wallClockMs: number, timeZone: string): number {
+  const beforeTransitionMs = wallClockMs - getOffsetMs(wallClockMs - DAY_MS, timeZone);
+  if (toWallClockMs(beforeTransitionMs, timeZone) === wallClockMs) {
+    return beforeTransitionMs;
+  }
+  const afterTransitionMs = wallClockMs - getOffsetMs(wallClockMs + DAY_MS, timeZone);
+  return toWallClockMs(afterTransitionMs, timeZone) === wallClockMs ? afterTransitionMs : beforeTransitionMs;
+}
+
+export function toLocalDate(instant: string, timeZone: string): LocalDate {
+  return toUtcDate(toWallClockMs(Date.parse(instant), timeZone));
+}
+
+export function toLocalDateTime(instant: string, timeZone: string): LocalDateTime {
+  const wallClockMs = toWallClockMs(Date.parse(instant), timeZone);
+  const date = toUtcDate(wallClockMs);
+  return { date, minuteOfDay: Math.floor((wallClockMs - Date.parse(date)) / MINUTE_MS) };
+}
+
+export function toInstant({ date, minuteOfDay }: LocalDateTime, timeZone: string): string {
+  return new Date(toEpochMs(Date.parse(date) + minuteOfDay * MINUTE_MS, timeZone)).toISOString();
+}
+
+export function toInstantRange({ firstDate, lastDate }: DateRange, timeZone: string): InstantRange {
+  return {
+    start: toInstant({ date: firstDate, minuteOfDay: 0 }, timeZone),
+    end: toInstant({ date: addDaysToDate(lastDate, 1), minuteOfDay: 0 }, timeZone),
+  };
+}

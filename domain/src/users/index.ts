@@ -1,0 +1,2 @@
+export * from './userSchemas';
+export * from './profileWrites';
