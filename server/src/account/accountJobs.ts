@@ -1,0 +1,3 @@
+import type { Job } from '../jobs/Job';
+
+export const ACCOUNT_JOBS: Job<unknown>[] = [];

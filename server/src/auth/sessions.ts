@@ -1,0 +1,64 @@
+import { randomBytes } from 'node:crypto';
+import { DAY_MS } from '@weeklane/domain';
+import type { Database } from '../database/schema';
+import type { SyncTransaction } from '../sync/SyncTransaction';
+import { hashKey } from './secrets';
+
+const TOKEN_BYTE_COUNT = 32;
+
+/** A session expires after this long without a request. */
+const SESSION_LIFETIME_MS = 90 * DAY_MS;
+
+export interface Session {
+  id: string;
+  userId: string;
+  signInMethod: 'password' | 'code';
+  createdAt: string;
+}
+
+function getNextExpiry(): string {
+  return new Date(Date.now() + SESSION_LIFETIME_MS).toISOString();
+}
+
+/** Returns the token. Only its hash is stored. */
+export async function createSession(
+  database: Database,
+  userId: string,
+  signInMethod: Session['signInMethod'],
+): Promise<string> {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  await database
+    .insertInto('sessions')
+    .values({ userId, signInMethod, tokenHash: hashKey(token), expiresAt: getNextExpiry() })
+    .execute();
+  return token;
+}
+
+/** Extends the session that it finds, at most once a day. */
+export async function findSession(database: Database, token: string): Promise<Session | undefined> {
+  const session = await database
+    .selectFrom('sessions')
+    .select(['id', 'userId', 'signInMethod', 'createdAt', 'expiresAt'])
+    .where('tokenHash', '=', hashKey(token))
+    .where('expiresAt', '>', new Date().toISOString())
+    .executeTakeFirst();
+  if (session && Date.parse(session.expiresAt) - Date.now() < SESSION_LIFETIME_MS - DAY_MS) {
+    await database.updateTable('sessions').set({ expiresAt: getNextExpiry() }).where('id', '=', session.id).execute();
+  }
+  return session;
+}
+
+/** Ends every session of the user but `keptSessionId`, and disconnects their sockets after the commit. */
+export async function endSessions(
+  transaction: SyncTransaction,
+  userId: string,
+  keptSessionId: string | null,
+): Promise<void> {
+  const endedSessions = await transaction.database
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', 'is distinct from', keptSessionId)
+    .returning('id')
+    .execute();
+  transaction.onCommit((liveUpdates) => liveUpdates.disconnectSessions(endedSessions.map((session) => session.id)));
+}

@@ -1,0 +1,33 @@
+import { getErrorCode } from '../http/getErrorCode';
+
+/** SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention. */
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)...$/;
+const READ_ONLY_SQLSTATE = '25006';
+const UNIQUE_VIOLATION_SQLSTATE = '23505';
+const NETWORK_ERROR_CODES = [
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EPIPE',
+  'ETIMEDOUT',
+  'EHOSTUNREACH',
+  'ENOTFOUND',
+  'EAI_AGAIN',
+];
+
+/** node-postgres gives these errors no code. */
+const CONNECTION_ERROR_PATTERN = /Connection terminated|timeout exceeded when trying to connect|is not queryable/;
+
+/** True when the same statement may succeed later, so the failure must not be stored as a final result. */
+export function isTransientDatabaseError(error: unknown): boolean {
+  const code = getErrorCode(error);
+  return (
+    TRANSIENT_SQLSTATE_PATTERN.test(code) ||
+    code === READ_ONLY_SQLSTATE ||
+    NETWORK_ERROR_CODES.includes(code) ||
+    (error instanceof Error && CONNECTION_ERROR_PATTERN.test(error.message))
+  );
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return getErrorCode(error) === UNIQUE_VIOLATION_SQLSTATE;
+}

@@ -1,0 +1,18 @@
+export const ATTACHMENTS_SCRIPT = `
+  create table attachments (
+    id uuid primary key,
+    "boardId" uuid not null,
+    "taskId" uuid not null references tasks on delete cascade,
+    "uploaderId" uuid not null,
+    "fileName" text not null check (char_length("fileName") between 1 and 255),
+    "mimeType" text not null,
+    "sizeBytes" bigint not null check ("sizeBytes" >= 0),
+    "storageKey" text not null unique,
+    status text not null check (status = 'ready'),
+    "createdAt" timestamptz not null,
+    version bigint not null,
+    foreign key ("boardId", "uploaderId") references members ("boardId", "userId") deferrable initially deferred
+  );
+  create index on attachments ("boardId", version);
+  create index on attachments ("taskId");
+`;

@@ -1,0 +1,20 @@
+import { SYNC_SCRIPT } from './001_sync';
+import { ACCOUNTS_SCRIPT } from './002_accounts';
+import { EVENTS_SCRIPT } from './003_events';
+import { BOARDS_SCRIPT } from './004_boards';
+import { TASKS_SCRIPT } from './005_tasks';
+import { ATTACHMENTS_SCRIPT } from './006_attachments';
+import { NOTIFICATIONS_SCRIPT } from './007_notifications';
+import { INVITES_SCRIPT } from './008_invites';
+
+/** Applied in name order. A released script never changes; add a new one. */
+export const MIGRATION_SCRIPTS: Record<string, string> = {
+  '001_sync': SYNC_SCRIPT,
+  '002_accounts': ACCOUNTS_SCRIPT,
+  '003_events': EVENTS_SCRIPT,
+  '004_boards': BOARDS_SCRIPT,
+  '005_tasks': TASKS_SCRIPT,
+  '006_attachments': ATTACHMENTS_SCRIPT,
+  '007_notifications': NOTIFICATIONS_SCRIPT,
+  '008_invites': INVITES_SCRIPT,
+};

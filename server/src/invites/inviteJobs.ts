@@ -1,0 +1,3 @@
+import type { Job } from '../jobs/Job';
+
+export const INVITE_JOBS: Job<unknown>[] = [];

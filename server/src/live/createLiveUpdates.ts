@@ -1,0 +1,69 @@
+import type { Server as HttpServer } from 'node:http';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { FastifyBaseLogger } from 'fastify';
+import type pg from 'pg';
+import { Server as SocketServer, type Socket } from 'socket.io';
+import { findSession } from '../auth/sessions';
+import type { Database } from '../database/schema';
+
+/** Reaches sockets on every server process. */
+export interface LiveUpdates {
+  emitToUsers(userIds: readonly string[], eventName: 'scopeChanged' | 'push', payload: object): void;
+  disconnectSessions(sessionIds: readonly string[]): void;
+  close(): Promise<void>;
+}
+
+interface LiveUpdatesOptions {
+  httpServer: HttpServer;
+  pool: pg.Pool;
+  database: Database;
+  logger: FastifyBaseLogger;
+}
+
+/** A device sends nothing but its handshake. */
+const MAX_INCOMING_MESSAGE_BYTES = 4096;
+
+/** A socket joins one room named by its user's id and one named by its session's id. */
+async function joinSessionRooms(database: Database, socket: Socket): Promise<boolean> {
+  const token: unknown = socket.handshake.auth.token;
+  const session = typeof token === 'string' && (await findSession(database, token));
+  if (!session) {
+    return false;
+  }
+  await socket.join([session.userId, session.id]);
+  return true;
+}
+
+export function createLiveUpdates({ httpServer, pool, database, logger }: LiveUpdatesOptions): LiveUpdates {
+  const socketServer = new SocketServer(httpServer, {
+    adapter: createAdapter(pool, { errorHandler: (error) => logger.warn(error, 'socket.io adapter query failed') }),
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: MAX_INCOMING_MESSAGE_BYTES,
+  });
+
+  socketServer.use((socket, next) => {
+    joinSessionRooms(database, socket).then(
+      (hasJoined) => next(hasJoined ? undefined : new Error('session_invalid')),
+      (error: unknown) => {
+        logger.warn(error, 'Socket authentication failed');
+        next(new Error('database_unavailable'));
+      },
+    );
+  });
+
+  // socket.io treats an empty room list as every socket, hence the length checks.
+  return {
+    emitToUsers: (userIds, eventName, payload) => {
+      if (userIds.length > 0) {
+        socketServer.to([...userIds]).emit(eventName, payload);
+      }
+    },
+    disconnectSessions: (sessionIds) => {
+      if (sessionIds.length > 0) {
+        socketServer.in([...sessionIds]).disconnectSockets(true);
+      }
+    },
+    close: () => socketServer.close(),
+  };
+}

@@ -1,0 +1,3 @@
+import type { Job } from '../jobs/Job';
+
+export const NOTIFICATION_JOBS: Job<unknown>[] = [];

@@ -1,0 +1,115 @@
+import { addRows, createDataset, listCollectionRows, type CollectionRow } from '@weeklane/domain';
+import { sql } from 'kysely';
+import type { Database } from '../database/schema';
+import type { LiveUpdates } from '../live/createLiveUpdates';
+import { selectRows, type RowConditions } from './selectRows';
+
+type CommitListener = (liveUpdates: LiveUpdates) => void;
+
+const currentTime = sql<string>`clock_timestamp()`.as('now');
+
+/**
+ * A transaction that writes synced rows. Incrementing a scope's version takes a FOR NO KEY UPDATE lock on it,
+ * so versions are in commit order. Lock users before boards, each kind in one call, to rule out deadlocks.
+ */
+export class SyncTransaction {
+  /** The rows loaded so far, as they were before this transaction wrote any. */
+  readonly data = createDataset();
+  deletedRows: CollectionRow[] = [];
+  /** The database's clock, read after the latest lock. */
+  now = new Date().toISOString();
+
+  private readonly versionsByScopeId = new Map<string, number>();
+  private readonly userIdsByScopeId = new Map<string, Set<string>>();
+  private readonly commitListeners: CommitListener[] = [];
+
+  constructor(readonly database: Database) {}
+
+  /** Fails with a unique violation if a user or a board, even a deleted one, has this id. */
+  async createScope(scopeId: string): Promise<void> {
+    const { version, now } = await this.database
+      .insertInto('scopes')
+      .values({ id: scopeId, version: 1 })
+      .returning(['version', currentTime])
+      .executeTakeFirstOrThrow();
+    this.versionsByScopeId.set(scopeId, version);
+    this.now = now;
+  }
+
+  async lockUsers(userIds: readonly string[]): Promise<void> {
+    await this.lockScopes(userIds);
+    userIds.forEach((userId) => this.addRecipient(userId, userId));
+  }
+
+  /** Also loads the boards, their current members and `additionalRows`. */
+  async lockBoards(boardIds: readonly string[], additionalRows: RowConditions = {}): Promise<void> {
+    await this.lockScopes(boardIds);
+    await this.loadRows({
+      boards: sql`id = any(${boardIds})`,
+      members: sql`"boardId" = any(${boardIds}) and "leftAt" is null`,
+      ...additionalRows,
+    });
+    this.data.members.listAll().forEach((member) => this.addRecipient(member.boardId, member.userId));
+  }
+
+  async loadRows(conditions: RowConditions): Promise<void> {
+    addRows(this.data, await selectRows(this.database, conditions));
+  }
+
+  async loadDeletedRows(conditions: RowConditions): Promise<void> {
+    this.deletedRows = listCollectionRows(await selectRows(this.database, conditions, 'deleted'));
+  }
+
+  getVersion(scopeId: string): number {
+    const version = this.versionsByScopeId.get(scopeId);
+    if (version === undefined) {
+      throw new Error(`scopeId=${scopeId} must be locked before its rows are written`);
+    }
+    return version;
+  }
+
+  /** Sends `scopeChanged` to the user after the commit. */
+  addRecipient(scopeId: string, userId: string): void {
+    this.userIdsByScopeId.set(scopeId, (this.userIdsByScopeId.get(scopeId) ?? new Set<string>()).add(userId));
+  }
+
+  onCommit(listener: CommitListener): void {
+    this.commitListeners.push(listener);
+  }
+
+  publishCommit(liveUpdates: LiveUpdates): void {
+    this.commitListeners.forEach((listener) => listener(liveUpdates));
+    for (const [scopeId, userIds] of this.userIdsByScopeId) {
+      liveUpdates.emitToUsers([...userIds], 'scopeChanged', { scopeId });
+    }
+  }
+
+  /** Skips a scope that does not exist; the rule then reports the missing row. */
+  private async lockScopes(scopeIds: readonly string[]): Promise<void> {
+    for (const scopeId of new Set(scopeIds.toSorted())) {
+      const scope = await this.database
+        .updateTable('scopes')
+        .set({ version: sql`version + 1` })
+        .where('id', '=', scopeId)
+        .returning(['version', currentTime])
+        .executeTakeFirst();
+      if (scope) {
+        this.versionsByScopeId.set(scopeId, scope.version);
+        this.now = scope.now;
+      }
+    }
+  }
+}
+
+/** Rolls back when `runStatements` throws. After a commit it signals every user of a locked scope. */
+export async function runSyncTransaction<Result>(
+  context: { database: Database; liveUpdates: LiveUpdates },
+  runStatements: (transaction: SyncTransaction) => Promise<Result>,
+): Promise<Result> {
+  const committed = await context.database.transaction().execute(async (database) => {
+    const transaction = new SyncTransaction(database);
+    return { transaction, result: await runStatements(transaction) };
+  });
+  committed.transaction.publishCommit(context.liveUpdates);
+  return committed.result;
+}

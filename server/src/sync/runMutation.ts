@@ -1,0 +1,43 @@
+import { applyMutation, type Mutation, type MutationInput, type MutationType, type RuleResult } from '@weeklane/domain';
+import { attachmentLoaders } from '../attachments/attachmentLoaders';
+import { boardLoaders } from '../boards/boardLoaders';
+import { eventLoaders } from '../events/eventLoaders';
+import { notificationLoaders } from '../notifications/notificationLoaders';
+import { checklistLoaders } from '../tasks/checklistLoaders';
+import { taskLoaders } from '../tasks/taskLoaders';
+import { userLoaders } from '../users/userLoaders';
+import type { MutationLoaders } from './MutationLoaders';
+import type { SyncTransaction } from './SyncTransaction';
+import { writeRows } from './writeRows';
+
+const loaders: MutationLoaders<MutationType> = {
+  ...userLoaders,
+  ...eventLoaders,
+  ...boardLoaders,
+  ...taskLoaders,
+  ...checklistLoaders,
+  ...attachmentLoaders,
+  ...notificationLoaders,
+};
+
+function loadMutationRows<Type extends MutationType>(
+  transaction: SyncTransaction,
+  actorId: string,
+  mutation: MutationInput<Type>,
+): Promise<void> {
+  return loaders[mutation.type](transaction, actorId, mutation.args);
+}
+
+/** Loads, applies and stores one mutation. A rejection is thrown as a DomainError. */
+export async function runMutation(
+  transaction: SyncTransaction,
+  actorId: string,
+  mutation: Mutation,
+): Promise<RuleResult> {
+  await loadMutationRows(transaction, actorId, mutation);
+  const { data, deletedRows, now } = transaction;
+  const writeTime = mutation.updatedAt < now ? mutation.updatedAt : now;
+  const result = applyMutation({ data, deletedRows, actorId, mutationId: mutation.id, writeTime, now }, mutation);
+  await writeRows(transaction, result.writes);
+  return result;
+}

@@ -1,0 +1,40 @@
+import { COLLECTIONS, type Collection, type RowSet } from '@weeklane/domain';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../database/schema';
+import { buildSelectList, isRestorableCollection, listStoredColumns } from './syncedTables';
+
+/** A SQL condition for each collection to read. */
+export type RowConditions = Partial<Record<Collection, RawBuilder<unknown>>>;
+
+/** Which tasks and events to read. The other collections keep no deleted rows. */
+type RowState = 'live' | 'deleted';
+
+const STATE_CONDITIONS: Record<RowState, string> = { live: '"deletedAt" is null', deleted: '"deletedAt" is not null' };
+
+function buildCollectionQuery(
+  collection: Collection,
+  condition: RawBuilder<unknown>,
+  state: RowState,
+): RawBuilder<unknown> {
+  return sql`(
+    select coalesce(json_agg(selected), '[]') from (
+      select ${sql.raw(buildSelectList(listStoredColumns(collection)))}
+      from ${sql.table(collection)}
+      where (${condition}) and ${sql.raw(isRestorableCollection(collection) ? STATE_CONDITIONS[state] : 'true')}
+    ) selected
+  ) as ${sql.id(collection)}`;
+}
+
+/** Reads several collections in one statement, and therefore in one snapshot and one round trip. */
+export async function selectRows(
+  database: Database,
+  conditions: RowConditions,
+  state: RowState = 'live',
+): Promise<RowSet> {
+  const collectionQueries = COLLECTIONS.flatMap((collection) => {
+    const condition = conditions[collection];
+    return condition ? [buildCollectionQuery(collection, condition, state)] : [];
+  });
+  const { rows } = await sql<RowSet>`select ${sql.join(collectionQueries)}`.execute(database);
+  return rows[0] ?? {};
+}

@@ -1,0 +1,115 @@
+import { COLLECTIONS, DomainError, type Collection, type RowOperation, type RowWrite } from '@weeklane/domain';
+import { sql, type RawBuilder } from 'kysely';
+import { getScopeId, isRestorableCollection, listStoredColumns } from './syncedTables';
+import type { SyncTransaction } from './SyncTransaction';
+
+type BatchWriter = (transaction: SyncTransaction, collection: Collection, writes: RowWrite[]) => Promise<void>;
+
+function listIds(writes: RowWrite[]): string[] {
+  return writes.map((write) => write.row.id);
+}
+
+function buildColumnList(collection: Collection, qualifier = ''): RawBuilder<unknown> {
+  return sql.raw([...listStoredColumns(collection), 'version'].map((column) => `${qualifier}"${column}"`).join(', '));
+}
+
+/** Passes any number of rows as one parameter, each stamped with its scope's new version. */
+function buildStampedRows(
+  transaction: SyncTransaction,
+  collection: Collection,
+  writes: RowWrite[],
+): RawBuilder<unknown> {
+  const rows = writes.map((write) => ({ ...write.row, version: transaction.getVersion(getScopeId(write)) }));
+  return sql`json_populate_recordset(null::${sql.table(collection)}, ${JSON.stringify(rows)}) as stamped`;
+}
+
+async function insertRows(transaction: SyncTransaction, collection: Collection, writes: RowWrite[]): Promise<void> {
+  const { numAffectedRows } = await sql`
+    insert into ${sql.table(collection)} (${buildColumnList(collection)})
+    select ${buildColumnList(collection)} from ${buildStampedRows(transaction, collection, writes)}
+    where not exists (select from tombstones where id = any(${listIds(writes)}) and collection = ${collection})
+  `.execute(transaction.database);
+  if (!numAffectedRows) {
+    throw new DomainError(409, 'id_conflict', `A deleted row of ${collection} has the same id`);
+  }
+}
+
+async function updateRows(transaction: SyncTransaction, collection: Collection, writes: RowWrite[]): Promise<void> {
+  await sql`
+    update ${sql.table(collection)} as stored
+    set (${buildColumnList(collection)}) = (${buildColumnList(collection, 'stamped.')})
+    from ${buildStampedRows(transaction, collection, writes)}
+    where stored.id = stamped.id and stored.id = any(${listIds(writes)})
+  `.execute(transaction.database);
+}
+
+async function restoreRows(transaction: SyncTransaction, collection: Collection, writes: RowWrite[]): Promise<void> {
+  const ids = listIds(writes);
+  await updateRows(transaction, collection, writes);
+  await sql`update ${sql.table(collection)} set "deletedAt" = null where id = any(${ids})`.execute(
+    transaction.database,
+  );
+  await sql`delete from tombstones where id = any(${ids}) and collection = ${collection}`.execute(transaction.database);
+}
+
+async function insertTombstones(
+  transaction: SyncTransaction,
+  collection: Collection,
+  writes: RowWrite[],
+): Promise<void> {
+  const tombstones = writes.map((write) => {
+    const scopeId = getScopeId(write);
+    return { collection, id: write.row.id, scopeId, version: transaction.getVersion(scopeId) };
+  });
+  await sql`
+    insert into tombstones select * from json_populate_recordset(null::tombstones, ${JSON.stringify(tombstones)})
+  `.execute(transaction.database);
+}
+
+async function deleteRows(transaction: SyncTransaction, collection: Collection, writes: RowWrite[]): Promise<void> {
+  const { database, now } = transaction;
+  const ids = listIds(writes);
+  if (isRestorableCollection(collection)) {
+    await sql`update ${sql.table(collection)} set "deletedAt" = ${now} where id = any(${ids})`.execute(database);
+  } else {
+    await sql`delete from ${sql.table(collection)} where id = any(${ids})`.execute(database);
+  }
+
+  // Devices learn of a deleted board from removedBoardIds, so its scope needs no tombstone any more.
+  if (collection === 'boards') {
+    await sql`delete from tombstones where "scopeId" = any(${ids})`.execute(database);
+  } else {
+    await insertTombstones(transaction, collection, writes);
+  }
+}
+
+const BATCH_WRITERS: [RowOperation, BatchWriter][] = [
+  ['insert', insertRows],
+  ['update', updateRows],
+  ['restore', restoreRows],
+  ['delete', deleteRows],
+];
+
+/**
+ * Stores the writes of a rule with one statement for each collection and operation, parents before children.
+ * Every row's scope must be locked, unless `writes` inserts its board. A row may appear in `writes` only once.
+ */
+export async function writeRows(transaction: SyncTransaction, writes: RowWrite[]): Promise<void> {
+  for (const write of writes) {
+    if (write.collection === 'boards' && write.operation === 'insert') {
+      await transaction.createScope(write.row.id);
+    } else if (write.collection === 'members') {
+      transaction.addRecipient(write.row.boardId, write.row.userId);
+    }
+  }
+
+  for (const collection of COLLECTIONS) {
+    const collectionWrites = writes.filter((write) => write.collection === collection);
+    for (const [operation, writeBatch] of BATCH_WRITERS) {
+      const batch = collectionWrites.filter((write) => write.operation === operation);
+      if (batch.length > 0) {
+        await writeBatch(transaction, collection, batch);
+      }
+    }
+  }
+}

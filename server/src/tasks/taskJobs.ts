@@ -1,0 +1,3 @@
+import type { Job } from '../jobs/Job';
+
+export const TASK_JOBS: Job<unknown>[] = [];

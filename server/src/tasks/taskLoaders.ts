@@ -1,0 +1,57 @@
+import {
+  assertRowLimit,
+  assignTaskPosition,
+  type taskArgsSchemas,
+  type TaskMove,
+  type TaskReference,
+} from '@weeklane/domain';
+import { sql } from 'kysely';
+import type { MutationLoaders } from '../sync/MutationLoaders';
+import { isRestorable } from '../sync/restorePeriod';
+import type { SyncTransaction } from '../sync/SyncTransaction';
+import { buildNeighborCondition } from './neighborCondition';
+
+function loadTask(transaction: SyncTransaction, _actorId: string, { boardId, taskId }: TaskReference): Promise<void> {
+  return transaction.lockBoards([boardId], { tasks: sql`id = ${taskId}` });
+}
+
+/** Loads the whole column only when it must be renumbered. */
+async function loadTaskMove(transaction: SyncTransaction, _actorId: string, move: TaskMove): Promise<void> {
+  await transaction.lockBoards([move.boardId], { tasks: buildNeighborCondition(move) });
+  if (assignTaskPosition(transaction.data, move).renumberedSiblings.length > 0) {
+    await transaction.loadRows({ tasks: sql`"boardId" = ${move.boardId} and status = ${move.status}` });
+  }
+}
+
+async function countTasks({ database }: SyncTransaction, boardId: string): Promise<number> {
+  const { taskCount } = await database
+    .selectFrom('tasks')
+    .select(database.fn.countAll<number>().as('taskCount'))
+    .where('boardId', '=', boardId)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  return taskCount;
+}
+
+export const taskLoaders: MutationLoaders<keyof typeof taskArgsSchemas> = {
+  updateTask: loadTask,
+  deleteTask: loadTask,
+  moveTask: loadTaskMove,
+  reorderTask: loadTaskMove,
+
+  async createTask(transaction, actorId, { boardId, taskId, status = 'todo' }) {
+    await loadTaskMove(transaction, actorId, { boardId, taskId, status });
+    assertRowLimit('tasksPerBoard', (await countTasks(transaction, boardId)) + 1);
+  },
+
+  async restoreTask(transaction, actorId, reference) {
+    const isChild = sql`"taskId" = ${reference.taskId}`;
+    await loadTask(transaction, actorId, reference);
+    await transaction.loadDeletedRows({
+      tasks: sql`id = ${reference.taskId} and ${isRestorable}`,
+      checklistItems: isChild,
+      attachments: isChild,
+      activities: isChild,
+    });
+  },
+};

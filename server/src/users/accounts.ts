@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import {
+  buildProfileWrites,
+  DomainError,
+  MAX_DISPLAY_NAME_LENGTH,
+  truncateText,
+  type NotificationPrefs,
+  type User,
+} from '@weeklane/domain';
+import { sql } from 'kysely';
+import { isUniqueViolation } from '../database/errors';
+import type { Database } from '../database/schema';
+import { selectRows } from '../sync/selectRows';
+import type { SyncTransaction } from '../sync/SyncTransaction';
+import { writeRows } from '../sync/writeRows';
+
+function requireUser(user: User | undefined, userId: string): User {
+  if (!user) {
+    throw new DomainError(404, 'user_not_found', `userId=${userId} does not exist`);
+  }
+  return user;
+}
+
+export async function getUser(database: Database, userId: string): Promise<User> {
+  const { users } = await selectRows(database, { users: sql`id = ${userId}` });
+  return requireUser(users?.[0], userId);
+}
+
+export async function lockUser(transaction: SyncTransaction, userId: string): Promise<User> {
+  await transaction.lockUsers([userId]);
+  await transaction.loadRows({ users: sql`id = ${userId}` });
+  return requireUser(transaction.data.users.get(userId), userId);
+}
+
+/** Required before a change of name or avatar, which also writes the user's `members` rows. */
+export async function lockUserAndBoards(transaction: SyncTransaction, userId: string): Promise<User> {
+  const user = await lockUser(transaction, userId);
+  const memberships = await transaction.database
+    .selectFrom('members')
+    .select('boardId')
+    .where('userId', '=', userId)
+    .where('leftAt', 'is', null)
+    .execute();
+  await transaction.lockBoards(memberships.map((membership) => membership.boardId));
+  return user;
+}
+
+export async function saveUser(transaction: SyncTransaction, user: User): Promise<User> {
+  await writeRows(transaction, buildProfileWrites(transaction.data, user));
+  return user;
+}
+
+export async function createAccount(
+  transaction: SyncTransaction,
+  { email, emailVerified }: Pick<User, 'email' | 'emailVerified'>,
+): Promise<User> {
+  const id = randomUUID();
+  await transaction.createScope(id);
+  const user: User = {
+    id,
+    email,
+    emailVerified,
+    hasPassword: false,
+    hasProfile: false,
+    displayName: truncateText(email.slice(0, email.indexOf('@')), MAX_DISPLAY_NAME_LENGTH),
+    avatarUrl: null,
+    timeZone: 'UTC',
+    plan: 'free',
+    proExpiresAt: null,
+    leftBoardCompletions: {},
+    createdAt: transaction.now,
+    updatedAt: transaction.now,
+    deletionRequestedAt: null,
+  };
+  const prefs: NotificationPrefs = {
+    id,
+    userId: id,
+    assigned: true,
+    dueSoon: true,
+    statusChange: true,
+    eventReminder: true,
+    unreadEmail: true,
+    updatedAt: transaction.now,
+  };
+  await writeRows(transaction, [
+    { operation: 'insert', collection: 'users', row: user },
+    { operation: 'insert', collection: 'notificationPrefs', row: prefs },
+  ]);
+  return user;
+}
+
+/** A `catch` handler for a transaction that writes an e-mail address. */
+export function rejectTakenEmail(error: unknown): never {
+  if (isUniqueViolation(error)) {
+    throw new DomainError(409, 'email_taken', 'email belongs to another account');
+  }
+  throw error;
+}

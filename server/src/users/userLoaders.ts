@@ -1,0 +1,14 @@
+import { sql } from 'kysely';
+import type { MutationLoaders } from '../sync/MutationLoaders';
+import { lockUserAndBoards } from './accounts';
+
+export const userLoaders: MutationLoaders<'updateUser' | 'updateNotificationPrefs'> = {
+  async updateUser(transaction, actorId) {
+    await lockUserAndBoards(transaction, actorId);
+  },
+
+  async updateNotificationPrefs(transaction, actorId) {
+    await transaction.lockUsers([actorId]);
+    await transaction.loadRows({ notificationPrefs: sql`id = ${actorId}` });
+  },
+};
