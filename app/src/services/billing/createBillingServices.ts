@@ -1,0 +1,5 @@
+import type { BillingServices } from './BillingServices';
+
+export function createBillingServices(): BillingServices {
+  return {};
+}

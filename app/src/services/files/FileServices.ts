@@ -1,0 +1,1 @@
+export type FileServices = Record<never, never>;

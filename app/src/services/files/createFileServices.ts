@@ -1,0 +1,5 @@
+import type { FileServices } from './FileServices';
+
+export function createFileServices(): FileServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { NotificationServices } from './NotificationServices';
+
+export function createNotificationServices(): NotificationServices {
+  return {};
+}

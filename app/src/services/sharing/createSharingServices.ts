@@ -1,0 +1,5 @@
+import type { SharingServices } from './SharingServices';
+
+export function createSharingServices(): SharingServices {
+  return {};
+}

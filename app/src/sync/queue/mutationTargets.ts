@@ -1,0 +1,53 @@
+import { getTable, type Collection, type Dataset, type MutationInput, type Rows } from '@weeklane/domain';
+
+interface RowReference {
+  collection: Collection;
+  id: string;
+}
+
+/** The arguments that name a row, each child before its parent. */
+const ID_ARGUMENTS: [string, Collection][] = [
+  ['eventId', 'events'],
+  ['itemId', 'checklistItems'],
+  ['attachmentId', 'attachments'],
+  ['taskId', 'tasks'],
+  ['boardId', 'boards'],
+];
+
+/** Lists the row that the mutation targets, then its ancestors. */
+function listRowReferences(mutation: MutationInput): RowReference[] {
+  const args: Record<string, unknown> = mutation.args;
+  return ID_ARGUMENTS.flatMap(([argumentName, collection]) => {
+    const id = args[argumentName];
+    return typeof id === 'string' ? [{ collection, id }] : [];
+  });
+}
+
+export function getTargetId(mutation: MutationInput): string | undefined {
+  return listRowReferences(mutation)[0]?.id;
+}
+
+export function findTargetRow(data: Dataset, mutation: MutationInput, userId: string): Rows[Collection] | undefined {
+  const [target] = listRowReferences(mutation);
+  if (target) {
+    return getTable(data, target.collection).get(target.id);
+  }
+  return mutation.type === 'updateNotificationPrefs' ? data.notificationPrefs.get(userId) : data.users.get(userId);
+}
+
+/** Reads the name from a row, or from the arguments of the mutation that creates one. */
+export function getSubjectName(fields: Record<string, unknown>): string | null {
+  const subjectName = fields.title ?? fields.name ?? fields.text ?? fields.fileName;
+  return typeof subjectName === 'string' ? subjectName : null;
+}
+
+export function isRestoreMutation(mutation: MutationInput): boolean {
+  return mutation.type.startsWith('restore');
+}
+
+/** True when `mutation` targets the row that `earlierMutation` creates or restores, or a descendant of it. */
+export function isDependentOn(mutation: MutationInput, earlierMutation: MutationInput): boolean {
+  const providesRow = earlierMutation.type.startsWith('create') || isRestoreMutation(earlierMutation);
+  const providedId = getTargetId(earlierMutation);
+  return providesRow && listRowReferences(mutation).some((reference) => reference.id === providedId);
+}
