@@ -1,0 +1,41 @@
+import { createRequire } from 'node:module';
+
+const require = createRequire(import.meta.url);
+
+// No account in the tests uses this zone, so code that depends on the process's zone fails.
+process.env.TZ = 'Asia/Tokyo';
+
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@shopify',
+  '@gorhom',
+  'uuid',
+  'ical.js',
+];
+
+function createProject(platform, testPattern) {
+  const caller = { name: 'metro', bundler: 'jest', platform };
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    rootDir: import.meta.dirname,
+    testMatch: [`<rootDir>/test/${testPattern}`],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller, presets: [require.resolve('babel-preset-expo')] }] },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupNativeMocks.ts', '<rootDir>/test/support/setupConsoleCheck.ts'],
+  };
+}
+
+export default {
+  globalSetup: '<rootDir>/test/support/globalSetup.ts',
+  globalTeardown: '<rootDir>/test/support/globalTeardown.ts',
+  testTimeout: 90_000,
+  projects: [createProject('ios', '**/*.test.tsx'), createProject('android', '{acceptance,platforms}/**/*.test.tsx')],
+};

@@ -1,0 +1,3 @@
+export function DeletionCancelOffer(): null {
+  return null;
+}

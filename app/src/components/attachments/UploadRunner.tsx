@@ -1,0 +1,3 @@
+export function UploadRunner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TimeZoneOffer(): null {
+  return null;
+}

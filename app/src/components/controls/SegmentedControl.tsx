@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useThemedStyles } from '../../context/ThemeContext';
+import type { Theme } from '../../styles/theme';
+import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_TARGET, radius, spacing } from '../../styles/tokens';
+import { GradientFill } from '../primitives/GradientFill';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+
+interface SegmentedControlProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  isDisabled?: boolean;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  isDisabled,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            label={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            disabled={isDisabled}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            {isSelected && <GradientFill style={styles.selection} />}
+            <Text
+              variant="detailStrong"
+              color={isSelected ? 'onGradient' : 'onSurfaceVariant'}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              isCentered
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+function createStyles({ colors }: Theme) {
+  return StyleSheet.create({
+    track: { flexDirection: 'row', borderRadius: radius.medium, backgroundColor: colors.surfaceVariant },
+    segment: {
+      flexGrow: 1,
+      flexShrink: 1,
+      minHeight: MIN_TOUCH_TARGET,
+      paddingHorizontal: spacing.sm,
+      justifyContent: 'center',
+    },
+    selection: { position: 'absolute', top: 3, right: 3, bottom: 3, left: 3, borderRadius: radius.medium - 3 },
+  });
+}

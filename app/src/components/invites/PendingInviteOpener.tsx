@@ -1,0 +1,3 @@
+export function PendingInviteOpener(): null {
+  return null;
+}

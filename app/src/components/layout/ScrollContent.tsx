@@ -1,0 +1,53 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useThemedStyles } from '../../context/ThemeContext';
+import { useBottomInset } from '../../hooks/device/useBottomInset';
+import type { Theme } from '../../styles/theme';
+import { spacing } from '../../styles/tokens';
+
+interface ScrollContentProps {
+  children: ReactNode;
+  /** Stays at the bottom of the screen, and above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** Leaves room under a focused field for its counter or error. */
+const FOCUSED_FIELD_CLEARANCE = 56;
+
+/** The scrolling body of a screen. It keeps the focused field above the keyboard and clears the bottom safe area. */
+export function ScrollContent({ children, footer }: ScrollContentProps): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={FOCUSED_FIELD_CLEARANCE + (footer ? footerHeight : 0)}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, !footer && { paddingBottom: spacing.gutter + bottomInset }]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          style={[styles.footerBackground, { paddingBottom: bottomInset }]}
+        >
+          <View style={styles.footer} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}
+
+function createStyles({ colors }: Theme) {
+  return StyleSheet.create({
+    content: { gap: spacing.lg, padding: spacing.gutter },
+    footerBackground: { backgroundColor: colors.background },
+    footer: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  });
+}

@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useThemedStyles } from '../../context/ThemeContext';
+import type { Theme } from '../../styles/theme';
+import { radius, spacing } from '../../styles/tokens';
+import { Button, type ButtonProps } from '../controls/Button';
+import { Text } from '../primitives/Text';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  /** Stacked above the button that closes the dialog. */
+  actions: ButtonProps[];
+  closeLabel?: string;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** A question that is open while it is mounted. It appears above sheets. */
+export function Dialog({
+  title,
+  message,
+  actions,
+  closeLabel = 'Cancel',
+  onClose,
+  children,
+}: DialogProps): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View
+          role="alertdialog"
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}
+        >
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            <Text variant="section" role="heading">
+              {title}
+            </Text>
+            {message !== undefined && <Text color="onSurfaceVariant">{message}</Text>}
+            {children}
+            <View style={styles.actions}>
+              {actions.map((action) => (
+                <Button key={action.label} isCompact {...action} />
+              ))}
+              <Button label={closeLabel} variant="secondary" isCompact onPress={onClose} />
+            </View>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+function createStyles({ colors, raisedShadow }: Theme) {
+  return StyleSheet.create({
+    scrim: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      paddingHorizontal: spacing.gutter,
+      backgroundColor: colors.scrim,
+    },
+    dialog: {
+      flexShrink: 1,
+      width: '100%',
+      maxWidth: 380,
+      borderRadius: radius.sheet,
+      backgroundColor: colors.surface,
+      boxShadow: raisedShadow,
+    },
+    content: { gap: spacing.md, padding: 20 },
+    actions: { gap: spacing.sm, marginTop: spacing.xs },
+  });
+}

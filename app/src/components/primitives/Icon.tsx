@@ -1,0 +1,17 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ReactElement } from 'react';
+import { useTheme } from '../../context/ThemeContext';
+import type { IconName } from '../../styles/icons';
+import type { ColorName } from '../../styles/theme';
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the control around it carries the label. */
+export function Icon({ name, size = 20, color = 'onSurfaceVariant' }: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return <MaterialCommunityIcons name={name} size={size} color={colors[color]} aria-hidden />;
+}

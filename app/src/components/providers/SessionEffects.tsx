@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useFailureToasts } from '../../hooks/feedback/useFailureToasts';
+import { DeletionCancelOffer } from '../account/DeletionCancelOffer';
+import { UploadRunner } from '../attachments/UploadRunner';
+import { TimeZoneOffer } from '../calendar/TimeZoneOffer';
+import { PendingInviteOpener } from '../invites/PendingInviteOpener';
+import { NotificationEffects } from '../notifications/NotificationEffects';
+
+/** What runs for as long as a user is signed in and the main screens can be navigated to. */
+export function SessionEffects(): ReactElement {
+  useFailureToasts();
+  return (
+    <>
+      <TimeZoneOffer />
+      <NotificationEffects />
+      <PendingInviteOpener />
+      <UploadRunner />
+      <DeletionCancelOffer />
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../styles/tokens';
+import { Icon } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+import { RowLayout, type RowContentProps } from './RowLayout';
+
+interface ListRowProps extends RowContentProps {
+  /** The row's current value. Screen readers announce it after the label. */
+  value?: string;
+  /** Shown in place of the plain `value` text. */
+  trailing?: ReactNode;
+  /** Without it the row is read-only and has no chevron. */
+  onPress?: () => void;
+}
+
+export function ListRow({ value, trailing, onPress, ...content }: ListRowProps): ReactElement {
+  const accessibilityLabel = [content.label, value, content.detail].filter(Boolean).join(', ');
+  const row = (
+    <RowLayout {...content}>
+      <View style={styles.trailing}>
+        {trailing ?? (
+          <Text color="onSurfaceVariant" numberOfLines={1} style={styles.value}>
+            {value}
+          </Text>
+        )}
+        {onPress && !content.isDestructive && <Icon name="chevron-right" />}
+      </View>
+    </RowLayout>
+  );
+
+  return onPress ? (
+    <Touchable label={accessibilityLabel} onPress={() => onPress()}>
+      {row}
+    </Touchable>
+  ) : (
+    <View accessible aria-label={accessibilityLabel}>
+      {row}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '58%' },
+  value: { flexShrink: 1 },
+});

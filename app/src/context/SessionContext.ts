@@ -1,0 +1,9 @@
+import { createContext } from 'react';
+import type { Session } from '../store/Session';
+import { useRequiredContext } from './useRequiredContext';
+
+export const SessionContext = createContext<Session | null>(null);
+
+export function useSession(): Session {
+  return useRequiredContext(SessionContext, 'SessionContext');
+}

@@ -1,0 +1,3 @@
+export type AttachmentRoutes = Record<never, never>;
+
+export const attachmentScreens = <></>;

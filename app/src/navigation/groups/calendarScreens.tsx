@@ -1,0 +1,3 @@
+export type CalendarRoutes = Record<never, never>;
+
+export const calendarScreens = <></>;

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { FirstRunCodeScreen } from '../../screens/auth/FirstRunCodeScreen';
+import { FirstRunProfileScreen } from '../../screens/auth/FirstRunProfileScreen';
+import { FirstRunTimeZoneScreen } from '../../screens/auth/FirstRunTimeZoneScreen';
+import { Stack } from '../Stack';
+
+export type FirstRunRoutes = {
+  FirstRunCode: undefined;
+  FirstRunProfile: { timeZone: string } | undefined;
+  FirstRunTimeZone: { timeZone: string };
+};
+
+export function renderFirstRunScreens(isEmailVerified: boolean): ReactElement {
+  return (
+    <Stack.Group>
+      {!isEmailVerified && <Stack.Screen name="FirstRunCode" component={FirstRunCodeScreen} />}
+      <Stack.Screen name="FirstRunProfile" component={FirstRunProfileScreen} />
+      <Stack.Screen name="FirstRunTimeZone" component={FirstRunTimeZoneScreen} />
+    </Stack.Group>
+  );
+}

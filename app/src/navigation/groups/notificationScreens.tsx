@@ -1,0 +1,3 @@
+export type NotificationRoutes = Record<never, never>;
+
+export const notificationScreens = <></>;

@@ -1,0 +1,3 @@
+export type ProfileRoutes = Record<never, never>;
+
+export const profileScreens = <></>;

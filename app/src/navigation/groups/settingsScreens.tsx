@@ -1,0 +1,3 @@
+export type SettingsRoutes = Record<never, never>;
+
+export const settingsScreens = <></>;

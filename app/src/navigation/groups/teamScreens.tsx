@@ -1,0 +1,3 @@
+export type TeamRoutes = Record<never, never>;
+
+export const teamScreens = <></>;

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { AuthLayout } from '../../components/auth/AuthLayout';
+import { EmailCodeForm } from '../../components/auth/EmailCodeForm';
+import { Button } from '../../components/controls/Button';
+import { useConfirmEmail } from '../../hooks/auth/useConfirmEmail';
+import { useCurrentUser } from '../../hooks/data/useCurrentUser';
+import type { StackScreenProps } from '../../navigation/routes';
+
+/** The navigator removes this screen as soon as the address is verified. */
+export function FirstRunCodeScreen({ navigation }: StackScreenProps<'FirstRunCode'>): ReactElement {
+  const { email } = useCurrentUser();
+  const confirmEmail = useConfirmEmail();
+
+  return (
+    <AuthLayout title="Verify your e-mail" subtitle={`Enter the code that we sent to ${email}.`}>
+      <EmailCodeForm email={email} submitLabel="Verify" checkCode={(code) => confirmEmail({ email, code })} />
+      <Button label="Skip for now" variant="secondary" onPress={() => navigation.replace('FirstRunProfile')} />
+    </AuthLayout>
+  );
+}
