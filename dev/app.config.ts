@@ -1,0 +1,16 @@
+import appJson from '@weeklane/app/app.json' with { type: 'json' };
+import type { ExpoConfig } from 'expo/config';
+
+/** The app's asset paths are relative to its own directory. */
+const appConfig = JSON.parse(JSON.stringify(appJson.expo).replaceAll('./assets/', '../app/assets/')) as ExpoConfig;
+
+const devConfig: ExpoConfig = {
+  ...appConfig,
+  platforms: ['ios', 'android', 'web'],
+  ios: { ...appConfig.ios, bundleIdentifier: 'app.weeklane.dev' },
+  android: { ...appConfig.android, package: 'app.weeklane.dev' },
+  web: { favicon: '../app/assets/logo.png' },
+  plugins: [...(appConfig.plugins ?? []), ['expo-build-properties', { android: { usesCleartextTraffic: true } }]],
+};
+
+export default devConfig;

@@ -1,0 +1,8 @@
+import type { AppConfig } from '@weeklane/app/src/config/appConfig';
+import { createDeviceServices } from '@weeklane/app/src/createDeviceServices';
+import type { AppServices } from '@weeklane/app/src/services/AppServices';
+
+/** On a device the dev entry uses the real native modules. */
+export function createDevDeviceServices(config: AppConfig): AppServices {
+  return createDeviceServices(config);
+}

@@ -1,0 +1,5 @@
+import type { FileServices } from '@weeklane/app/src/services/files/FileServices';
+
+export function createBrowserFileServices(): FileServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SharingServices } from '@weeklane/app/src/services/sharing/SharingServices';
+
+export function createBrowserSharingServices(): SharingServices {
+  return {};
+}

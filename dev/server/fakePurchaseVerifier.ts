@@ -1,0 +1,3 @@
+import type { PurchaseVerifier } from '@weeklane/server/plans/PurchaseVerifier';
+
+export const fakePurchaseVerifier: PurchaseVerifier = { verifyClaim: () => Promise.resolve(true) };
