@@ -1,3 +1,17 @@
-export type CalendarRoutes = Record<never, never>;
+import { EventEditorScreen } from '../../screens/calendar/EventEditorScreen';
+import { MODAL_OPTIONS, Stack } from '../Stack';
 
-export const calendarScreens = <></>;
+export type CalendarRoutes = {
+  EventEditor: { eventId: string };
+};
+
+export const calendarScreens = (
+  <Stack.Group>
+    <Stack.Screen
+      name="EventEditor"
+      component={EventEditorScreen}
+      getId={({ params }) => params.eventId}
+      options={MODAL_OPTIONS}
+    />
+  </Stack.Group>
+);
