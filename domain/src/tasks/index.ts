@@ -1,3 +1,5 @@
+export * from './deletedTasks';
+export * from './dueDates';
 export * from './taskPlacement';
 export * from './taskQueries';
 export * from './taskSchemas';
