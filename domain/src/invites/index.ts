@@ -1,1 +1,2 @@
+export * from './inviteCodes';
 export * from './inviteSchemas';

@@ -1,3 +1,12 @@
-export type TeamRoutes = Record<never, never>;
+import { BoardSettingsScreen } from '../../screens/boardSettings/BoardSettingsScreen';
+import { Stack } from '../Stack';
 
-export const teamScreens = <></>;
+export type TeamRoutes = {
+  BoardSettings: { boardId: string };
+};
+
+export const teamScreens = (
+  <Stack.Group>
+    <Stack.Screen name="BoardSettings" component={BoardSettingsScreen} />
+  </Stack.Group>
+);
