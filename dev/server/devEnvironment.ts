@@ -4,8 +4,9 @@ import type { Environment } from '@weeklane/server/config';
 import { DEFAULT_API_PORT } from '../ports';
 
 export function getDevDatabaseUrl(): string {
+  const environment: Environment = process.env;
   return (
-    process.env.DATABASE_URL || `postgres://${encodeURIComponent(userInfo().username)}@localhost:5432/weeklane_dev`
+    environment.DATABASE_URL || `postgres://${encodeURIComponent(userInfo().username)}@localhost:5432/weeklane_dev`
   );
 }
 

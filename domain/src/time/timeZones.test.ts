@@ -27,6 +27,6 @@ test.each(['America/New_York', 'Australia/Lord_Howe', 'America/Santiago', 'Pacif
       const wallClockText = new Date(toWallClockMs(epochMs, timeZone)).toISOString().slice(0, 16).replace('T', ' ');
       expect(wallClockText).toBe(formatter.format(epochMs));
     });
-    fc.assert(property, { seed: 1, numRuns: 1000, unbiased: true });
+    fc.assert(property, { seed: 1, numRuns: 1000, plugins: [fc.unbiased()] });
   },
 );
