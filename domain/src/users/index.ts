@@ -1,2 +1,3 @@
-export * from './userSchemas';
+export * from './accountErasure';
 export * from './profileWrites';
+export * from './userSchemas';

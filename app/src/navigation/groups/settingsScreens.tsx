@@ -1,3 +1,24 @@
-export type SettingsRoutes = Record<never, never>;
+import { ChangeEmailScreen } from '../../screens/account/ChangeEmailScreen';
+import { ChangePasswordScreen } from '../../screens/account/ChangePasswordScreen';
+import { VerifyEmailScreen } from '../../screens/account/VerifyEmailScreen';
+import { SettingsScreen } from '../../screens/settings/SettingsScreen';
+import { TimeZoneScreen } from '../../screens/settings/TimeZoneScreen';
+import { Stack } from '../Stack';
 
-export const settingsScreens = <></>;
+export type SettingsRoutes = {
+  Settings: undefined;
+  TimeZone: undefined;
+  VerifyEmail: undefined;
+  ChangeEmail: undefined;
+  ChangePassword: undefined;
+};
+
+export const settingsScreens = (
+  <>
+    <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="TimeZone" component={TimeZoneScreen} />
+    <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
+    <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+  </>
+);

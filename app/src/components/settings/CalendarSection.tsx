@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useAccountTime } from '../../context/TimeContext';
+import { getTimeZoneCity } from '../../services/formatting/timeZoneOptions';
+import { Section } from '../layout/Section';
+import { ListRow } from '../rows/ListRow';
+import { RowGroup } from '../rows/RowGroup';
+
+export function CalendarSection(): ReactElement {
+  const navigation = useNavigation();
+  const { timeZone } = useAccountTime();
+  return (
+    <Section label="Calendar">
+      <RowGroup>
+        <ListRow
+          icon="earth"
+          label="Time zone"
+          value={getTimeZoneCity(timeZone)}
+          onPress={() => navigation.navigate('TimeZone')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,52 @@
+import { useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { ScreenIntro } from '../../components/account/ScreenIntro';
+import { Button } from '../../components/controls/Button';
+import { PasswordField } from '../../components/forms/PasswordField';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { Text } from '../../components/primitives/Text';
+import { useChangePasswordForm } from '../../hooks/account/useChangePasswordForm';
+
+export function ChangePasswordScreen(): ReactElement {
+  const form = useChangePasswordForm();
+  const newPasswordInputRef = useRef<TextInput>(null);
+
+  return (
+    <Screen header={<StackHeader title="Password" />}>
+      <ScrollContent>
+        <ScreenIntro
+          icon="lock-outline"
+          title={form.hasPassword ? 'Change your password' : 'Set a password'}
+          message="You stay signed in here. Your other devices are signed out."
+        />
+        {form.hasPassword && (
+          <PasswordField
+            label="Current password"
+            {...form.currentPasswordField.props}
+            autoFocus
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => newPasswordInputRef.current?.focus()}
+          />
+        )}
+        <PasswordField
+          label="New password"
+          {...form.newPasswordField.props}
+          inputRef={newPasswordInputRef}
+          isNewPassword
+          autoFocus={!form.hasPassword}
+          returnKeyType="done"
+          onSubmitEditing={form.savePassword}
+        />
+        <Button label="Save password" isBusy={form.isBusy} onPress={form.savePassword} />
+        {form.hasPassword && (
+          <Text variant="detail" color="onSurfaceVariant" isCentered>
+            Don’t know your current password? Sign out, then tap “Forgot password?”.
+          </Text>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}
