@@ -1,7 +1,9 @@
-import type { FileServices } from '@weeklane/app/src/services/files/FileServices';
+import { FakeFileService } from './FakeFileService';
 
-export type FakeFileServices = FileServices;
+export interface FakeFileServices {
+  files: FakeFileService;
+}
 
 export function createFakeFileServices(): FakeFileServices {
-  return {};
+  return { files: new FakeFileService() };
 }
