@@ -1,1 +1,4 @@
+export * from './inbox';
+export * from './notificationDrafts';
 export * from './notificationSchemas';
+export * from './upcomingAlerts';

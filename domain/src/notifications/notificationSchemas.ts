@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { idSchema } from '../common/fieldSchemas';
+import { createRequiredTextSchema, idSchema } from '../common/fieldSchemas';
 
-export const MAX_NOTIFICATIONS_PER_MUTATION = 500;
+const MAX_NOTIFICATIONS_PER_MUTATION = 500;
+const MAX_PUSH_TOKEN_LENGTH = 4096;
 
 /** Holds ids and no user text, so an inbox reveals nothing about a board that its user has left. */
 export const notificationSchema = z.object({
@@ -17,6 +18,12 @@ export const notificationSchema = z.object({
   readAt: z.string().nullable(),
 });
 export type InboxNotification = z.output<typeof notificationSchema>;
+
+/** A notification that has not been delivered yet. */
+export const notificationDraftSchema = notificationSchema.omit({ createdAt: true, readAt: true });
+export type NotificationDraft = z.output<typeof notificationDraftSchema>;
+
+export const pushTokenRequestSchema = z.object({ pushToken: createRequiredTextSchema(MAX_PUSH_TOKEN_LENGTH) });
 
 export const pushPayloadSchema = notificationSchema.pick({ id: true, kind: true, boardId: true, taskId: true });
 export type PushPayload = z.output<typeof pushPayloadSchema>;

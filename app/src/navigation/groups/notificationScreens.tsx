@@ -1,3 +1,8 @@
-export type NotificationRoutes = Record<never, never>;
+import { InboxScreen } from '../../screens/notifications/InboxScreen';
+import { Stack } from '../Stack';
 
-export const notificationScreens = <></>;
+export type NotificationRoutes = {
+  Inbox: undefined;
+};
+
+export const notificationScreens = <Stack.Screen name="Inbox" component={InboxScreen} />;

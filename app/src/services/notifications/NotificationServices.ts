@@ -1,1 +1,7 @@
-export type NotificationServices = Record<never, never>;
+import type { LocalNotificationService } from './LocalNotificationService';
+import type { PushConnection, PushService } from './PushService';
+
+export interface NotificationServices {
+  localNotifications: LocalNotificationService;
+  createPushService: (connection: PushConnection) => PushService;
+}

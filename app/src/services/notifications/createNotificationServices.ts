@@ -1,5 +1,7 @@
+import { createLocalNotificationService } from './createLocalNotificationService';
 import type { NotificationServices } from './NotificationServices';
+import { createSocketPushService } from './PushService';
 
 export function createNotificationServices(): NotificationServices {
-  return {};
+  return { localNotifications: createLocalNotificationService(), createPushService: createSocketPushService };
 }

@@ -1,0 +1,33 @@
+import { taskStatusSchema, toLocalDate, type EventOccurrence, type InboxEntry } from '@weeklane/domain';
+import { STATUS_LABELS } from '../../config/taskLabels';
+import type { DateFormatter } from '../formatting/DateFormatter';
+
+export interface TextContext {
+  formatter: DateFormatter;
+  timeZone: string;
+}
+
+/** "Due tomorrow at 12:00". */
+export function describeDeadline(dueAt: string, { formatter, timeZone }: TextContext): string {
+  const date = toLocalDate(dueAt, timeZone);
+  const dayText = formatter.findRelativeDayName(date)?.toLowerCase() ?? formatter.formatShortDate(date);
+  return `Due ${dayText} at ${formatter.formatTime(dueAt)}`;
+}
+
+/** "Today, 15:00" or "Tomorrow, all day". */
+export function describeOccurrence({ allDay, start }: EventOccurrence, { formatter }: TextContext): string {
+  return allDay ? `${formatter.formatRelativeDate(start)}, all day` : formatter.formatRelativeDateTime(start);
+}
+
+/** The sentence shown with the task's title, such as "Jon O. moved this to Review". */
+export function describeInboxEntry({ notification, actor }: InboxEntry, context: TextContext): string {
+  const actorName = actor?.displayName ?? 'Someone';
+  switch (notification.kind) {
+    case 'assigned':
+      return `${actorName} assigned this to you`;
+    case 'dueSoon':
+      return notification.value === null ? 'Due soon' : describeDeadline(notification.value, context);
+    case 'statusChange':
+      return `${actorName} moved this to ${STATUS_LABELS[taskStatusSchema.parse(notification.value)]}`;
+  }
+}

@@ -1,0 +1,72 @@
+import { listDeadlinesInRange, type Deadline } from '../agenda/rangeQueries';
+import { memoizeByReference } from '../common/memoizeByReference';
+import { compareStrings } from '../common/text';
+import { listEventOccurrences, type EventOccurrence } from '../events/eventOccurrences';
+import type { CalendarEvent } from '../events/eventSchemas';
+import type { Dataset } from '../sync/Dataset';
+import { addMinutesToInstant, MINUTES_PER_HOUR } from '../time/durations';
+import { addDaysToDate, type DateRange } from '../time/localDates';
+import { toInstant, toInstantRange, toLocalDate } from '../time/timeZones';
+import { getDueSoonId, getDueSoonTime, hasOpenDeadline } from './dueSoon';
+
+/** iOS keeps at most this many pending local notifications. */
+const MAX_SCHEDULED_ALERTS = 64;
+const LOOKAHEAD_DAYS = 366;
+const ALL_DAY_REMINDER_MINUTE = 9 * MINUTES_PER_HOUR;
+
+type AlertSource =
+  | { kind: 'reminder'; triggerAt: string; occurrence: EventOccurrence }
+  | { kind: 'dueSoon'; triggerAt: string; deadline: Deadline };
+
+/** A notification that the device schedules itself. `id` is stable across syncs and restarts. */
+export type UpcomingAlert = AlertSource & { id: string };
+
+interface AlertQuery {
+  userId: string;
+  timeZone: string;
+  now: string;
+}
+
+const filterEventsWithReminder = memoizeByReference((events: readonly CalendarEvent[]) =>
+  events.filter((event) => event.reminderMin !== null),
+);
+
+function listReminders(data: Dataset, dateRange: DateRange, timeZone: string): AlertSource[] {
+  const events = filterEventsWithReminder(data.events.listAll());
+  return listEventOccurrences(events, toInstantRange(dateRange, timeZone), timeZone).flatMap((occurrence) => {
+    const { allDay, start, reminderMin } = occurrence;
+    if (reminderMin === null) {
+      return [];
+    }
+    const startInstant = allDay ? toInstant({ date: start, minuteOfDay: ALL_DAY_REMINDER_MINUTE }, timeZone) : start;
+    return [{ kind: 'reminder', triggerAt: addMinutesToInstant(startInstant, -reminderMin), occurrence }];
+  });
+}
+
+function listDueSoonAlerts(data: Dataset, dateRange: DateRange, { userId, timeZone }: AlertQuery): AlertSource[] {
+  return listDeadlinesInRange(data, dateRange, timeZone)
+    .filter(({ task, dueAt }) => hasOpenDeadline(task, userId, dueAt))
+    .map((deadline) => ({ kind: 'dueSoon', triggerAt: getDueSoonTime(deadline.dueAt), deadline }));
+}
+
+function getAlertId(source: AlertSource, userId: string): string {
+  return source.kind === 'reminder'
+    ? `reminder:${source.occurrence.key}`
+    : getDueSoonId(source.deadline.task.id, userId, source.deadline.dueAt);
+}
+
+/** Returns the earliest event reminders and due-soon alerts after `now`, which share MAX_SCHEDULED_ALERTS. */
+export function listUpcomingAlerts(data: Dataset, query: AlertQuery): UpcomingAlert[] {
+  const { userId, timeZone, now } = query;
+  const prefs = data.notificationPrefs.get(userId);
+  const today = toLocalDate(now, timeZone);
+  const dateRange = { firstDate: today, lastDate: addDaysToDate(today, LOOKAHEAD_DAYS) };
+  const reminders = prefs?.eventReminder ? listReminders(data, dateRange, timeZone) : [];
+  const dueSoonAlerts = prefs?.dueSoon ? listDueSoonAlerts(data, dateRange, query) : [];
+
+  return [...reminders, ...dueSoonAlerts]
+    .filter(({ triggerAt }) => triggerAt > now)
+    .sort((left, right) => compareStrings(left.triggerAt, right.triggerAt))
+    .slice(0, MAX_SCHEDULED_ALERTS)
+    .map((source) => ({ ...source, id: getAlertId(source, userId) }));
+}
