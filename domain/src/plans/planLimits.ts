@@ -1,6 +1,7 @@
 import { DomainError } from '../common/DomainError';
 import type { Dataset } from '../sync/Dataset';
-import type { Plan, User } from '../users/userSchemas';
+import type { Plan } from '../users/userSchemas';
+import type { Subscription } from './planSchemas';
 
 export const BYTES_PER_MEGABYTE = 1_000_000;
 
@@ -34,10 +35,13 @@ const LIMIT_NAMES_BY_CODE = {
 } as const;
 
 export type PlanLimitCode = keyof typeof LIMIT_NAMES_BY_CODE;
-export type Subscription = Pick<User, 'plan' | 'proExpiresAt'>;
 
 export function isPlanLimitCode(code: string): code is PlanLimitCode {
   return code in LIMIT_NAMES_BY_CODE;
+}
+
+export function isSameSubscription(left: Subscription, right: Subscription): boolean {
+  return left.plan === right.plan && left.proExpiresAt === right.proExpiresAt;
 }
 
 /** Pro without `proExpiresAt` never lapses. */

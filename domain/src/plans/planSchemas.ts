@@ -1,8 +1,11 @@
 import { z } from 'zod';
 import { createTextSchema, instantSchema } from '../common/fieldSchemas';
-import { planSchema } from '../users/userSchemas';
+import { planSchema, userSchema } from '../users/userSchemas';
 
 const MAX_RECEIPT_LENGTH = 100_000;
+
+export const subscriptionSchema = userSchema.pick({ plan: true, proExpiresAt: true });
+export type Subscription = z.output<typeof subscriptionSchema>;
 
 export const planClaimSchema = z.object({
   plan: planSchema,

@@ -1,1 +1,2 @@
-export {};
+export * from './completions';
+export * from './teamMembers';

@@ -1,10 +1,29 @@
-import type { DomainError } from '@weeklane/domain';
+import { useNavigation } from '@react-navigation/native';
+import { isPlanLimitCode, type DomainError } from '@weeklane/domain';
 import { useCallback } from 'react';
+import { Keyboard } from 'react-native';
 import { getErrorMessage } from '../../config/errorMessages';
 import { useShowToast } from '../../context/ToastContext';
 
-/** Returns a stable function that tells the user why an action was rejected. */
-export function useShowError(): (error: DomainError) => void {
+interface ShowErrorOptions {
+  /** True when the exceeded limit belongs to the plan of a board owner other than the user. */
+  isOwnerLimit?: boolean;
+}
+
+/** Returns a stable function that tells the user why an action was rejected. A plan limit opens the Paywall. */
+export function useShowError(): (error: Pick<DomainError, 'code'>, options?: ShowErrorOptions) => void {
+  const navigation = useNavigation();
   const showToast = useShowToast();
-  return useCallback((error) => showToast({ message: getErrorMessage(error.code) }), [showToast]);
+
+  return useCallback(
+    ({ code }, { isOwnerLimit } = {}) => {
+      if (isPlanLimitCode(code)) {
+        Keyboard.dismiss();
+        navigation.navigate('Paywall', { limitCode: code, isOwnerLimit });
+      } else {
+        showToast({ message: getErrorMessage(code) });
+      }
+    },
+    [navigation, showToast],
+  );
 }

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useThemedStyles } from '../../context/ThemeContext';
+import { useCompletionSummary } from '../../hooks/profile/useCompletionSummary';
+import type { Theme } from '../../styles/theme';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../../styles/tokens';
+import { Text } from '../primitives/Text';
+import { CompletionChart } from './CompletionChart';
+
+function PeriodCount({ label, taskCount }: { label: string; taskCount: number }): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View accessible aria-label={`${label}, ${taskCount} completed`} style={styles.period}>
+      <Text variant="title" isCentered isTabular maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        {taskCount}
+      </Text>
+      <Text variant="detail" color="onSurfaceVariant" isCentered>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function CompletionStats(): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  const summary = useCompletionSummary();
+  return (
+    <View style={styles.stats}>
+      <Text variant="label" color="onSurfaceVariant" role="heading" isCentered>
+        Completed tasks
+      </Text>
+      <View style={styles.periods}>
+        <PeriodCount label="Last 7 days" taskCount={summary.last7DaysCount} />
+        <View style={styles.divider} />
+        <PeriodCount label="Last 30 days" taskCount={summary.last30DaysCount} />
+        <View style={styles.divider} />
+        <PeriodCount label="All time" taskCount={summary.allTimeCount} />
+      </View>
+      {summary.allTimeCount > 0 ? (
+        <CompletionChart days={summary.days} />
+      ) : (
+        <Text variant="detail" color="onSurfaceVariant" isCentered>
+          Move a task to Done to start your chart.
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function createStyles({ colors }: Theme) {
+  return StyleSheet.create({
+    stats: { gap: spacing.xs },
+    periods: { flexDirection: 'row', marginBottom: spacing.sm },
+    period: { flex: 1, paddingHorizontal: spacing.xs },
+    divider: { width: 1, marginVertical: spacing.xs, backgroundColor: colors.outline },
+  });
+}

@@ -1,0 +1,76 @@
+import { FlashList } from '@shopify/flash-list';
+import { listTeamMembers, type TeamMember } from '@weeklane/domain';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSession } from '../../context/SessionContext';
+import { useTheme } from '../../context/ThemeContext';
+import { useData } from '../../hooks/data/useData';
+import { formatCount } from '../../services/formatting/formatCount';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../../styles/tokens';
+import { Section } from '../layout/Section';
+import { Avatar } from '../primitives/Avatar';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+import { ListRow } from '../rows/ListRow';
+import { RowGroup } from '../rows/RowGroup';
+import { TeamMemberSheet } from './TeamMemberSheet';
+
+function TeamMemberButton({ member, onPress }: { member: TeamMember; onPress: () => void }): ReactElement {
+  const label = `${member.displayName}, ${formatCount(member.sharedBoardCount, 'board')} in common`;
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.member}>
+      <Avatar person={member} size={44} />
+      <Text
+        variant="detail"
+        isCentered
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.name}
+      >
+        {member.displayName}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TeamSection(): ReactElement {
+  const { card } = useTheme();
+  const { userId } = useSession();
+  const members = useData((data) => listTeamMembers(data, userId));
+  const [selectedMember, setSelectedMember] = useState<TeamMember | null>(null);
+
+  return (
+    <>
+      {members.length > 0 ? (
+        <Section label="Team" trailingLabel={formatCount(members.length, 'person', 'people')}>
+          <View style={card}>
+            <FlashList
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              maintainVisibleContentPosition={{ disabled: true }}
+              data={members}
+              keyExtractor={(member) => member.userId}
+              renderItem={({ item }) => <TeamMemberButton member={item} onPress={() => setSelectedMember(item)} />}
+            />
+          </View>
+        </Section>
+      ) : (
+        <Section label="Team">
+          <RowGroup>
+            <ListRow
+              icon="account-multiple-outline"
+              label="Just you so far"
+              detail="Invite someone to a board and they’ll appear here."
+            />
+          </RowGroup>
+        </Section>
+      )}
+      {selectedMember && <TeamMemberSheet member={selectedMember} onClose={() => setSelectedMember(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  member: { width: 76, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.md },
+  name: { alignSelf: 'stretch', paddingHorizontal: spacing.xs },
+});

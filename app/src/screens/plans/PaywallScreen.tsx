@@ -1,0 +1,35 @@
+import { useState, type ReactElement } from 'react';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { PaywallActions } from '../../components/plans/PaywallActions';
+import { getPaywallHeadline } from '../../components/plans/paywallHeadlines';
+import { PaywallHero } from '../../components/plans/PaywallHero';
+import { PlanComparison } from '../../components/plans/PlanComparison';
+import { useBilling } from '../../hooks/plans/useBilling';
+import { useCurrentPlan } from '../../hooks/plans/useCurrentPlan';
+import type { StackScreenProps } from '../../navigation/routes';
+
+export function PaywallScreen({ route }: StackScreenProps<'Paywall'>): ReactElement {
+  const { plan, description } = useCurrentPlan();
+  const billing = useBilling();
+  const [initialPlan] = useState(plan);
+  // The limit in the route was met under `initialPlan`, and no longer applies after a plan change.
+  const limitCode = plan === initialPlan ? route.params?.limitCode : undefined;
+  // The size of one file is limited by the uploader's plan on every board.
+  const isOwnerLimit = route.params?.isOwnerLimit === true && limitCode !== 'attachment_size_limit';
+  const hasActivatedPro = billing.state.status === 'completed' && billing.state.plan === 'pro';
+  const isUpgradeOffered = plan === 'free' && !hasActivatedPro && !isOwnerLimit;
+
+  return (
+    <Screen header={<StackHeader title="Plans" subtitle={description} isModal />}>
+      <ScrollContent footer={<PaywallActions billing={billing} isUpgradeOffered={isUpgradeOffered} />}>
+        <PaywallHero
+          icon={hasActivatedPro ? 'check-bold' : 'star-four-points'}
+          {...getPaywallHeadline({ plan, billingState: billing.state, limitCode, isOwnerLimit })}
+        />
+        <PlanComparison currentPlan={plan} />
+      </ScrollContent>
+    </Screen>
+  );
+}
