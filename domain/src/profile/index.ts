@@ -1,2 +1,3 @@
+export * from './avatarSchemas';
 export * from './completions';
 export * from './teamMembers';

@@ -34,6 +34,7 @@ interface Tables extends SyncedTables {
   };
   attemptCounters: { keyHash: string; attemptCount: number; expiresAt: string };
   invites: Invite;
+  avatars: { id: string; userId: string; content: Buffer };
 }
 
 /** The connection pool or one transaction. */

@@ -4,8 +4,8 @@ import { useThemedStyles } from '../../context/ThemeContext';
 import { useCurrentUser } from '../../hooks/data/useCurrentUser';
 import type { Theme } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
-import { Avatar } from '../primitives/Avatar';
 import { Text } from '../primitives/Text';
+import { AvatarButton } from './AvatarButton';
 
 export function ProfileCard({ children }: { children: ReactNode }): ReactElement {
   const styles = useThemedStyles(createStyles);
@@ -13,7 +13,7 @@ export function ProfileCard({ children }: { children: ReactNode }): ReactElement
   return (
     <View style={styles.card}>
       <View>
-        <Avatar person={user} size={80} />
+        <AvatarButton />
         <Text variant="section" isCentered style={styles.name}>
           {user.displayName}
         </Text>

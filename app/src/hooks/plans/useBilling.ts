@@ -35,7 +35,9 @@ export function useBilling(): Billing {
   }
 
   const { startRequest } = useRequest(({ code }) =>
-    setState((previous) => (previous.status === 'busy' ? { ...previous, status: 'failed', errorCode: code } : previous)),
+    setState((previous) =>
+      previous.status === 'busy' ? { ...previous, status: 'failed', errorCode: code } : previous,
+    ),
   );
 
   function startAction(action: BillingAction, requestClaim: () => Promise<PlanClaim>): void {

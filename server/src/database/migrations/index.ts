@@ -6,6 +6,7 @@ import { TASKS_SCRIPT } from './005_tasks';
 import { ATTACHMENTS_SCRIPT } from './006_attachments';
 import { NOTIFICATIONS_SCRIPT } from './007_notifications';
 import { INVITES_SCRIPT } from './008_invites';
+import { AVATARS_SCRIPT } from './009_avatars';
 
 /** Applied in name order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -17,4 +18,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   '006_attachments': ATTACHMENTS_SCRIPT,
   '007_notifications': NOTIFICATIONS_SCRIPT,
   '008_invites': INVITES_SCRIPT,
+  '009_avatars': AVATARS_SCRIPT,
 };
