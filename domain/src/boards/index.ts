@@ -1,4 +1,7 @@
+export * from './boardColumns';
 export * from './boardSchemas';
 export * from './boardSummaries';
+export * from './cardMoves';
 export * from './members';
 export * from './permissions';
+export * from './taskFilter';

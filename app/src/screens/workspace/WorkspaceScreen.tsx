@@ -1,12 +1,19 @@
 import type { ReactElement } from 'react';
-import { Skeleton } from '../../components/feedback/Skeleton';
+import { MissingContentScreen } from '../../components/feedback/MissingContentScreen';
 import { Screen } from '../../components/layout/Screen';
-import { StackHeader } from '../../components/layout/StackHeader';
+import { KanbanBoard } from '../../components/workspace/KanbanBoard';
+import { WorkspaceHeader } from '../../components/workspace/WorkspaceHeader';
+import { useData } from '../../hooks/data/useData';
+import type { StackScreenProps } from '../../navigation/routes';
 
-export function WorkspaceScreen(): ReactElement {
+export function WorkspaceScreen({ route }: StackScreenProps<'Workspace'>): ReactElement {
+  const board = useData((data) => data.boards.get(route.params.boardId));
+  if (!board) {
+    return <MissingContentScreen kind="Board" />;
+  }
   return (
-    <Screen header={<StackHeader title="Board" />}>
-      <Skeleton />
+    <Screen header={<WorkspaceHeader board={board} />}>
+      <KanbanBoard board={board} />
     </Screen>
   );
 }

@@ -1,0 +1,88 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { isTaskOverdue, type Task, type TaskStatus } from '@weeklane/domain';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useNow } from '../../../context/TimeContext';
+import type { DragState } from '../../../hooks/workspace/drag/DragSession';
+import type { DragControls } from '../../../hooks/workspace/drag/useCardDrag';
+import { useColumnList } from '../../../hooks/workspace/drag/useColumnList';
+import { useDragGesture } from '../../../hooks/workspace/drag/useDragGesture';
+import { listMoveActions, type MoveActionHandler } from '../../../hooks/workspace/useMoveActions';
+import { CardCell } from '../cards/CardCell';
+import { DropPlaceholder } from '../cards/DropPlaceholder';
+import { TaskCard } from '../cards/TaskCard';
+
+interface CardListProps {
+  status: TaskStatus;
+  tasks: Task[];
+  isReadOnly: boolean;
+  /** Keeps the end at which new tasks appear in view. */
+  hasComposer: boolean;
+  dragState: DragState | null;
+  dragControls: DragControls;
+  onMoveAction: MoveActionHandler;
+  footer: ReactNode;
+}
+
+/** FlashList would otherwise scroll to follow the first visible card when a drag reorders it. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+export function CardList(props: CardListProps): ReactElement {
+  const { status, tasks, isReadOnly, hasComposer, dragState, dragControls, onMoveAction, footer } = props;
+  const now = useNow();
+  const gesture = useDragGesture(status, dragControls, !isReadOnly);
+  const { listRef, setContentHeight } = useColumnList(status, tasks, dragControls);
+  const draggedTaskId = dragState?.task.id;
+  const placeholderHeight = dragState?.cardHeight;
+
+  // Depends on `tasks`, because FlashList does not call an unchanged renderItem when only an item's index changes.
+  const renderCard = useCallback(
+    ({ item: task, index }: ListRenderItemInfo<Task>) =>
+      task.id === draggedTaskId ? (
+        <DropPlaceholder height={placeholderHeight} />
+      ) : (
+        <TaskCard
+          task={task}
+          isOverdue={isTaskOverdue(task, now)}
+          moveActions={isReadOnly ? [] : listMoveActions(task, index, tasks.length)}
+          onMoveAction={onMoveAction}
+        />
+      ),
+    [tasks, draggedTaskId, placeholderHeight, now, isReadOnly, onMoveAction],
+  );
+
+  function scrollToNewTasks(): void {
+    if (hasComposer && status === 'done') {
+      listRef.current?.scrollToTop();
+    } else if (hasComposer) {
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    }
+  }
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="manipulation">
+      <View style={styles.viewport} onLayout={scrollToNewTasks}>
+        <FlashList
+          ref={listRef}
+          data={tasks}
+          keyExtractor={(task) => task.id}
+          renderItem={renderCard}
+          CellRendererComponent={CardCell}
+          ListFooterComponent={<>{footer}</>}
+          maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+          scrollEnabled={dragState === null}
+          keyboardShouldPersistTaps="handled"
+          onContentSizeChange={(_, height) => {
+            setContentHeight(height);
+            scrollToNewTasks();
+          }}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1 },
+});

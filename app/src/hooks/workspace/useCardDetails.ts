@@ -1,0 +1,27 @@
+import { findMember, getChecklistProgress, toLocalDateTime, type Member, type Task } from '@weeklane/domain';
+import { useAccountTime } from '../../context/TimeContext';
+import { useData } from '../data/useData';
+
+export interface CardDetails {
+  assignee: Member | undefined;
+  /** "Today", "Thu" or "8 Jan". */
+  dueText: string | null;
+  /** "2/5". */
+  checklistText: string | null;
+  isChecklistComplete: boolean;
+}
+
+export function useCardDetails({ id, boardId, assigneeId, dueAt }: Task): CardDetails {
+  const { formatter, timeZone } = useAccountTime();
+  const { assignee, doneCount, itemCount } = useData((data) => ({
+    assignee: findMember(data, boardId, assigneeId),
+    ...getChecklistProgress(data, id),
+  }));
+
+  return {
+    assignee,
+    dueText: dueAt && formatter.formatRelativeDate(toLocalDateTime(dueAt, timeZone).date),
+    checklistText: itemCount > 0 ? `${doneCount}/${itemCount}` : null,
+    isChecklistComplete: doneCount === itemCount,
+  };
+}
