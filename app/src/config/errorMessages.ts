@@ -32,6 +32,20 @@ const ERROR_MESSAGES: Record<string, string> = {
   member_limit: 'The board has as many members as its owner’s plan allows.',
   attachment_size_limit: 'The file is larger than your plan allows.',
   storage_limit: 'The board owner’s storage is full.',
+
+  camera_denied: 'Weeklane isn’t allowed to use the camera. You can allow it in your phone’s settings.',
+  camera_unavailable: 'The camera isn’t available right now.',
+  file_unreadable: 'That file couldn’t be read. Try another one.',
+  file_unwritable: 'The file couldn’t be saved. Free up some space on your phone and try again.',
+  file_unopenable: 'No app on your phone could open that file.',
+  download_failed: 'The file couldn’t be downloaded. Please try again.',
+
+  purchase_failed: 'The store reported a problem. Check your payment method and try again.',
+  purchase_not_verified: 'We couldn’t confirm it with the store. Try Restore purchases in a moment.',
+  invalid_avatar: 'That photo can’t be used. Choose another one.',
+
+  owned_boards_changed: 'You still own a board that wasn’t in the list. Check the list, then try again.',
+  account_deletion_pending: 'That person is deleting their account, so they can’t own a board.',
 };
 
 /** Maps the code of a DomainError to the user's words. */

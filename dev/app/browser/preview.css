@@ -15,3 +15,18 @@ textarea,
 [tabindex]:not([role]) {
   outline: none;
 }
+
+/* A multiline input grows with its text, as it does on iOS and Android. */
+textarea {
+  field-sizing: content;
+}
+
+/* react-native-web ignores snapToInterval. */
+[data-testid='column-pager'] {
+  scroll-snap-type: x mandatory;
+}
+
+[data-testid='column-pager'] > * > * {
+  scroll-snap-align: center;
+  scroll-snap-stop: always;
+}

@@ -66,6 +66,9 @@ export function transferOwnership(
   }
   const previousOwner = requireCurrentMember(data, boardId, actorId);
   const nextOwner = requireCurrentMember(data, boardId, userId);
+  if (data.users.get(userId)?.deletionRequestedAt) {
+    throw new DomainError(409, 'account_deletion_pending', `userId=${userId} has requested account deletion`);
+  }
   if (!board.archived) {
     assertCanOwnAnotherBoard(data, userId, now);
   }

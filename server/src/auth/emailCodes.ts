@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { codeRequestSchema, EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MINUTES } from '@weeklane/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database/schema';
-import { enqueueJob, type Job } from '../jobs/Job';
+import { enqueueJob, removeFlaggedJobs, type Job } from '../jobs/Job';
 import type { MailMessage } from '../mail/Mailer';
 import { checkLimitedGuess, recordAttempt, type AttemptLimit } from './attemptLimits';
 import { hashSecret, verifySecret } from './secrets';
@@ -10,6 +10,10 @@ import { hashSecret, verifySecret } from './secrets';
 const MAX_ATTEMPTS_PER_CODE = 5;
 const CODE_REQUEST_LIMIT: AttemptLimit = { name: 'codeRequestsPerAddress', maxCount: 5, windowMinutes: 15 };
 const CODE_FAILURE_LIMIT: AttemptLimit = { name: 'codeFailuresPerAddress', maxCount: 20, windowMinutes: 360 };
+
+function getRecipientFlag(email: string): string {
+  return `recipient:${email}`;
+}
 
 function buildCodeMessage(email: string, code: string): MailMessage {
   return {
@@ -28,6 +32,7 @@ export const sendEmailCodeJob: Job<{ email: string }> = {
   name: 'sendEmailCode',
   payloadSchema: codeRequestSchema,
   maxAttempts: 7,
+  listFlags: ({ email }) => [getRecipientFlag(email)],
   async run({ database, mailer }, { email }) {
     const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
     const { id } = await database
@@ -51,6 +56,12 @@ export const sendEmailCodeJob: Job<{ email: string }> = {
 export async function requestEmailCode(database: Database, email: string): Promise<void> {
   await recordAttempt(database, CODE_REQUEST_LIMIT, email);
   await enqueueJob(database, sendEmailCodeJob, { email });
+}
+
+/** Also removes the jobs that would send a code to `email`. */
+export async function deleteEmailCodes(database: Database, email: string): Promise<void> {
+  await removeFlaggedJobs(database, getRecipientFlag(email));
+  await database.deleteFrom('emailCodes').where('email', '=', email).execute();
 }
 
 /** Uses up one attempt of every valid code of the address before it compares any of them. */

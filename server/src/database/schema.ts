@@ -12,6 +12,7 @@ interface Tables extends SyncedTables {
   users: SyncedTables['users'] & { passwordHash: string | null };
   events: SyncedTables['events'] & RestorableColumns;
   tasks: SyncedTables['tasks'] & RestorableColumns;
+  notifications: SyncedTables['notifications'] & { emailedAt: string | null };
   scopes: { id: string; version: number };
   syncEpoch: { epoch: string };
   tombstones: { collection: Collection; id: string; scopeId: string; version: number };

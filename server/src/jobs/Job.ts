@@ -10,6 +10,8 @@ export interface Job<Payload> {
   /** A crontab schedule in UTC, for a job that also runs periodically. */
   schedule?: string;
   maxAttempts?: number;
+  /** Labels by which removeFlaggedJobs finds the job while it waits or after it has failed. */
+  listFlags?(payload: Payload): string[];
   run(context: ServerContext, payload: Payload): Promise<void>;
 }
 
@@ -32,7 +34,15 @@ export async function enqueueJob<Payload>(
       ${JSON.stringify(payload)}::json,
       run_at => ${options.runAt ?? null}::timestamptz,
       job_key => ${options.jobKey ?? null}::text,
-      max_attempts => ${job.maxAttempts ?? null}::integer
+      max_attempts => ${job.maxAttempts ?? null}::integer,
+      flags => ${job.listFlags?.(payload) ?? null}::text[]
     )
+  `.execute(database);
+}
+
+/** Skips a job that is running. */
+export async function removeFlaggedJobs(database: Database, flag: string): Promise<void> {
+  await sql`
+    select from graphile_worker.complete_jobs(array(select id from graphile_worker.jobs where flags ? ${flag}))
   `.execute(database);
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useFailureToasts } from '../../hooks/feedback/useFailureToasts';
 import { DeletionCancelOffer } from '../account/DeletionCancelOffer';
 import { UploadRunner } from '../attachments/UploadRunner';
-import { TimeZoneOffer } from '../calendar/TimeZoneOffer';
 import { PendingInviteOpener } from '../invites/PendingInviteOpener';
 import { NotificationEffects } from '../notifications/NotificationEffects';
 
@@ -11,7 +10,6 @@ export function SessionEffects(): ReactElement {
   useFailureToasts();
   return (
     <>
-      <TimeZoneOffer />
       <NotificationEffects />
       <PendingInviteOpener />
       <UploadRunner />

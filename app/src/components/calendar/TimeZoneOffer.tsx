@@ -1,3 +1,0 @@
-export function TimeZoneOffer(): null {
-  return null;
-}
