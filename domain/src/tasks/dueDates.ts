@@ -2,7 +2,7 @@ import { MINUTES_PER_HOUR } from '../time/durations';
 import { addDaysToDate, getWeekRange, type LocalDate } from '../time/localDates';
 import { toLocalDateTime, type LocalDateTime } from '../time/timeZones';
 
-export const DEFAULT_DUE_MINUTE_OF_DAY = 17 * MINUTES_PER_HOUR;
+const DEFAULT_DUE_MINUTE_OF_DAY = 17 * MINUTES_PER_HOUR;
 
 /** On a Monday it returns the Monday a week later. */
 export function getNextMonday(today: LocalDate): LocalDate {

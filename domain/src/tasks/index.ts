@@ -1,5 +1,6 @@
 export * from './deletedTasks';
 export * from './dueDates';
+export * from './listActivities';
 export * from './taskPlacement';
 export * from './taskQueries';
 export * from './taskSchemas';

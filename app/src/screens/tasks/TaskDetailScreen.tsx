@@ -1,12 +1,51 @@
 import type { ReactElement } from 'react';
-import { Skeleton } from '../../components/feedback/Skeleton';
+import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useAnimatedRef } from 'react-native-reanimated';
+import { ActivitySection } from '../../components/activity/ActivitySection';
+import { AttachmentSection } from '../../components/attachments/AttachmentSection';
+import { ChecklistSection } from '../../components/checklist/ChecklistSection';
+import { Banner } from '../../components/feedback/Banner';
+import { MissingContentScreen } from '../../components/feedback/MissingContentScreen';
 import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { TaskDescription } from '../../components/taskDetail/TaskDescription';
+import { TaskFields } from '../../components/taskDetail/TaskFields';
+import { TaskMenuButton } from '../../components/taskDetail/TaskMenuButton';
+import { TaskTitle } from '../../components/taskDetail/TaskTitle';
+import { useData } from '../../hooks/data/useData';
+import type { StackScreenProps } from '../../navigation/routes';
 
-export function TaskDetailScreen(): ReactElement {
+export function TaskDetailScreen({ route }: StackScreenProps<'TaskDetail'>): ReactElement {
+  const board = useData((data) => data.boards.get(route.params.boardId));
+  const task = useData((data) => data.tasks.get(route.params.taskId));
+  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
+  if (!board || !task) {
+    return <MissingContentScreen kind={board ? 'Task' : 'Board'} />;
+  }
+
+  const sectionProps = { task, isReadOnly: board.archived };
   return (
-    <Screen header={<StackHeader title="Task" />}>
-      <Skeleton />
+    <Screen header={<StackHeader title="Task" subtitle={board.name} action={<TaskMenuButton {...sectionProps} />} />}>
+      <ScrollContent scrollRef={scrollRef}>
+        {board.archived && (
+          <Banner
+            tone="neutral"
+            icon="archive-outline"
+            title="This board is archived"
+            message="Its tasks can be read, but not changed."
+          />
+        )}
+        <View>
+          <TaskTitle {...sectionProps} />
+          <TaskDescription {...sectionProps} />
+          <TaskFields {...sectionProps} />
+        </View>
+        <ChecklistSection {...sectionProps} scrollRef={scrollRef} />
+        <AttachmentSection {...sectionProps} />
+        <ActivitySection task={task} />
+      </ScrollContent>
     </Screen>
   );
 }

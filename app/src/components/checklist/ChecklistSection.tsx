@@ -1,0 +1,49 @@
+import { getChecklistProgress, sortByPosition } from '@weeklane/domain';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useScrollOffset } from 'react-native-reanimated';
+import { useTheme } from '../../context/ThemeContext';
+import type { ScrollRef } from '../../hooks/checklist/useChecklistDrag';
+import { useData } from '../../hooks/data/useData';
+import { Section } from '../layout/Section';
+import type { TaskSectionProps } from '../taskDetail/TaskSectionProps';
+import { ChecklistComposer } from './ChecklistComposer';
+import { ChecklistProgressBar } from './ChecklistProgressBar';
+import { ChecklistRows } from './ChecklistRows';
+
+interface ChecklistSectionProps extends TaskSectionProps {
+  /** The scroll view that holds the section. */
+  scrollRef: ScrollRef;
+}
+
+export function ChecklistSection({ task, isReadOnly, scrollRef }: ChecklistSectionProps): ReactElement | null {
+  const { card } = useTheme();
+  const items = useData((data) => sortByPosition(data.checklistItems.listBy('taskId', task.id)));
+  const progress = useData((data) => getChecklistProgress(data, task.id));
+  const scrollY = useScrollOffset(scrollRef);
+  const [dragCount, setDragCount] = useState(0);
+  const hasItems = items.length > 0;
+  if (isReadOnly && !hasItems) {
+    return null;
+  }
+
+  return (
+    <Section label="Checklist" trailingLabel={hasItems ? `${progress.doneCount}/${progress.itemCount}` : undefined}>
+      {hasItems && <ChecklistProgressBar {...progress} />}
+      <View style={card}>
+        {hasItems && (
+          <ChecklistRows
+            key={dragCount}
+            task={task}
+            items={items}
+            isReadOnly={isReadOnly}
+            scrollRef={scrollRef}
+            scrollY={scrollY}
+            onDragEnd={() => setDragCount(dragCount + 1)}
+          />
+        )}
+        {!isReadOnly && <ChecklistComposer task={task} hasDivider={hasItems} scrollRef={scrollRef} />}
+      </View>
+    </Section>
+  );
+}

@@ -1,0 +1,113 @@
+import { findMember, isTaskOverdue, TASK_STATUSES, type Member } from '@weeklane/domain';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PRIORITY_BADGES, STATUS_LABELS } from '../../config/taskLabels';
+import { useAccountTime, useNow } from '../../context/TimeContext';
+import { useData } from '../../hooks/data/useData';
+import { useTaskActions } from '../../hooks/tasks/useTaskActions';
+import { spacing } from '../../styles/tokens';
+import { SegmentedControl } from '../controls/SegmentedControl';
+import { Avatar } from '../primitives/Avatar';
+import { Text } from '../primitives/Text';
+import { ListRow } from '../rows/ListRow';
+import { RowGroup } from '../rows/RowGroup';
+import { AssigneeSheet } from '../tasks/AssigneeSheet';
+import { DueDateSheet } from '../tasks/DueDateSheet';
+import { PriorityPill } from '../tasks/PriorityPill';
+import { PrioritySheet } from '../tasks/PrioritySheet';
+import type { TaskSectionProps } from './TaskSectionProps';
+
+type SheetName = 'assignee' | 'dueDate' | 'priority';
+
+const STATUS_OPTIONS = TASK_STATUSES.map((status) => ({ value: status, label: STATUS_LABELS[status] }));
+
+function AssigneeValue({ assignee }: { assignee: Member }): ReactElement {
+  return (
+    <>
+      <Avatar person={assignee} />
+      <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+        {assignee.displayName}
+      </Text>
+    </>
+  );
+}
+
+function DueValue({ text, isOverdue }: { text: string; isOverdue: boolean }): ReactElement {
+  return (
+    <View style={styles.dueValue}>
+      <Text variant="bodyStrong" color={isOverdue ? 'danger' : 'onSurface'} isTabular>
+        {text}
+      </Text>
+      {isOverdue && (
+        <Text variant="caption" color="danger">
+          Overdue
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function TaskFields({ task, isReadOnly }: TaskSectionProps): ReactElement {
+  const { formatter } = useAccountTime();
+  const { setStatus } = useTaskActions(task);
+  const assignee = useData((data) => findMember(data, task.boardId, task.assigneeId));
+  const [openSheetName, setOpenSheetName] = useState<SheetName | null>(null);
+  const isOverdue = isTaskOverdue(task, useNow());
+  const dueText = task.dueAt ? formatter.formatRelativeDateTime(task.dueAt) : 'No date';
+  const sheetProps = { task, onClose: () => setOpenSheetName(null) };
+
+  function createPressHandler(sheetName: SheetName): (() => void) | undefined {
+    return isReadOnly ? undefined : () => setOpenSheetName(sheetName);
+  }
+
+  return (
+    <View style={styles.fields}>
+      <SegmentedControl
+        label="Status"
+        options={STATUS_OPTIONS}
+        value={task.status}
+        isDisabled={isReadOnly}
+        onChange={setStatus}
+      />
+      <RowGroup>
+        <ListRow
+          label="Assignee"
+          icon="account-outline"
+          value={assignee?.displayName ?? 'Unassigned'}
+          trailing={assignee && <AssigneeValue assignee={assignee} />}
+          onPress={createPressHandler('assignee')}
+        />
+        <ListRow
+          label="Due"
+          icon="calendar"
+          value={isOverdue ? `${dueText}, overdue` : dueText}
+          trailing={task.dueAt && <DueValue text={dueText} isOverdue={isOverdue} />}
+          onPress={createPressHandler('dueDate')}
+        />
+        <ListRow
+          label="Priority"
+          icon="flag-outline"
+          value={PRIORITY_BADGES[task.priority].label}
+          trailing={<PriorityPill priority={task.priority} />}
+          onPress={createPressHandler('priority')}
+        />
+        {task.completedAt && (
+          <ListRow
+            label="Completed"
+            icon="check-circle-outline"
+            value={formatter.formatRelativeDateTime(task.completedAt)}
+          />
+        )}
+      </RowGroup>
+      {openSheetName === 'assignee' && <AssigneeSheet {...sheetProps} />}
+      {openSheetName === 'dueDate' && <DueDateSheet {...sheetProps} />}
+      {openSheetName === 'priority' && <PrioritySheet {...sheetProps} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.sm, marginTop: spacing.sm },
+  name: { flexShrink: 1 },
+  dueValue: { flexShrink: 1, alignItems: 'flex-end' },
+});

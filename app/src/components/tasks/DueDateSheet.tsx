@@ -1,0 +1,103 @@
+import {
+  addDaysToDate,
+  getInitialDueDateTime,
+  getNextMonday,
+  toInstant,
+  type LocalDate,
+  type LocalDateTime,
+} from '@weeklane/domain';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useServices } from '../../context/ServicesContext';
+import { useAccountTime } from '../../context/TimeContext';
+import { useTaskActions } from '../../hooks/tasks/useTaskActions';
+import type { DateTimePickerProps } from '../../services/device/DateTimePickerProps';
+import type { IconName } from '../../styles/icons';
+import { Button } from '../controls/Button';
+import { Sheet } from '../overlays/Sheet';
+import { ListRow } from '../rows/ListRow';
+import { OptionRow } from '../rows/OptionRow';
+import { RowGroup } from '../rows/RowGroup';
+import type { TaskSheetProps } from './TaskSheetProps';
+
+function listPresets(today: LocalDate): { label: string; icon: IconName; date: LocalDate }[] {
+  return [
+    { label: 'Today', icon: 'calendar-today', date: today },
+    { label: 'Tomorrow', icon: 'weather-sunset-up', date: addDaysToDate(today, 1) },
+    { label: 'Next Monday', icon: 'calendar-arrow-right', date: getNextMonday(today) },
+  ];
+}
+
+/** A preset keeps the task's time of day and closes the sheet. The date and time pickers leave it open. */
+export function DueDateSheet({ task, onClose }: TaskSheetProps): ReactElement {
+  const { DateTimePicker } = useServices();
+  const { today, timeZone, formatter } = useAccountTime();
+  const { updateTask } = useTaskActions(task);
+  const [pickerMode, setPickerMode] = useState<DateTimePickerProps['mode'] | null>(null);
+  const hasDueDate = task.dueAt !== null;
+  const dueDateTime = getInitialDueDateTime(task.dueAt, today, timeZone);
+
+  function saveDueDate(dateTime: LocalDateTime | null): void {
+    const dueAt = dateTime && toInstant(dateTime, timeZone);
+    if (dueAt !== task.dueAt) {
+      updateTask({ dueAt });
+    }
+  }
+
+  function saveDueDateAndClose(dateTime: LocalDateTime | null): void {
+    onClose();
+    saveDueDate(dateTime);
+  }
+
+  return (
+    <>
+      <Sheet
+        title="Due date"
+        action={
+          hasDueDate && (
+            <Button
+              label="Clear"
+              accessibilityLabel="Clear due date"
+              variant="link"
+              onPress={() => saveDueDateAndClose(null)}
+            />
+          )
+        }
+        onClose={onClose}
+      >
+        <View role="radiogroup">
+          {listPresets(today).map(({ label, icon, date }) => (
+            <OptionRow
+              key={label}
+              label={label}
+              icon={icon}
+              detail={formatter.formatLongDate(date)}
+              isSelected={hasDueDate && date === dueDateTime.date}
+              onPress={() => saveDueDateAndClose({ ...dueDateTime, date })}
+            />
+          ))}
+        </View>
+        <RowGroup>
+          <ListRow
+            label="Date"
+            value={hasDueDate ? formatter.formatLongDate(dueDateTime.date) : 'Pick a date'}
+            onPress={() => setPickerMode('date')}
+          />
+          <ListRow
+            label="Time"
+            value={formatter.formatMinuteOfDay(dueDateTime.minuteOfDay)}
+            onPress={() => setPickerMode('time')}
+          />
+        </RowGroup>
+      </Sheet>
+      {pickerMode && (
+        <DateTimePicker
+          mode={pickerMode}
+          value={dueDateTime}
+          onPick={saveDueDate}
+          onClose={() => setPickerMode(null)}
+        />
+      )}
+    </>
+  );
+}
