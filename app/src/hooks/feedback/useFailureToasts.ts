@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { isPlanLimitCode } from '@weeklane/domain';
 import { useEffect } from 'react';
 import { getErrorMessage } from '../../config/errorMessages';
 import { useSession } from '../../context/SessionContext';
@@ -10,8 +12,9 @@ function describeFailure(failure: Failure): string {
     : `A change wasn’t saved. ${getErrorMessage(failure.code)}`;
 }
 
-/** Shows one toast for each batch of mutations that were rejected or superseded. */
+/** Shows one toast for each batch of mutations that were rejected or superseded. A plan limit also opens the Paywall. */
 export function useFailureToasts(): void {
+  const navigation = useNavigation();
   const { statusStore } = useSession().engine.database;
   const showToast = useShowToast();
 
@@ -20,10 +23,18 @@ export function useFailureToasts(): void {
       statusStore.subscribe((status, previousStatus) => {
         const knownIds = new Set(previousStatus.failedChanges.map((change) => change.rootEntry.id));
         const newChange = status.failedChanges.find((change) => !knownIds.has(change.rootEntry.id));
-        if (newChange) {
-          showToast({ message: describeFailure(newChange.failure) });
+        if (!newChange) {
+          return;
+        }
+        const { failure } = newChange;
+        showToast({
+          message: describeFailure(failure),
+          action: { label: 'View', onPress: () => navigation.navigate('UnsentChanges', undefined, { pop: true }) },
+        });
+        if (failure.kind === 'rejected' && isPlanLimitCode(failure.code)) {
+          navigation.navigate('Paywall', { limitCode: failure.code });
         }
       }),
-    [statusStore, showToast],
+    [navigation, statusStore, showToast],
   );
 }

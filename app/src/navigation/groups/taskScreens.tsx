@@ -1,4 +1,5 @@
 import type { TaskReference } from '@weeklane/domain';
+import { UnsentChangesScreen } from '../../screens/sync/UnsentChangesScreen';
 import { RecentlyDeletedScreen } from '../../screens/tasks/RecentlyDeletedScreen';
 import { TaskDetailScreen } from '../../screens/tasks/TaskDetailScreen';
 import { Stack } from '../Stack';
@@ -6,11 +7,13 @@ import { Stack } from '../Stack';
 export type TaskRoutes = {
   TaskDetail: TaskReference;
   RecentlyDeleted: { boardId: string };
+  UnsentChanges: undefined;
 };
 
 export const taskScreens = (
   <Stack.Group>
     <Stack.Screen name="TaskDetail" component={TaskDetailScreen} getId={({ params }) => params.taskId} />
     <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} getId={({ params }) => params.boardId} />
+    <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
   </Stack.Group>
 );
