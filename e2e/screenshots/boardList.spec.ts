@@ -23,3 +23,10 @@ test('first board', async ({ page }) => {
   await getField(page, 'Board name').fill('Client A');
   await captureScreen(page, 'boards-new-board');
 });
+
+test('archived boards', async ({ page }) => {
+  await openApp(page, await signInSeededUser('mira'));
+  await openTab(page, 'Boards');
+  await getButton(page, /^Archived, \d+$/).click();
+  await captureScreen(page, 'boards-archived');
+});

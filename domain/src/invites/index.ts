@@ -1,2 +1,4 @@
 export * from './inviteCodes';
 export * from './inviteSchemas';
+export * from './memberLimit';
+export * from './parseEmailList';

@@ -1,55 +1,63 @@
-import { randomUUID } from 'node:crypto';
 import {
-  addMinutesToInstant,
   boardReferenceSchema,
-  DomainError,
-  INVITE_LIFETIME_DAYS,
   inviteAcceptanceRequestSchema,
   inviteCreationRequestSchema,
-  MINUTES_PER_DAY,
-  requireOwnedBoard,
+  inviteLinkSchema,
+  inviteListSchema,
+  inviteReferenceSchema,
 } from '@weeklane/domain';
-import { addMember } from '../boards/addMember';
 import type { Api } from '../http/createApi';
+import { NO_CONTENT_RESPONSE } from '../http/responseSchemas';
 import type { ServerContext } from '../ServerContext';
-import { runSyncTransaction } from '../sync/SyncTransaction';
-import { lockUser } from '../users/accounts';
+import { acceptInvite } from './acceptInvite';
+import { buildInviteLink } from './buildInviteLink';
+import { createInvite } from './createInvite';
+import { registerJoinPageRoute } from './joinPageRoute';
+import { listOpenInvites, revokeInvite } from './openInvites';
 
 export function registerInviteRoutes(api: Api, context: ServerContext): void {
+  const { config, database } = context;
+  registerJoinPageRoute(api, config);
+
   api.post(
     '/boards/:boardId/invites',
-    { schema: { summary: 'Create an invite', params: boardReferenceSchema, body: inviteCreationRequestSchema } },
-    ({ session, params: { boardId }, body }) =>
-      runSyncTransaction(context, async (transaction) => {
-        await transaction.lockBoards([boardId]);
-        requireOwnedBoard(transaction.data, boardId, session.userId);
-        const expiresAt = addMinutesToInstant(transaction.now, INVITE_LIFETIME_DAYS * MINUTES_PER_DAY);
-        const invite = await transaction.database
-          .insertInto('invites')
-          .values({ ...body, id: randomUUID(), boardId, expiresAt })
-          .returningAll()
-          .executeTakeFirstOrThrow();
-        return { invite, url: `${context.config.PUBLIC_URL}/join/${invite.code}` };
-      }),
+    {
+      schema: {
+        summary: 'Create an invite',
+        params: boardReferenceSchema,
+        body: inviteCreationRequestSchema,
+        response: { 200: inviteLinkSchema },
+      },
+    },
+    async ({ session, params, body }) =>
+      buildInviteLink(config, await createInvite(context, session.userId, params.boardId, body)),
+  );
+
+  api.get(
+    '/boards/:boardId/invites',
+    { schema: { summary: 'List the open invites', params: boardReferenceSchema, response: { 200: inviteListSchema } } },
+    async ({ session, params }, reply) => {
+      const invites = await listOpenInvites(database, session.userId, params.boardId);
+      reply.header('Cache-Control', 'no-store');
+      return { invites: invites.map((invite) => buildInviteLink(config, invite)) };
+    },
+  );
+
+  api.delete(
+    '/boards/:boardId/invites/:inviteId',
+    { schema: { summary: 'Revoke an invite', params: inviteReferenceSchema, response: NO_CONTENT_RESPONSE } },
+    async ({ session, params }, reply) => {
+      await revokeInvite(database, session.userId, params);
+      return reply.code(204).send();
+    },
   );
 
   api.post(
     '/invites/accept',
-    { config: { isLimitedByIp: true }, schema: { summary: 'Join a board', body: inviteAcceptanceRequestSchema } },
-    ({ session, body }) =>
-      runSyncTransaction(context, async (transaction) => {
-        const user = await lockUser(transaction, session.userId);
-        const { boardId } = await transaction.database
-          .updateTable('invites')
-          .set({ usedBy: user.id })
-          .where('code', '=', body.code)
-          .where('usedBy', 'is', null)
-          .where('expiresAt', '>', transaction.now)
-          .returning('boardId')
-          .executeTakeFirstOrThrow(() => new DomainError(410, 'invite_invalid', 'code is unknown, used or expired'));
-        await transaction.lockBoards([boardId]);
-        await addMember(transaction, boardId, user);
-        return { boardId };
-      }),
+    {
+      config: { isLimitedByIp: true },
+      schema: { summary: 'Join a board', body: inviteAcceptanceRequestSchema, response: { 200: boardReferenceSchema } },
+    },
+    async ({ session, body }) => ({ boardId: await acceptInvite(context, session.userId, body.code) }),
   );
 }

@@ -1,8 +1,8 @@
-import { listActiveBoards, summarizeBoard, type BoardSummary } from '@weeklane/domain';
+import { listActiveBoards, summarizeBoard, type Board, type BoardSummary, type Dataset } from '@weeklane/domain';
 import { useNow } from '../../context/TimeContext';
 import { useData } from '../data/useData';
 
-export function useBoardSummaries(): BoardSummary[] {
+export function useBoardSummaries(listBoards: (data: Dataset) => Board[] = listActiveBoards): BoardSummary[] {
   const now = useNow();
-  return useData((data) => listActiveBoards(data).map((board) => summarizeBoard(data, board, now)));
+  return useData((data) => listBoards(data).map((board) => summarizeBoard(data, board, now)));
 }

@@ -5,6 +5,7 @@ import { AuthLayout } from '../../components/auth/AuthLayout';
 import { CredentialFields } from '../../components/auth/CredentialFields';
 import { Button } from '../../components/controls/Button';
 import { Banner } from '../../components/feedback/Banner';
+import { PendingInviteBanner } from '../../components/invites/PendingInviteBanner';
 import { useSignInForm } from '../../hooks/auth/useSignInForm';
 import type { AuthScreenProps } from '../../navigation/routes';
 import { spacing } from '../../styles/tokens';
@@ -14,6 +15,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
 
   return (
     <AuthLayout title="Weeklane" subtitle="Your week and your team’s work, together">
+      <PendingInviteBanner />
       {form.hasSessionExpired && (
         <Banner
           tone="info"

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Sheet } from '../overlays/Sheet';
+import { Text } from '../primitives/Text';
+import { ListRow } from '../rows/ListRow';
+
+interface OwnerLeaveSheetProps {
+  hasOtherMembers: boolean;
+  onTransfer: () => void;
+  onDelete: () => void;
+  onClose: () => void;
+}
+
+export function OwnerLeaveSheet({
+  hasOtherMembers,
+  onTransfer,
+  onDelete,
+  onClose,
+}: OwnerLeaveSheetProps): ReactElement {
+  return (
+    <Sheet title="Before you leave" onClose={onClose}>
+      <Text color="onSurfaceVariant">A board needs an owner. Transfer ownership or delete the board first.</Text>
+      <View>
+        <ListRow
+          icon="crown-outline"
+          label="Transfer ownership"
+          detail={hasOtherMembers ? 'Another member takes over' : 'Possible once someone else has joined'}
+          onPress={hasOtherMembers ? onTransfer : undefined}
+        />
+        <ListRow
+          icon="trash-can-outline"
+          label="Delete board"
+          detail="Removes it for everyone"
+          isDestructive
+          onPress={onDelete}
+        />
+      </View>
+    </Sheet>
+  );
+}

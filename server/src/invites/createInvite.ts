@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import {
+  addMinutesToInstant,
+  assertCanAddMember,
+  assertNotArchived,
+  DomainError,
+  INVITE_LIFETIME_DAYS,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+  requireOwnedBoard,
+  type Invite,
+  type InviteCreationRequest,
+} from '@weeklane/domain';
+import { recordAttempt, type AttemptLimit } from '../auth/attemptLimits';
+import { enqueueJob } from '../jobs/Job';
+import type { ServerContext } from '../ServerContext';
+import { runSyncTransaction } from '../sync/SyncTransaction';
+import { getUser } from '../users/accounts';
+import { sendInviteEmailJob } from './inviteJobs';
+
+/** The device chooses the code and a conflict reveals an existing one, so each creation is also a guess. */
+const CREATION_LIMIT: AttemptLimit = { name: 'invitesPerUser', maxCount: 300, windowMinutes: MINUTES_PER_HOUR };
+const SENDER_LIMIT: AttemptLimit = { name: 'inviteEmailsPerUser', maxCount: 50, windowMinutes: MINUTES_PER_DAY };
+const RECIPIENT_LIMIT: AttemptLimit = { name: 'inviteEmailsPerAddress', maxCount: 10, windowMinutes: MINUTES_PER_DAY };
+
+export function createInvite(
+  context: ServerContext,
+  userId: string,
+  boardId: string,
+  { code, email }: InviteCreationRequest,
+): Promise<Invite> {
+  return runSyncTransaction(context, async (transaction) => {
+    await transaction.lockBoards([boardId]);
+    const { data, database, now } = transaction;
+    assertNotArchived(requireOwnedBoard(data, boardId, userId));
+    assertCanAddMember(data, boardId, await getUser(database, userId), now);
+    await recordAttempt(database, CREATION_LIMIT, userId);
+
+    const expiresAt = addMinutesToInstant(now, INVITE_LIFETIME_DAYS * MINUTES_PER_DAY);
+    const invite = await database
+      .insertInto('invites')
+      .values({ id: randomUUID(), boardId, code, email, createdAt: now, expiresAt })
+      .onConflict((conflict) => conflict.column('code').doNothing())
+      .returningAll()
+      .executeTakeFirstOrThrow(() => new DomainError(409, 'invite_code_taken', 'code belongs to another invite'));
+
+    if (email) {
+      await recordAttempt(database, SENDER_LIMIT, userId);
+      await recordAttempt(database, RECIPIENT_LIMIT, email);
+      await enqueueJob(database, sendInviteEmailJob, { inviteId: invite.id });
+    }
+    return invite;
+  });
+}
