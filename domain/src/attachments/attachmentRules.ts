@@ -5,10 +5,13 @@ import type { RuleContext, RuleResult } from '../sync/rules';
 
 export function deleteAttachment(
   { data, actorId }: RuleContext,
-  { boardId, attachmentId }: MutationArgs['deleteAttachment'],
+  { boardId, attachmentId, cancelsUpload }: MutationArgs['deleteAttachment'],
 ): RuleResult {
   requireWritableBoard(data, boardId, actorId);
   const attachment = data.attachments.get(attachmentId);
+  if (!attachment && cancelsUpload) {
+    return { writes: [] };
+  }
   if (attachment?.boardId !== boardId) {
     throw new DomainError(
       404,

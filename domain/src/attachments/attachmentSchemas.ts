@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { boardReferenceSchema } from '../boards/boardSchemas';
-import { idSchema } from '../common/fieldSchemas';
+import { createRequiredTextSchema, idSchema } from '../common/fieldSchemas';
+
+export const MAX_FILE_NAME_LENGTH = 255;
 
 export const attachmentSchema = z.object({
   id: z.string(),
@@ -17,6 +19,17 @@ export const attachmentSchema = z.object({
 });
 export type Attachment = z.output<typeof attachmentSchema>;
 
+export const uploadQuerySchema = z.object({
+  attachmentId: idSchema,
+  fileName: createRequiredTextSchema(MAX_FILE_NAME_LENGTH),
+});
+
+export const storageUsageSchema = z.object({ usedBytes: z.number() });
+
 export const attachmentArgsSchemas = {
-  deleteAttachment: boardReferenceSchema.extend({ attachmentId: idSchema }),
+  deleteAttachment: boardReferenceSchema.extend({
+    attachmentId: idSchema,
+    /** The attachment need not exist yet. If it does not, a later upload with its id is rejected. */
+    cancelsUpload: z.boolean().optional(),
+  }),
 };

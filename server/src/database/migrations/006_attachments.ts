@@ -15,4 +15,14 @@ export const ATTACHMENTS_SCRIPT = `
   );
   create index on attachments ("boardId", version);
   create index on attachments ("taskId");
+
+  -- A trigger also covers the rows that cascade from a deleted task, board or account.
+  create function "enqueueAttachmentFileRemoval"() returns trigger language plpgsql as $$
+  begin
+    perform graphile_worker.add_job('removeAttachmentFile', json_build_object('storageKey', old."storageKey"));
+    return null;
+  end $$;
+
+  create trigger "removeFileAfterDelete" after delete on attachments
+    for each row execute function "enqueueAttachmentFileRemoval"();
 `;
