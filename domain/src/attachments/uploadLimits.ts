@@ -1,10 +1,11 @@
-import { assertPlanLimit, getEffectivePlan, type Subscription } from '../plans/planLimits';
+import { assertPlanLimit, getEffectivePlan } from '../plans/planLimits';
 import type { Dataset } from '../sync/Dataset';
+import type { User } from '../users/userSchemas';
 
 interface UploadLimitInput {
-  uploader: Subscription | undefined;
+  uploader: User | undefined;
   /** Undefined on the device of a member who is not the owner; only the server then checks the storage limit. */
-  owner: Subscription | undefined;
+  owner: User | undefined;
   ownerUsedBytes: number;
   sizeBytes: number;
   now: string;

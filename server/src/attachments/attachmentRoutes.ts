@@ -62,7 +62,12 @@ export function registerAttachmentRoutes(api: Api, context: ServerContext): void
 
   api.get(
     '/me/storage',
-    { schema: { summary: 'Get the bytes stored on the boards that the user owns', response: { 200: storageUsageSchema } } },
+    {
+      schema: {
+        summary: 'Get the bytes stored on the boards that the user owns',
+        response: { 200: storageUsageSchema },
+      },
+    },
     async (request) => ({ usedBytes: await sumUsedBytes(database, request.session.userId) }),
   );
 }

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useUploadQueue } from '../../hooks/attachments/useUploadQueue';
+import type { Upload } from '../../sync/uploads/Upload';
+import { Button } from '../controls/Button';
+import { IconButton } from '../controls/IconButton';
+import { fileRowStyles } from './fileRowStyles';
+import { FileSummary } from './FileSummary';
+import { UploadStatus } from './UploadStatus';
+
+export function UploadRow({ upload, isReadOnly }: { upload: Upload; isReadOnly: boolean }): ReactElement {
+  const queue = useUploadQueue();
+  return (
+    <View style={fileRowStyles.row}>
+      <View style={fileRowStyles.summary}>
+        <FileSummary file={upload} imageSource={queue.getFileUri(upload)}>
+          <UploadStatus upload={upload} />
+        </FileSummary>
+      </View>
+      {upload.errorCode !== null && !isReadOnly && (
+        <Button
+          label="Retry"
+          accessibilityLabel={`Retry uploading ${upload.fileName}`}
+          variant="link"
+          onPress={() => void queue.retryUpload(upload)}
+          style={fileRowStyles.action}
+        />
+      )}
+      <IconButton
+        icon="close"
+        iconSize={20}
+        color="onSurfaceVariant"
+        label={`Cancel uploading ${upload.fileName}`}
+        onPress={() => void queue.cancelUpload(upload)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import type { Attachment } from '@weeklane/domain';
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useTheme } from '../../../context/ThemeContext';
+import { useAttachmentImageSource } from '../../../hooks/attachments/useAttachmentImageSource';
+import { useImageGestures } from '../../../hooks/attachments/useImageGestures';
+import { spacing } from '../../../styles/tokens';
+import { Button } from '../../controls/Button';
+import { EmptyState } from '../../feedback/EmptyState';
+
+const ZOOM_ACTIONS = [{ name: 'toggleZoom', label: 'Zoom in or out' }];
+
+interface ZoomableImageProps {
+  attachment: Attachment;
+  onSwipe: (indexOffset: number) => void;
+}
+
+export function ZoomableImage({ attachment, onSwipe }: ZoomableImageProps): ReactElement {
+  const { colors } = useTheme();
+  const source = useAttachmentImageSource(attachment.id);
+  const { gesture, imageStyle, onLayout, toggleZoom } = useImageGestures(onSwipe);
+  const [loadStatus, setLoadStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+
+  if (loadStatus === 'failed') {
+    return (
+      <View style={styles.failure}>
+        <EmptyState
+          icon="image-off-outline"
+          title="This photo didn’t load"
+          message="Check your connection and try again."
+        >
+          <Button label="Try again" isCompact onPress={() => setLoadStatus('loading')} />
+        </EmptyState>
+      </View>
+    );
+  }
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="img"
+        aria-label={attachment.fileName}
+        accessibilityActions={ZOOM_ACTIONS}
+        onAccessibilityAction={toggleZoom}
+        onLayout={onLayout}
+        style={styles.viewport}
+      >
+        {loadStatus === 'loading' && <ActivityIndicator color={colors.onSurface} style={StyleSheet.absoluteFill} />}
+        <Animated.View style={[styles.image, imageStyle]}>
+          <Image
+            source={source}
+            contentFit="contain"
+            allowDownscaling={false}
+            onLoad={() => setLoadStatus('loaded')}
+            onError={() => setLoadStatus('failed')}
+            style={styles.image}
+          />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: 'hidden' },
+  image: { flex: 1 },
+  failure: { flex: 1, justifyContent: 'center', padding: spacing.gutter },
+});
