@@ -23,6 +23,7 @@ export function useColumnPager(): ColumnPager {
   const scrollViewRef = useRef<ScrollView>(null);
   /** Set while `showStatus` scrolls, so that the columns on the way do not become current. */
   const destinationRef = useRef<TaskStatus | null>(null);
+  const contentWidthRef = useRef(0);
   const columnWidth = width - 2 * COLUMN_INSET;
   const pageWidth = columnWidth + COLUMN_GAP;
 
@@ -43,6 +44,14 @@ export function useColumnPager(): ColumnPager {
     }
   }
 
+  /** Ignores a change of height, which the keyboard can cause in the middle of a swipe. */
+  function alignAfterResize(contentWidth: number): void {
+    if (contentWidth !== contentWidthRef.current) {
+      contentWidthRef.current = contentWidth;
+      scrollViewRef.current?.scrollTo({ x: TASK_STATUSES.indexOf(status) * pageWidth, animated: false });
+    }
+  }
+
   const scrollViewProps: ColumnPager['scrollViewProps'] = {
     ref: scrollViewRef,
     snapToInterval: pageWidth,
@@ -56,9 +65,7 @@ export function useColumnPager(): ColumnPager {
         setWidth(layout.width);
       }
     },
-    onContentSizeChange: () => {
-      scrollViewRef.current?.scrollTo({ x: TASK_STATUSES.indexOf(status) * pageWidth, animated: false });
-    },
+    onContentSizeChange: alignAfterResize,
   };
 
   return { status, width, columnWidth, showStatus, scrollViewProps };

@@ -40,18 +40,20 @@ export function DraggedCard({ dragState, translation, listTop }: DraggedCardProp
   const details = useCardDetails(task);
   const isOverdue = isTaskOverdue(task, useNow());
   const liftProgress = useSharedValue(0);
+  const settleProgress = useSharedValue(0);
+  const isReleased = settleTranslationY !== null;
 
   useEffect(() => {
-    liftProgress.set(withSpring(settleTranslationY === null ? 1 : 0, SPRING_CONFIG));
-    if (settleTranslationY !== null) {
-      translation.set(withSpring({ x: 0, y: settleTranslationY }, SPRING_CONFIG));
+    liftProgress.set(withSpring(isReleased ? 0 : 1, SPRING_CONFIG));
+    if (isReleased) {
+      settleProgress.set(withSpring(1, SPRING_CONFIG));
     }
-  }, [settleTranslationY, liftProgress, translation]);
+  }, [isReleased, liftProgress, settleProgress]);
 
   const transformStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: translation.get().x },
-      { translateY: translation.get().y },
+      { translateX: interpolate(settleProgress.get(), [0, 1], [translation.get().x, 0]) },
+      { translateY: interpolate(settleProgress.get(), [0, 1], [translation.get().y, settleTranslationY ?? 0]) },
       { scale: interpolate(liftProgress.get(), [0, 1], [1, LIFTED_SCALE]) },
       { rotate: `${liftProgress.get() * LIFTED_ROTATION_DEGREES}deg` },
     ],

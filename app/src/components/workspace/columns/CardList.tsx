@@ -9,6 +9,7 @@ import type { DragControls } from '../../../hooks/workspace/drag/useCardDrag';
 import { useColumnList } from '../../../hooks/workspace/drag/useColumnList';
 import { useDragGesture } from '../../../hooks/workspace/drag/useDragGesture';
 import { listMoveActions, type MoveActionHandler } from '../../../hooks/workspace/useMoveActions';
+import { useNewTaskScroll } from '../../../hooks/workspace/useNewTaskScroll';
 import { CardCell } from '../cards/CardCell';
 import { DropPlaceholder } from '../cards/DropPlaceholder';
 import { TaskCard } from '../cards/TaskCard';
@@ -17,7 +18,6 @@ interface CardListProps {
   status: TaskStatus;
   tasks: Task[];
   isReadOnly: boolean;
-  /** Keeps the end at which new tasks appear in view. */
   hasComposer: boolean;
   dragState: DragState | null;
   dragControls: DragControls;
@@ -33,6 +33,7 @@ export function CardList(props: CardListProps): ReactElement {
   const now = useNow();
   const gesture = useDragGesture(status, dragControls, !isReadOnly);
   const { listRef, setContentHeight } = useColumnList(status, tasks, dragControls);
+  const { scrollToNewTasks, stopFollowing } = useNewTaskScroll(listRef, status, tasks.length, hasComposer);
   const draggedTaskId = dragState?.task.id;
   const placeholderHeight = dragState?.cardHeight;
 
@@ -52,14 +53,6 @@ export function CardList(props: CardListProps): ReactElement {
     [tasks, draggedTaskId, placeholderHeight, now, isReadOnly, onMoveAction],
   );
 
-  function scrollToNewTasks(): void {
-    if (hasComposer && status === 'done') {
-      listRef.current?.scrollToTop();
-    } else if (hasComposer) {
-      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-    }
-  }
-
   return (
     <GestureDetector gesture={gesture} touchAction="manipulation">
       <View style={styles.viewport} onLayout={scrollToNewTasks}>
@@ -73,6 +66,7 @@ export function CardList(props: CardListProps): ReactElement {
           maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
           scrollEnabled={dragState === null}
           keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={stopFollowing}
           onContentSizeChange={(_, height) => {
             setContentHeight(height);
             scrollToNewTasks();

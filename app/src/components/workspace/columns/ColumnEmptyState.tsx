@@ -41,7 +41,7 @@ const EMPTY_STATES: Record<TaskStatus | 'noResults' | 'readOnly', { icon: IconNa
     noResults: {
       icon: 'filter-outline',
       title: 'No matching tasks',
-      message: 'Nothing in this column fits your filters.',
+      message: 'Nothing here fits your filters.',
     },
     readOnly: { icon: 'archive-outline', title: 'No tasks', message: 'There’s nothing to show in this column.' },
   };

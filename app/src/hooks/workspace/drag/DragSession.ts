@@ -56,7 +56,6 @@ export class DragSession {
   private isScrollEnabled = false;
   private pointerEdge: ColumnDirection | null = null;
   private pagingTimer: ReturnType<typeof setTimeout> | undefined;
-  private settleTimer: ReturnType<typeof setTimeout> | undefined;
   private autoScroller: AutoScroller;
 
   constructor(private readonly options: DragOptions) {
@@ -117,7 +116,6 @@ export class DragSession {
 
   stopTimers(): void {
     clearTimeout(this.pagingTimer);
-    clearTimeout(this.settleTimer);
     this.autoScroller.stop();
   }
 
@@ -177,7 +175,7 @@ export class DragSession {
   private settleCard(settleTranslationY: number): void {
     this.stopTimers();
     this.setState({ settleTranslationY, pagingEdge: null });
-    this.settleTimer = setTimeout(() => this.options.onStateChange(null), SETTLE_DURATION_MS);
+    setTimeout(() => this.options.onStateChange(null), SETTLE_DURATION_MS);
   }
 
   private setState(changes: Partial<DragState>): void {
