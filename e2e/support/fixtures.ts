@@ -2,7 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 /** Chromium's notes on failed requests, and react-native-web's on props that libraries pass for the native platforms. */
 const PREVIEW_ONLY_MESSAGE_PATTERN =
-  /Failed to load resource|WebSocket connection|props\.pointerEvents is deprecated|"shadow\*" style props|useNativeDriver|Reduced motion setting|could not find scrollable ref/;
+  /Failed to load resource|WebSocket connection|props\.pointerEvents is deprecated|"shadow\*" style props|useNativeDriver|Reduced motion setting|Listening to push token|could not find scrollable ref/;
 
 /** Fails a test in which the app throws, or logs a warning or an error. */
 export const test = baseTest.extend({

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { ServerConfig } from './config';
 import { createDatabase, openPool } from './database/connection';
 import { migrateDatabase } from './database/migrateDatabase';
@@ -44,6 +45,8 @@ export async function createServer(config: ServerConfig, services: ServerService
     listen: () => listenOnConfiguredPort(api, config),
     close: async () => {
       await Promise.all([api.close(), liveUpdates.close(), jobRunner.stop()]);
+      // graphile-worker does not await the query that completes a job, and an ending pool serves no queued request.
+      await setImmediate();
       await pool.end();
     },
   };

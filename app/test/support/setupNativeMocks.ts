@@ -1,10 +1,14 @@
 import { configure } from '@testing-library/react-native';
 import axios from 'axios';
+import { ScrollView } from 'react-native';
 
 configure({ asyncUtilTimeout: 15_000 });
 
 // React Native's XMLHttpRequest needs a device, so real HTTP goes through axios's Node.js adapter.
 axios.defaults.adapter = jest.requireActual<typeof axios>('axios/dist/node/axios.cjs').getAdapter('http');
+
+// Reanimated's useScrollOffset needs the native view tag of a ScrollView, which React Native's mock does not have.
+jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual<object>('react-native-keyboard-controller/jest'),
