@@ -1,4 +1,5 @@
 import { App } from '@weeklane/app/App';
+import { registerBackgroundSync } from '@weeklane/app/src/registerBackgroundSync';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
@@ -12,5 +13,8 @@ if (isBrowser) {
   prepareBrowser();
 }
 const services = isBrowser ? createBrowserServices(readDevConfig()) : createDevDeviceServices(readDevConfig());
+if (!isBrowser) {
+  registerBackgroundSync(services);
+}
 
 registerRootComponent(() => createElement(App, { services }));

@@ -14,7 +14,7 @@ export class FakeLocalNotifications implements LocalNotificationService {
   /** Every notification that was shown, oldest first, dismissed ones included. */
   readonly presentationLog: LocalNotification[] = [];
   readonly scheduledById = new Map<string, LocalNotification>();
-  readonly visibleIds = new Set<string>();
+  readonly presentedById = new Map<string, LocalNotification>();
 
   private tapHandler: TapHandler | null = null;
   private unhandledTap: LocalNotification | null = null;
@@ -45,20 +45,24 @@ export class FakeLocalNotifications implements LocalNotificationService {
     return Promise.resolve();
   }
 
+  listPresentedNotifications(): Promise<LocalNotification[]> {
+    return Promise.resolve([...this.presentedById.values()]);
+  }
+
   presentNotification(notification: LocalNotification): Promise<void> {
     this.presentationLog.push(notification);
-    this.visibleIds.add(notification.id);
+    this.presentedById.set(notification.id, notification);
     return Promise.resolve();
   }
 
   dismissNotification(id: string): Promise<void> {
-    this.visibleIds.delete(id);
+    this.presentedById.delete(id);
     return Promise.resolve();
   }
 
   clearNotifications(): Promise<void> {
     this.scheduledById.clear();
-    this.visibleIds.clear();
+    this.presentedById.clear();
     this.unhandledTap = null;
     return Promise.resolve();
   }

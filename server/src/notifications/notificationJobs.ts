@@ -1,3 +1,5 @@
 import type { Job } from '../jobs/Job';
+import { deliverNotificationJob } from './notificationDelivery';
+import { sendUnreadEmailJob } from './unreadEmail';
 
-export const NOTIFICATION_JOBS: Job<unknown>[] = [];
+export const NOTIFICATION_JOBS: Job<unknown>[] = [deliverNotificationJob, sendUnreadEmailJob];

@@ -2,6 +2,7 @@ import { applyMutation, type Mutation, type MutationInput, type MutationType, ty
 import { attachmentLoaders } from '../attachments/attachmentLoaders';
 import { boardLoaders } from '../boards/boardLoaders';
 import { eventLoaders } from '../events/eventLoaders';
+import { enqueueNotifications } from '../notifications/notificationDelivery';
 import { notificationLoaders } from '../notifications/notificationLoaders';
 import { checklistLoaders } from '../tasks/checklistLoaders';
 import { taskLoaders } from '../tasks/taskLoaders';
@@ -28,7 +29,7 @@ function loadMutationRows<Type extends MutationType>(
   return loaders[mutation.type](transaction, actorId, mutation.args);
 }
 
-/** Loads, applies and stores one mutation. A rejection is thrown as a DomainError. */
+/** Loads, applies and stores one mutation, and enqueues its notifications. A rejection is thrown as a DomainError. */
 export async function runMutation(
   transaction: SyncTransaction,
   actorId: string,
@@ -37,7 +38,9 @@ export async function runMutation(
   await loadMutationRows(transaction, actorId, mutation);
   const { data, deletedRows, now } = transaction;
   const writeTime = mutation.updatedAt < now ? mutation.updatedAt : now;
-  const result = applyMutation({ data, deletedRows, actorId, mutationId: mutation.id, writeTime, now }, mutation);
+  const context = { data, deletedRows, actorId, mutationId: mutation.id, writeTime, now };
+  const result = applyMutation(context, mutation);
   await writeRows(transaction, result.writes);
+  await enqueueNotifications(transaction.database, context, result.writes);
   return result;
 }

@@ -25,6 +25,7 @@ export interface LocalNotificationService {
   /** Replaces a scheduled notification that has the same `id`. */
   scheduleNotification(notification: LocalNotification): Promise<void>;
   cancelNotification(id: string): Promise<void>;
+  listPresentedNotifications(): Promise<LocalNotification[]>;
   /** Shows the notification immediately, regardless of `triggerAt`. */
   presentNotification(notification: LocalNotification): Promise<void>;
   /** Removes a presented notification from the system's list. */

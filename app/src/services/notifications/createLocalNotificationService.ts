@@ -92,6 +92,10 @@ export function createLocalNotificationService(): LocalNotificationService {
         channelId: notification.target.kind,
       });
     },
+    async listPresentedNotifications() {
+      const notifications = await Notifications.getPresentedNotificationsAsync();
+      return notifications.flatMap(({ request }) => parseRequest(request) ?? []);
+    },
     presentNotification(notification) {
       return submitRequest(notification, { channelId: notification.target.kind });
     },

@@ -10,6 +10,7 @@ export const NOTIFICATIONS_SCRIPT = `
     value text,
     "createdAt" timestamptz not null,
     "readAt" timestamptz,
+    "emailedAt" timestamptz,
     version bigint not null
   );
   create index on notifications ("userId", version);

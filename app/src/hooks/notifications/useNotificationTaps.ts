@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useServices } from '../../context/ServicesContext';
+import type { LocalNotification } from '../../services/notifications/LocalNotificationService';
+import { useMutate } from '../data/useMutate';
+
+/** Opens the event or the task of a tapped system notification, including the one that launched the app. */
+export function useNotificationTaps(): void {
+  const { localNotifications } = useServices();
+  const navigation = useNavigation();
+  const mutate = useMutate();
+
+  const openTarget = useEffectEvent(({ id, target }: LocalNotification) => {
+    if (target.kind === 'event') {
+      navigation.navigate('EventEditor', { eventId: target.eventId });
+    } else {
+      mutate({ type: 'markNotificationsRead', args: { notificationIds: [id] } });
+      navigation.navigate('TaskDetail', { boardId: target.boardId, taskId: target.taskId });
+    }
+  });
+
+  useEffect(() => localNotifications.onTap((notification) => openTarget(notification)), [localNotifications]);
+}
