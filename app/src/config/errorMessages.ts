@@ -46,6 +46,9 @@ const ERROR_MESSAGES: Record<string, string> = {
 
   owned_boards_changed: 'You still own a board that wasn’t in the list. Check the list, then try again.',
   account_deletion_pending: 'That person is deleting their account, so they can’t own a board.',
+
+  invite_not_found: 'That invite has already been used or revoked.',
+  recipient_board_limit: 'The new owner has no room for another board. They can archive one or get Pro.',
 };
 
 /** Maps the code of a DomainError to the user's words. */

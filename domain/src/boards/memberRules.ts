@@ -56,6 +56,15 @@ export function removeMember(context: RuleContext, { boardId, userId }: Mutation
   return endMembership(context, requireOwnedBoard(context.data, boardId, context.actorId), userId);
 }
 
+/** Has its own error code, because the actor cannot raise the recipient's limit by buying Pro. */
+function assertCanReceiveBoard(data: Dataset, recipientId: string, now: string): void {
+  try {
+    assertCanOwnAnotherBoard(data, recipientId, now);
+  } catch (error) {
+    throw error instanceof DomainError ? new DomainError(402, 'recipient_board_limit', error.message) : error;
+  }
+}
+
 export function transferOwnership(
   { data, actorId, now }: RuleContext,
   { boardId, userId }: MutationArgs['transferOwnership'],
@@ -70,7 +79,7 @@ export function transferOwnership(
     throw new DomainError(409, 'account_deletion_pending', `userId=${userId} has requested account deletion`);
   }
   if (!board.archived) {
-    assertCanOwnAnotherBoard(data, userId, now);
+    assertCanReceiveBoard(data, userId, now);
   }
   return {
     writes: [
