@@ -4,6 +4,7 @@ import type { ServerContext } from '@weeklane/server/ServerContext';
 import { SEED_BOARDS } from './seedBoards';
 import { Seeder } from './Seeder';
 import { SEED_EVENTS } from './seedEvents';
+import { seedInboxes } from './seedInboxes';
 import type { SeedBoard, SeedEvent, SeedTask, SeedTime } from './seedTypes';
 import { TEST_LOGINS, type LoginName } from './testLogins';
 
@@ -91,4 +92,5 @@ export async function seedDatabase(context: ServerContext, timeZone: string): Pr
   for (const [boardIndex, board] of SEED_BOARDS.entries()) {
     await seedBoard(seeder, board, boardIndex);
   }
+  await seedInboxes(context.database);
 }
