@@ -1,21 +1,35 @@
 import { compareStrings } from '../common/text';
+import { getEventDaySpan, type EventDaySpan } from '../events/eventDaySpan';
 import type { EventOccurrence } from '../events/eventOccurrences';
 import { getEventDateRange } from '../events/eventTimes';
 import type { Dataset } from '../sync/Dataset';
-import { listDates, type DateRange, type LocalDate } from '../time/localDates';
+import { isDateInRange, listDates, type DateRange, type LocalDate } from '../time/localDates';
 import { toLocalDate } from '../time/timeZones';
 import { listDeadlinesInRange, listOccurrencesInRange, type Deadline } from './rangeQueries';
 
-export type AgendaItem =
-  { kind: 'event'; key: string; occurrence: EventOccurrence } | { kind: 'deadline'; key: string; deadline: Deadline };
+export interface AgendaEventItem {
+  kind: 'event';
+  key: string;
+  occurrence: EventOccurrence;
+  span: EventDaySpan;
+}
+
+interface AgendaDeadlineItem {
+  kind: 'deadline';
+  key: string;
+  deadline: Deadline;
+}
+
+/** `key` is unique within one day. */
+export type AgendaItem = AgendaEventItem | AgendaDeadlineItem;
 
 export interface AgendaDay {
   date: LocalDate;
   items: AgendaItem[];
 }
 
-/** The empty string sorts all-day events before every instant. */
-function getSortKey(item: AgendaItem): string {
+/** Returns the item's instant. For an all-day event it is the empty string, which sorts before every instant. */
+export function getAgendaSortKey(item: AgendaItem): string {
   if (item.kind === 'deadline') {
     return item.deadline.dueAt;
   }
@@ -23,7 +37,7 @@ function getSortKey(item: AgendaItem): string {
 }
 
 function compareItems(left: AgendaItem, right: AgendaItem): number {
-  return compareStrings(getSortKey(left), getSortKey(right)) || compareStrings(left.key, right.key);
+  return compareStrings(getAgendaSortKey(left), getAgendaSortKey(right)) || compareStrings(left.key, right.key);
 }
 
 /** Returns every day of `dateRange` with its events and deadlines: all-day events first, then by time. */
@@ -31,10 +45,11 @@ export function listAgendaDays(data: Dataset, dateRange: DateRange, timeZone: st
   const itemsByDate = new Map<LocalDate, AgendaItem[]>(listDates(dateRange).map((date) => [date, []]));
 
   for (const occurrence of listOccurrencesInRange(data, dateRange, timeZone)) {
-    const { firstDate, lastDate } = getEventDateRange(occurrence, timeZone);
+    const eventDateRange = getEventDateRange(occurrence, timeZone);
     for (const [date, items] of itemsByDate) {
-      if (date >= firstDate && date <= lastDate) {
-        items.push({ kind: 'event', key: occurrence.key, occurrence });
+      if (isDateInRange(date, eventDateRange)) {
+        const span = getEventDaySpan(occurrence, date, timeZone);
+        items.push({ kind: 'event', key: occurrence.key, occurrence, span });
       }
     }
   }
@@ -43,4 +58,12 @@ export function listAgendaDays(data: Dataset, dateRange: DateRange, timeZone: st
   }
 
   return Array.from(itemsByDate, ([date, items]) => ({ date, items: items.sort(compareItems) }));
+}
+
+/** Keeps every event, and the deadlines that are assigned to `assigneeId`. */
+export function filterAgendaByAssignee(days: readonly AgendaDay[], assigneeId: string): AgendaDay[] {
+  return days.map(({ date, items }) => ({
+    date,
+    items: items.filter((item) => item.kind !== 'deadline' || item.deadline.task.assigneeId === assigneeId),
+  }));
 }

@@ -1,14 +1,11 @@
-import type { Board } from '../boards/boardSchemas';
 import { MULTIPLE_MONTHS_KEY } from '../events/eventIndex';
 import { listEventOccurrences, type EventOccurrence } from '../events/eventOccurrences';
 import type { Dataset } from '../sync/Dataset';
-import type { Task } from '../tasks/taskSchemas';
 import { addDaysToDate, addMonthsToDate, getMonthKey, getMonthStart, type DateRange } from '../time/localDates';
 import { toInstantRange } from '../time/timeZones';
+import { buildAgendaTask, type AgendaTask } from './agendaTasks';
 
-export interface Deadline {
-  task: Task;
-  board: Board;
+export interface Deadline extends AgendaTask {
   dueAt: string;
 }
 
@@ -40,7 +37,7 @@ export function listDeadlinesInRange(data: Dataset, dateRange: DateRange, timeZo
     const { dueAt } = task;
     const board = data.boards.get(task.boardId);
     if (dueAt !== null && dueAt >= start && dueAt < end && board?.archived === false) {
-      deadlines.push({ task, board, dueAt });
+      deadlines.push({ ...buildAgendaTask(data, task, board, timeZone), dueAt });
     }
   }
   return deadlines;

@@ -35,7 +35,7 @@ const eventBoundarySchema = z.union([instantSchema, localDateSchema], {
   error: 'Expected an ISO 8601 instant or a YYYY-MM-DD date',
 });
 
-const eventFieldsSchema = z.object({
+export const eventFieldsSchema = z.object({
   title: createRequiredTextSchema(MAX_EVENT_TITLE_LENGTH),
   start: eventBoundarySchema,
   end: eventBoundarySchema,

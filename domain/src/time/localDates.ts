@@ -52,11 +52,23 @@ export function getMonthStart(date: LocalDate): LocalDate {
   return `${getMonthKey(date)}-01`;
 }
 
+export function getDayOfMonth(date: LocalDate): number {
+  return new Date(date).getUTCDate();
+}
+
+export function getMonthRange(date: LocalDate): DateRange {
+  const firstDate = getMonthStart(date);
+  return { firstDate, lastDate: addDaysToDate(addMonthsToDate(firstDate, 1), -1) };
+}
+
 /** Returns the whole weeks that cover the month of `date`. */
 export function getMonthGridRange(date: LocalDate): DateRange {
-  const monthStart = getMonthStart(date);
-  const monthEnd = addDaysToDate(addMonthsToDate(monthStart, 1), -1);
-  return { firstDate: getWeekRange(monthStart).firstDate, lastDate: getWeekRange(monthEnd).lastDate };
+  const { firstDate, lastDate } = getMonthRange(date);
+  return { firstDate: getWeekRange(firstDate).firstDate, lastDate: getWeekRange(lastDate).lastDate };
+}
+
+export function isDateInRange(date: LocalDate, { firstDate, lastDate }: DateRange): boolean {
+  return date >= firstDate && date <= lastDate;
 }
 
 export function listDates({ firstDate, lastDate }: DateRange): LocalDate[] {

@@ -1,8 +1,13 @@
+import type { EventFields } from '@weeklane/domain';
 import { EventEditorScreen } from '../../screens/calendar/EventEditorScreen';
+import { NewEventScreen } from '../../screens/calendar/NewEventScreen';
+import { OverdueTasksScreen } from '../../screens/calendar/OverdueTasksScreen';
 import { MODAL_OPTIONS, Stack } from '../Stack';
 
 export type CalendarRoutes = {
   EventEditor: { eventId: string };
+  NewEvent: { initialFields: EventFields };
+  OverdueTasks: undefined;
 };
 
 export const calendarScreens = (
@@ -13,5 +18,7 @@ export const calendarScreens = (
       getId={({ params }) => params.eventId}
       options={MODAL_OPTIONS}
     />
+    <Stack.Screen name="NewEvent" component={NewEventScreen} options={MODAL_OPTIONS} />
+    <Stack.Screen name="OverdueTasks" component={OverdueTasksScreen} />
   </Stack.Group>
 );

@@ -1,12 +1,67 @@
-import type { ReactElement } from 'react';
-import { Skeleton } from '../../components/feedback/Skeleton';
+import { FlashList } from '@shopify/flash-list';
+import { getMonthGridRange, type AgendaItem } from '@weeklane/domain';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AgendaEventRow } from '../../components/agenda/AgendaEventRow';
+import { AgendaTaskRow } from '../../components/agenda/AgendaTaskRow';
+import { FLOATING_BUTTON_CLEARANCE, FloatingAddButton } from '../../components/controls/FloatingAddButton';
+import { QuickEventSheet } from '../../components/events/QuickEventSheet';
+import { DayHeading } from '../../components/home/DayHeading';
+import { EmptyDay } from '../../components/home/EmptyDay';
+import { MonthCard } from '../../components/home/MonthCard';
+import { OverdueBanner } from '../../components/home/OverdueBanner';
+import { TimeZoneBanner } from '../../components/home/TimeZoneBanner';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
+import { InboxButton } from '../../components/notifications/InboxButton';
+import { useAccountTime } from '../../context/TimeContext';
+import { useAgendaDays } from '../../hooks/calendar/useAgendaDays';
+import { useSelectedDate } from '../../hooks/calendar/useSelectedDate';
+import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
+import { spacing } from '../../styles/tokens';
+
+function renderAgendaItem({ item }: { item: AgendaItem }): ReactElement {
+  return item.kind === 'event' ? <AgendaEventRow item={item} /> : <AgendaTaskRow agendaTask={item.deadline} />;
+}
 
 export function HomeScreen(): ReactElement {
+  const { formatter, today } = useAccountTime();
+  const selection = useSelectedDate();
+  const { selectedDate, selectDate } = selection;
+  const days = useAgendaDays(getMonthGridRange(selectedDate));
+  const items = days.find((day) => day.date === selectedDate)?.items ?? [];
+  const pullToRefresh = usePullToRefresh();
+  const [isAddingEvent, setIsAddingEvent] = useState(false);
+
   return (
-    <Screen header={<TabHeader title="Home" subtitle="Today" />}>
-      <Skeleton />
+    <Screen header={<TabHeader title="Home" subtitle={formatter.formatLongDate(today)} actions={<InboxButton />} />}>
+      <FlashList
+        {...pullToRefresh}
+        data={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.kind}
+        renderItem={renderAgendaItem}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <View style={styles.listHeader}>
+            <TimeZoneBanner />
+            <MonthCard days={days} selection={selection} />
+            <OverdueBanner />
+            <DayHeading date={selectedDate} items={items} />
+          </View>
+        }
+        ListEmptyComponent={<EmptyDay date={selectedDate} onAddEvent={() => setIsAddingEvent(true)} />}
+      />
+      <FloatingAddButton label="New event" onPress={() => setIsAddingEvent(true)} />
+      {isAddingEvent && (
+        <QuickEventSheet initialDate={selectedDate} onSubmit={selectDate} onClose={() => setIsAddingEvent(false)} />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.gutter, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  listHeader: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.sm },
+});

@@ -1,12 +1,81 @@
-import type { ReactElement } from 'react';
+import { getWeekRange, isDateInRange, type LocalDate } from '@weeklane/domain';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PeriodControls } from '../../components/calendar/PeriodControls';
+import { SwipePager } from '../../components/calendar/SwipePager';
+import { WeekStrip } from '../../components/calendar/WeekStrip';
+import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabHeader } from '../../components/layout/TabHeader';
+import { Timeline, type TimelineHandle } from '../../components/schedule/Timeline';
+import { useAccountTime } from '../../context/TimeContext';
+import { useSelectedDate } from '../../hooks/calendar/useSelectedDate';
+import { useWeekSchedule } from '../../hooks/calendar/useWeekSchedule';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus';
+import { spacing } from '../../styles/tokens';
+
+const DEADLINE_FILTER_OPTIONS = [
+  { value: 'all', label: 'All deadlines' },
+  { value: 'own', label: 'Only mine' },
+] as const;
 
 export function ScheduleScreen(): ReactElement {
+  const { formatter, today } = useAccountTime();
+  const { selectedDate, selectDate, changeWeek } = useSelectedDate();
+  const weekRange = getWeekRange(selectedDate);
+  const { days, rows, deadlineFilter, setDeadlineFilter } = useWeekSchedule(weekRange);
+  const hasCompleteCopy = useSyncStatus((status) => status.hasCompleteCopy);
+  const timelineRef = useRef<TimelineHandle>(null);
+
+  function showDate(date: LocalDate): void {
+    selectDate(date);
+    timelineRef.current?.scrollToDate(date);
+  }
+
+  const weekControls = (
+    <PeriodControls
+      periodName="week"
+      hasTodayButton={!isDateInRange(today, weekRange)}
+      onTodayPress={() => selectDate(today)}
+      onPageChange={changeWeek}
+    />
+  );
+
   return (
-    <Screen header={<TabHeader title="Schedule" subtitle="This week" />}>
-      <Skeleton />
+    <Screen
+      header={<TabHeader title="Schedule" subtitle={formatter.formatDateRange(weekRange)} actions={weekControls} />}
+    >
+      <View style={styles.controls}>
+        <SwipePager onPageChange={changeWeek}>
+          <WeekStrip days={days} selectedDate={selectedDate} onSelect={showDate} />
+        </SwipePager>
+        <SegmentedControl
+          label="Deadlines"
+          options={DEADLINE_FILTER_OPTIONS}
+          value={deadlineFilter}
+          onChange={setDeadlineFilter}
+        />
+      </View>
+      {hasCompleteCopy ? (
+        <Timeline
+          key={`${weekRange.firstDate}:${deadlineFilter}`}
+          ref={timelineRef}
+          rows={rows}
+          initialDate={selectedDate}
+          onTopDateChange={selectDate}
+          onNextWeekPress={() => changeWeek(1)}
+        />
+      ) : (
+        <ScrollContent>
+          <Skeleton />
+        </ScrollContent>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,43 @@
+import type { AgendaEventItem, EventDaySpan } from '@weeklane/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme, useThemedStyles } from '../../context/ThemeContext';
+import { useAccountTime, useNow } from '../../context/TimeContext';
+import { formatEventDetail } from '../../services/formatting/agendaText';
+import { radius } from '../../styles/tokens';
+import { createAgendaRowStyles } from './agendaRowStyles';
+import { EventButton } from './EventButton';
+import { RowTime } from './RowTime';
+
+function SpanTime({ span: { startMinute, endMinute } }: { span: EventDaySpan }): ReactElement {
+  const { formatter } = useAccountTime();
+  const endText = endMinute === null ? null : formatter.formatMinuteOfDay(endMinute);
+  if (startMinute !== null) {
+    return <RowTime text={formatter.formatMinuteOfDay(startMinute)} caption={endText ?? 'starts'} />;
+  }
+  return endText === null ? <RowTime text="All day" /> : <RowTime text={endText} caption="ends" />;
+}
+
+export function AgendaEventRow({ item }: { item: AgendaEventItem }): ReactElement {
+  const { colors } = useTheme();
+  const rowStyles = useThemedStyles(createAgendaRowStyles);
+  const now = useNow();
+  return (
+    <View style={rowStyles.card}>
+      <EventButton
+        item={item}
+        detail={formatEventDetail(item, now)}
+        leading={
+          <View style={rowStyles.leading}>
+            <View style={[styles.colorBar, { backgroundColor: colors[item.occurrence.color] }]} />
+          </View>
+        }
+        trailing={<SpanTime span={item.span} />}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  colorBar: { width: 4, height: 36, borderRadius: radius.full },
+});

@@ -1,0 +1,49 @@
+import { MAX_EVENT_NOTES_LENGTH } from '@weeklane/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { EVENT_ERROR_MESSAGES } from '../../config/eventLabels';
+import type { EventForm } from '../../hooks/events/useEventForm';
+import { typography } from '../../styles/tokens';
+import { TextField } from '../forms/TextField';
+import { Section } from '../layout/Section';
+import { ColorPicker } from '../pickers/ColorPicker';
+import { EventTimeFields } from './EventTimeFields';
+import { EventTitleField } from './EventTitleField';
+import { ReminderField } from './ReminderField';
+
+export function EventFormFields({ form: { values, errors, setValues } }: { form: EventForm }): ReactElement {
+  return (
+    <>
+      <EventTitleField
+        value={values.title}
+        error={errors.title}
+        onChangeText={(title) => setValues({ title: title.replaceAll('\n', ' ') })}
+        multiline
+        submitBehavior="blurAndSubmit"
+        style={styles.titleInput}
+      />
+      <EventTimeFields times={values.times} endError={errors.end} onChange={(times) => setValues({ times })} />
+      <ReminderField
+        value={values.reminderMin}
+        isAllDay={values.times.allDay}
+        onChange={(reminderMin) => setValues({ reminderMin })}
+      />
+      <Section label="Colour">
+        <ColorPicker value={values.color} onChange={(color) => setValues({ color })} />
+      </Section>
+      <TextField
+        label="Notes"
+        placeholder="Only you can see this event"
+        multiline
+        value={values.notes}
+        onChangeText={(notes) => setValues({ notes })}
+        lengthLimit={MAX_EVENT_NOTES_LENGTH}
+        errorMessage={errors.notes && EVENT_ERROR_MESSAGES.notes[errors.notes]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleInput: { minHeight: 0, paddingVertical: 14, fontSize: typography.section.fontSize, fontWeight: '600' },
+});

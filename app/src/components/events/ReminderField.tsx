@@ -1,0 +1,57 @@
+import { REMINDER_MINUTES, type ReminderMinutes } from '@weeklane/domain';
+import { useState, type ReactElement } from 'react';
+import { REMINDER_LABELS } from '../../config/eventLabels';
+import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
+import { PermissionBanner } from '../notifications/PermissionBanner';
+import { OptionSheet } from '../overlays/OptionSheet';
+import { ListRow } from '../rows/ListRow';
+import { RowGroup } from '../rows/RowGroup';
+
+interface ReminderFieldProps {
+  value: ReminderMinutes | null;
+  isAllDay: boolean;
+  onChange: (value: ReminderMinutes | null) => void;
+}
+
+function getReminderLabel(reminderMin: ReminderMinutes | null): string {
+  return reminderMin === null ? 'None' : REMINDER_LABELS[reminderMin];
+}
+
+const REMINDER_OPTIONS = [null, ...REMINDER_MINUTES].map((value) => ({ value, label: getReminderLabel(value) }));
+
+export function ReminderField({ value, isAllDay, onChange }: ReminderFieldProps): ReactElement {
+  const permission = useNotificationPermission();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasReminder = value !== null;
+
+  function pickReminder(reminderMin: ReminderMinutes | null): void {
+    onChange(reminderMin);
+    if (reminderMin !== null) {
+      permission.requestPermission();
+    }
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          label="Reminder"
+          icon={hasReminder ? 'bell-ring-outline' : 'bell-outline'}
+          value={getReminderLabel(value)}
+          detail={hasReminder && isAllDay ? 'Counted from 9:00' : undefined}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </RowGroup>
+      {hasReminder && permission.status === 'denied' && <PermissionBanner />}
+      {isSheetOpen && (
+        <OptionSheet
+          title="Reminder"
+          options={REMINDER_OPTIONS}
+          value={value}
+          onChange={pickReminder}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

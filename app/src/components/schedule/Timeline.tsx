@@ -1,0 +1,86 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { LocalDate, TimelineRow } from '@weeklane/domain';
+import { useImperativeHandle, useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
+import { CurrentTimeLine } from './CurrentTimeLine';
+import { TimelineDayHeader } from './TimelineDayHeader';
+import { TimelineFooter } from './TimelineFooter';
+import { TimelineItem } from './TimelineItem';
+
+export interface TimelineHandle {
+  scrollToDate: (date: LocalDate) => void;
+}
+
+interface TimelineProps {
+  ref: Ref<TimelineHandle>;
+  rows: TimelineRow[];
+  initialDate: LocalDate;
+  /** Receives the date at the top of the list while the user scrolls, but not during `scrollToDate`. */
+  onTopDateChange: (date: LocalDate) => void;
+  onNextWeekPress: () => void;
+}
+
+function renderRow({ item: row, target }: ListRenderItemInfo<TimelineRow>): ReactElement {
+  switch (row.kind) {
+    case 'dayHeader':
+      return <TimelineDayHeader date={row.date} isEmpty={row.isEmpty} isStickyCopy={target === 'StickyHeader'} />;
+    case 'currentTime':
+      return <CurrentTimeLine minuteOfDay={row.minuteOfDay} />;
+    case 'item':
+      return <TimelineItem item={row.item} />;
+  }
+}
+
+function findHeaderIndex(rows: TimelineRow[], date: LocalDate): number {
+  return rows.findIndex((row) => row.date === date);
+}
+
+export function Timeline({ ref, rows, initialDate, onTopDateChange, onNextWeekPress }: TimelineProps): ReactElement {
+  const listRef = useRef<FlashListRef<TimelineRow>>(null);
+  const isUserScrollRef = useRef(false);
+  const isMotionReduced = useReducedMotion();
+  const pullToRefresh = usePullToRefresh();
+  const [listHeight, setListHeight] = useState(useWindowDimensions().height);
+  const [initialIndex] = useState(() => findHeaderIndex(rows, initialDate));
+  const headerIndices = useMemo(() => rows.flatMap((row, index) => (row.kind === 'dayHeader' ? [index] : [])), [rows]);
+
+  useImperativeHandle(ref, () => ({
+    scrollToDate(date) {
+      isUserScrollRef.current = false;
+      void listRef.current?.scrollToIndex({ index: findHeaderIndex(rows, date), animated: !isMotionReduced });
+    },
+  }));
+
+  function reportTopDate(): void {
+    const topRow = listRef.current && rows[listRef.current.getFirstVisibleIndex()];
+    if (topRow && isUserScrollRef.current) {
+      onTopDateChange(topRow.date);
+    }
+  }
+
+  return (
+    <View style={styles.container} onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}>
+      <FlashList
+        {...pullToRefresh}
+        ref={listRef}
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => (row.kind === 'item' ? row.item.kind : row.kind)}
+        renderItem={renderRow}
+        stickyHeaderIndices={headerIndices}
+        initialScrollIndex={initialIndex}
+        onScrollBeginDrag={() => {
+          isUserScrollRef.current = true;
+        }}
+        onScroll={reportTopDate}
+        ListFooterComponent={<TimelineFooter rows={rows} listHeight={listHeight} onNextWeekPress={onNextWeekPress} />}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});

@@ -1,0 +1,19 @@
+import { MAX_EVENT_NOTES_LENGTH, MAX_EVENT_TITLE_LENGTH, type ReminderMinutes } from '@weeklane/domain';
+import { getErrorMessage } from './errorMessages';
+
+export const REMINDER_LABELS: Record<ReminderMinutes, string> = {
+  5: '5 min before',
+  15: '15 min before',
+  60: '1 h before',
+  1440: '1 day before',
+};
+
+/** The user's words for each value of EventFieldErrors. */
+export const EVENT_ERROR_MESSAGES = {
+  title: {
+    required: 'Give the event a title.',
+    invalid: `Use up to ${MAX_EVENT_TITLE_LENGTH} characters of plain text.`,
+  },
+  end: { beforeStart: getErrorMessage('end_before_start') },
+  notes: { invalid: `Use up to ${MAX_EVENT_NOTES_LENGTH} characters of plain text.` },
+};
