@@ -1,3 +1,5 @@
 import type { Job } from '../jobs/Job';
+import { deleteExpiredRowsJob } from './deleteExpiredRowsJob';
+import { eraseAccountJob } from './eraseAccountJob';
 
-export const ACCOUNT_JOBS: Job<unknown>[] = [];
+export const ACCOUNT_JOBS: Job<unknown>[] = [eraseAccountJob, deleteExpiredRowsJob];

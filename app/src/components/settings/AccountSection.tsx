@@ -3,7 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useCurrentUser } from '../../hooks/data/useCurrentUser';
 import { DisplayNameSheet } from '../account/DisplayNameSheet';
 import { Section } from '../layout/Section';
+import { Avatar } from '../primitives/Avatar';
 import { Pill } from '../primitives/Pill';
+import { AvatarSheet } from '../profile/AvatarSheet';
 import { ListRow } from '../rows/ListRow';
 import { RowGroup } from '../rows/RowGroup';
 
@@ -15,6 +17,12 @@ export function AccountSection(): ReactElement {
   return (
     <Section label="Account">
       <RowGroup>
+        <ListRow
+          icon="camera-outline"
+          label="Photo"
+          trailing={<Avatar person={user} size={34} />}
+          onPress={() => setOpenSheet('avatar')}
+        />
         <ListRow
           icon="account-outline"
           label="Name"
@@ -43,6 +51,7 @@ export function AccountSection(): ReactElement {
           onPress={() => navigation.navigate('ChangePassword')}
         />
       </RowGroup>
+      {openSheet === 'avatar' && <AvatarSheet onClose={() => setOpenSheet(null)} />}
       {openSheet === 'displayName' && <DisplayNameSheet onClose={() => setOpenSheet(null)} />}
     </Section>
   );

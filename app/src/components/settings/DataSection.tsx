@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Section } from '../layout/Section';
+import { ListRow } from '../rows/ListRow';
+import { RowGroup } from '../rows/RowGroup';
+import { ExportRow } from './ExportRow';
+
+export function DataSection(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Section label="Your data">
+      <RowGroup>
+        <ExportRow />
+        <ListRow icon="shield-lock-outline" label="Privacy" onPress={() => navigation.navigate('Privacy')} />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,60 @@
+import { open } from 'node:fs/promises';
+import { Readable } from 'node:stream';
+import type { Attachment, RowSet } from '@weeklane/domain';
+import { getErrorCode } from '../http/getErrorCode';
+import type { ServerContext } from '../ServerContext';
+import { getStoragePath } from '../storage/getStoragePath';
+import type { ZipEntry } from './createZipStream';
+import { selectBoardRows, selectReadableBoards, selectUserRows } from './exportQueries';
+import { toPathSegment } from './toPathSegment';
+
+const INTERNAL_FIELDS = ['writeTimes', 'storageKey'];
+
+function omitInternalField(fieldName: string, value: unknown): unknown {
+  return INTERNAL_FIELDS.includes(fieldName) ? undefined : value;
+}
+
+function buildJsonEntry(path: string, rows: RowSet): ZipEntry {
+  const content = Buffer.from(JSON.stringify(rows, omitInternalField, 2));
+  return { path, content: Readable.from(content), isCompressible: true };
+}
+
+/** Returns null for a missing file, whose attachment can have been removed since its row was read. */
+async function openAttachment({ config, logger }: ServerContext, attachment: Attachment): Promise<Readable | null> {
+  try {
+    const fileHandle = await open(getStoragePath(config, attachment.storageKey));
+    return fileHandle.createReadStream();
+  } catch (error) {
+    if (getErrorCode(error) !== 'ENOENT') {
+      throw error;
+    }
+    logger.warn({ attachmentId: attachment.id }, 'Export skipped an attachment without a stored file');
+    return null;
+  }
+}
+
+async function* generateFileEntries(context: ServerContext, attachments: Attachment[]): AsyncGenerator<ZipEntry> {
+  for (const attachment of attachments) {
+    const content = await openAttachment(context, attachment);
+    if (content) {
+      yield { path: `files/${attachment.id}/${toPathSegment(attachment.fileName)}`, content, isCompressible: false };
+    }
+  }
+}
+
+/** Reads only synced columns, so the export holds no secret and nothing that the user's devices cannot read. */
+export async function* generateExportEntries(context: ServerContext, userId: string): AsyncGenerator<ZipEntry> {
+  const { database } = context;
+  yield buildJsonEntry('account.json', await selectUserRows(database, userId));
+
+  const avatar = await database.selectFrom('avatars').select('content').where('userId', '=', userId).executeTakeFirst();
+  if (avatar) {
+    yield { path: 'avatar.jpg', content: Readable.from(avatar.content), isCompressible: false };
+  }
+
+  for (const board of await selectReadableBoards(database, userId)) {
+    const rows = await selectBoardRows(database, board.id);
+    yield buildJsonEntry(`boards/${toPathSegment(board.name)} (${board.id}).json`, rows);
+    yield* generateFileEntries(context, rows.attachments?.filter(({ uploaderId }) => uploaderId === userId) ?? []);
+  }
+}
