@@ -11,7 +11,7 @@ const SUBSCRIPTION_PERIOD_MS = 30 * DAY_MS;
 
 /** A store that charges nothing. Its public fields configure the next response. */
 export class FakeBilling {
-  /** While this is null, the fake reports the plan that the server holds. */
+  /** The result of `getPlan` and `restore`. While it is null, they return the plan that the server holds. */
   subscription: Subscription | null = null;
   errorCode: BillingErrorCode | null = null;
   delayMs = 0;
@@ -31,8 +31,7 @@ export class FakeBilling {
 
   private async purchasePlan(plan: Plan): Promise<Subscription> {
     await this.simulateRequest();
-    this.subscription = { plan, proExpiresAt: new Date(Date.now() + SUBSCRIPTION_PERIOD_MS).toISOString() };
-    return this.subscription;
+    return { plan, proExpiresAt: new Date(Date.now() + SUBSCRIPTION_PERIOD_MS).toISOString() };
   }
 
   private async simulateRequest(): Promise<void> {

@@ -52,7 +52,7 @@ function LimitRow({ label, limitName, formatLimit }: LimitRowProps): ReactElemen
 export function PlanComparison({ currentPlan }: { currentPlan: Plan }): ReactElement {
   return (
     <RowGroup>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.headingRow]}>
         <View style={styles.labelColumn} />
         <PlanHeading plan="free" isCurrent={currentPlan === 'free'} />
         <PlanHeading plan="pro" isCurrent={currentPlan === 'pro'} />
@@ -67,6 +67,7 @@ export function PlanComparison({ currentPlan }: { currentPlan: Plan }): ReactEle
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', minHeight: 48, paddingVertical: spacing.sm },
+  headingRow: { alignItems: 'flex-start' },
   labelColumn: { flex: 5 },
   planColumn: { flex: 3, alignItems: 'center', gap: 2 },
 });

@@ -10,7 +10,7 @@ import { Text } from '../primitives/Text';
 const MAX_BAR_HEIGHT = 44;
 const MIN_BAR_HEIGHT = 3;
 /** Keeps a day with one task from filling the chart. */
-const MIN_AXIS_TASK_COUNT = 3;
+const MIN_AXIS_TASK_COUNT = 2;
 
 /** `ratio` is from 0 to 1. */
 function ChartBar({ ratio }: { ratio: number }): ReactElement {

@@ -24,7 +24,7 @@ export function TeamMemberSheet({ member, onClose }: TeamMemberSheetProps): Reac
   }
 
   return (
-    <Sheet title={member.displayName} action={<Avatar person={member} size={40} />} onClose={onClose}>
+    <Sheet title={member.displayName} action={<Avatar person={member} size={36} />} onClose={onClose}>
       <Section label="Boards in common">
         {boards.length > 0 ? (
           <RowGroup>

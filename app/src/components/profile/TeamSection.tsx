@@ -49,6 +49,7 @@ export function TeamSection(): ReactElement {
               showsHorizontalScrollIndicator={false}
               maintainVisibleContentPosition={{ disabled: true }}
               data={members}
+              contentContainerStyle={styles.list}
               keyExtractor={(member) => member.userId}
               renderItem={({ item }) => <TeamMemberButton member={item} onPress={() => setSelectedMember(item)} />}
             />
@@ -71,6 +72,7 @@ export function TeamSection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  member: { width: 76, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.md },
+  list: { paddingHorizontal: spacing.xs },
+  member: { width: 72, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.md },
   name: { alignSelf: 'stretch', paddingHorizontal: spacing.xs },
 });
