@@ -19,7 +19,7 @@ async function openNewTask(attachedFiles: (typeof PDF_FILE)[] = []) {
   await openTab('Boards');
   await pressButton(/^Client A, /);
   await pressButton(/^Send draft/);
-  return { user, task, files, connectivity };
+  return { user, files, connectivity };
 }
 
 test('Acceptance check 10: Attachment size', async () => {
@@ -30,6 +30,7 @@ test('Acceptance check 10: Attachment size', async () => {
   await pressButton('Add file');
 
   expect(await screen.findByText(/^Files can be up to 10 MB on Free\. Get Pro/)).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Get Pro' })).toBeOnTheScreen();
   expect(uploadFile).not.toHaveBeenCalled();
 });
 

@@ -1,4 +1,4 @@
-import { runFileOperation } from '@weeklane/app/src/services/files/FileError';
+import { FileError, runFileOperation } from '@weeklane/app/src/services/files/FileError';
 import type { LocalFile, PhotoOptions, PhotoSource } from '@weeklane/app/src/services/files/FileServices';
 import {
   calculatePhotoTransform,
@@ -32,7 +32,10 @@ async function encodeJpeg(file: File, options: PhotoOptions): Promise<Blob> {
 }
 
 /** Both sources open the file chooser. */
-export async function pickPhoto(_source: PhotoSource, options: PhotoOptions = {}): Promise<LocalFile | null> {
+export async function pickPhoto(source: PhotoSource, options: PhotoOptions = {}): Promise<LocalFile | null> {
+  if (source === 'camera' && (await navigator.permissions.query({ name: 'camera' })).state === 'denied') {
+    throw new FileError('camera_denied', 'The camera permission has state=denied');
+  }
   const file = await openFileChooser('image/*');
   if (!file) {
     return null;

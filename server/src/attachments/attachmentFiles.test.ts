@@ -22,8 +22,8 @@ function listFiles() {
 }
 
 /** Resolves when half of the body is sent and the server has started to write the file. */
-async function startPartialUpload(user: TestUser, { taskId }: TaskReference) {
-  const body = encodeMultipartFile(Buffer.alloc(200_000), 'text/plain');
+async function startPartialUpload(user: TestUser, { taskId }: TaskReference, sizeBytes = 200_000) {
+  const body = encodeMultipartFile(Buffer.alloc(sizeBytes), 'text/plain');
   const bodyStream = new PassThrough();
   const abortController = new AbortController();
   const attachmentId = randomUUID();
@@ -32,9 +32,9 @@ async function startPartialUpload(user: TestUser, { taskId }: TaskReference) {
     headers: MULTIPART_HEADERS,
     signal: abortController.signal,
   });
-  bodyStream.write(body.subarray(0, 100_000));
+  bodyStream.write(body.subarray(0, sizeBytes / 2));
   await waitUntil(async () => (await listFiles()).length > 0);
-  return { attachmentId, response, abortController, sendRemainder: () => bodyStream.end(body.subarray(100_000)) };
+  return { attachmentId, response, abortController, sendRemainder: () => bodyStream.end(body.subarray(sizeBytes / 2)) };
 }
 
 beforeEach(async () => {
@@ -94,6 +94,16 @@ test('an oversized upload leaves no file', async () => {
 
   await expect(upload).rejects.toMatchObject({ statusCode: 402 });
   expect(await listFiles()).toEqual([]);
+});
+
+test('an upgrade during an oversized upload does not store the truncated file', async () => {
+  const { owner, task } = await createTeam(server.url);
+  const { response, sendRemainder } = await startPartialUpload(owner, task, 15_000_000);
+
+  await server.context.database.updateTable('users').set({ plan: 'pro' }).where('id', '=', owner.id).execute();
+  sendRemainder();
+
+  await expect(response).rejects.toMatchObject({ code: 'attachment_size_limit' });
 });
 
 test('an upload that completes after its cancellation is rejected', async () => {

@@ -1,5 +1,6 @@
 import {
   addRows,
+  assertPlanLimit,
   assertUploadLimits,
   createDataset,
   DomainError,
@@ -8,6 +9,7 @@ import {
   requireWritableTask,
   type Attachment,
   type Dataset,
+  type Plan,
 } from '@weeklane/domain';
 import { sql } from 'kysely';
 import { isTransientDatabaseError } from '../database/errors';
@@ -50,10 +52,9 @@ function findEarlierResult(data: Dataset, { id, taskId, uploaderId }: Upload): A
   return attachment;
 }
 
-function getMaxFileBytes(data: Dataset, uploaderId: string): number {
+function getUploaderPlan(data: Dataset, uploaderId: string): Plan {
   const uploader = data.users.get(uploaderId);
-  const plan = uploader ? getEffectivePlan(uploader, new Date().toISOString()) : 'free';
-  return PLAN_LIMITS[plan].maxAttachmentBytes;
+  return uploader ? getEffectivePlan(uploader, new Date().toISOString()) : 'free';
 }
 
 /**
@@ -117,9 +118,12 @@ export async function createAttachment(
   }
   requireWritableTask(data, { boardId: taskBoard.boardId, taskId: upload.taskId }, upload.uploaderId);
 
+  const uploaderPlan = getUploaderPlan(data, upload.uploaderId);
   const storageKey = createAttachmentStorageKey();
   try {
-    const file = await receiveFile({ storageKey, maxBytes: getMaxFileBytes(data, upload.uploaderId) });
+    const file = await receiveFile({ storageKey, maxBytes: PLAN_LIMITS[uploaderPlan].maxAttachmentBytes });
+    // An oversized file is truncated, so it is rejected even if the uploader has upgraded meanwhile.
+    assertPlanLimit('attachment_size_limit', uploaderPlan, file.sizeBytes);
     const attachment = await commitAttachment(context, { ...upload, ...file });
     if (attachment.storageKey !== storageKey) {
       await discardFile(context, storageKey);

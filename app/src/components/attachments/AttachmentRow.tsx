@@ -42,7 +42,7 @@ export function AttachmentRow({ attachment, isReadOnly }: AttachmentRowProps): R
   }
 
   return (
-    <View style={fileRowStyles.row}>
+    <View style={[fileRowStyles.row, !isReadOnly && fileRowStyles.withIconButton]}>
       <Touchable
         label={[`Open ${fileName}`, ...details].join(', ')}
         aria-busy={isDownloading}

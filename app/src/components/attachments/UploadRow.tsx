@@ -11,7 +11,7 @@ import { UploadStatus } from './UploadStatus';
 export function UploadRow({ upload, isReadOnly }: { upload: Upload; isReadOnly: boolean }): ReactElement {
   const queue = useUploadQueue();
   return (
-    <View style={fileRowStyles.row}>
+    <View style={[fileRowStyles.row, fileRowStyles.withIconButton]}>
       <View style={fileRowStyles.summary}>
         <FileSummary file={upload} imageSource={queue.getFileUri(upload)}>
           <UploadStatus upload={upload} />

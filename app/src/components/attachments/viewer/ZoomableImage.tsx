@@ -50,11 +50,10 @@ export function ZoomableImage({ attachment, onSwipe }: ZoomableImageProps): Reac
         style={styles.viewport}
       >
         {loadStatus === 'loading' && <ActivityIndicator color={colors.onSurface} style={StyleSheet.absoluteFill} />}
-        <Animated.View style={[styles.image, imageStyle]}>
+        <Animated.View style={[styles.frame, imageStyle]}>
           <Image
             source={source}
             contentFit="contain"
-            allowDownscaling={false}
             onLoad={() => setLoadStatus('loaded')}
             onError={() => setLoadStatus('failed')}
             style={styles.image}
@@ -67,6 +66,8 @@ export function ZoomableImage({ attachment, onSwipe }: ZoomableImageProps): Reac
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
-  image: { flex: 1 },
+  frame: { flex: 1 },
+  /** Decodes at twice the viewport's size for sharp zooming. Android crashes on drawing a very large original. */
+  image: { position: 'absolute', top: '-50%', left: '-50%', width: '200%', height: '200%', transform: [{ scale: 0.5 }] },
   failure: { flex: 1, justifyContent: 'center', padding: spacing.gutter },
 });
