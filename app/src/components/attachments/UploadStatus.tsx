@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import { useThemedStyles } from '../../context/ThemeContext';
 import { useUploadQueue } from '../../hooks/attachments/useUploadQueue';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus';
 import { formatByteCount } from '../../services/formatting/formatByteCount';
-import type { Theme } from '../../styles/theme';
-import { radius, spacing } from '../../styles/tokens';
+import { spacing } from '../../styles/tokens';
 import type { Upload } from '../../sync/uploads/Upload';
+import { ProgressBar } from '../feedback/ProgressBar';
 import { Text } from '../primitives/Text';
 
 const FAILURE_LABELS: Record<string, string> = {
@@ -19,8 +17,6 @@ const FAILURE_LABELS: Record<string, string> = {
 };
 
 function UploadProgress({ fileName, percent }: { fileName: string; percent: number }): ReactElement {
-  const styles = useThemedStyles(createStyles);
-  const fillStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%` as const) }));
   return (
     <View
       accessible
@@ -31,8 +27,8 @@ function UploadProgress({ fileName, percent }: { fileName: string; percent: numb
       aria-valuenow={percent}
       style={styles.progress}
     >
-      <View style={styles.track}>
-        <Animated.View style={[styles.fill, fillStyle]} />
+      <View style={styles.bar}>
+        <ProgressBar progress={percent / 100} />
       </View>
       <Text variant="detail" color="onSurfaceVariant" isTabular style={styles.percent}>
         {percent}%
@@ -64,11 +60,8 @@ export function UploadStatus({ upload }: { upload: Upload }): ReactElement {
   );
 }
 
-function createStyles({ colors }: Theme) {
-  return StyleSheet.create({
-    progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-    track: { flex: 1, borderRadius: radius.full, backgroundColor: colors.surfaceVariant, overflow: 'hidden' },
-    fill: { height: 6, borderRadius: radius.full, backgroundColor: colors.accent },
-    percent: { minWidth: 36, textAlign: 'right' },
-  });
-}
+const styles = StyleSheet.create({
+  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  bar: { flex: 1 },
+  percent: { minWidth: 36, textAlign: 'right' },
+});

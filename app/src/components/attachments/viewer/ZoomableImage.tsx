@@ -68,6 +68,13 @@ const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
   frame: { flex: 1 },
   /** Decodes at twice the viewport's size for sharp zooming. Android crashes on drawing a very large original. */
-  image: { position: 'absolute', top: '-50%', left: '-50%', width: '200%', height: '200%', transform: [{ scale: 0.5 }] },
+  image: {
+    position: 'absolute',
+    top: '-50%',
+    left: '-50%',
+    width: '200%',
+    height: '200%',
+    transform: [{ scale: 0.5 }],
+  },
   failure: { flex: 1, justifyContent: 'center', padding: spacing.gutter },
 });
