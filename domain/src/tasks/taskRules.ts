@@ -74,13 +74,16 @@ export function deleteTask({ data, actorId }: RuleContext, reference: MutationAr
   return { writes: [{ operation: 'delete', collection: 'tasks', row: requireWritableTask(data, reference, actorId) }] };
 }
 
-/** Writes the children again, because devices dropped them with the task. */
+/**
+ * Writes the children again, because devices dropped them with the task. `deletedRows` is empty on a device that
+ * did not delete the task itself, which receives the rows with its next pull.
+ */
 export function restoreTask(
   { data, deletedRows, actorId }: RuleContext,
   reference: MutationArgs['restoreTask'],
 ): RuleResult {
   requireWritableBoard(data, reference.boardId, actorId);
-  if (data.tasks.get(reference.taskId)?.boardId === reference.boardId) {
+  if (deletedRows.length === 0 || data.tasks.get(reference.taskId)?.boardId === reference.boardId) {
     return { writes: [] };
   }
 

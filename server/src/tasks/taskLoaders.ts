@@ -1,6 +1,7 @@
 import {
   assertRowLimit,
   assignTaskPosition,
+  requireWritableTask,
   type taskArgsSchemas,
   type TaskMove,
   type TaskReference,
@@ -53,5 +54,9 @@ export const taskLoaders: MutationLoaders<keyof typeof taskArgsSchemas> = {
       attachments: isChild,
       activities: isChild,
     });
+    if (transaction.deletedRows.length === 0) {
+      // The rule accepts empty `deletedRows`, so an erased or unknown task is rejected here.
+      requireWritableTask(transaction.data, reference, actorId);
+    }
   },
 };

@@ -8,7 +8,7 @@ type ChecklistRowStyles = Record<'row' | 'divider' | 'iconBox' | 'content', View
 /** Shared by the items and the composer, so that their icons and texts line up. */
 export function createChecklistRowStyles({ colors }: Theme): ChecklistRowStyles {
   return StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'flex-start', padding: 2 },
+    row: { flexDirection: 'row', alignItems: 'flex-start', paddingHorizontal: 2, paddingVertical: 3 },
     divider: {
       position: 'absolute',
       top: -1,
@@ -18,7 +18,7 @@ export function createChecklistRowStyles({ colors }: Theme): ChecklistRowStyles 
       backgroundColor: colors.surfaceVariant,
     },
     iconBox: { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
-    content: { flex: 1, marginLeft: spacing.xs, marginRight: spacing.sm },
+    content: { flex: 1, marginLeft: spacing.xs, marginRight: spacing.md },
     text: { paddingVertical: (MIN_TOUCH_TARGET - typography.body.lineHeight) / 2 },
     doneText: { textDecorationLine: 'line-through' },
   });

@@ -12,7 +12,7 @@ import { ScrollContent } from '../layout/ScrollContent';
 import { Text } from '../primitives/Text';
 import { DeletedTaskCard } from './DeletedTaskCard';
 
-const RETENTION_MESSAGE = `Deleted tasks stay here for ${RESTORE_PERIOD_DAYS} days, with their checklists and files.`;
+const RETENTION_MESSAGE = `Deleted tasks stay here for ${RESTORE_PERIOD_DAYS} days with their checklists and files, and are then erased.`;
 
 export function DeletedTaskList({ board }: { board: Board }): ReactElement {
   const bottomInset = useBottomInset();
