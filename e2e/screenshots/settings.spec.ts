@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { getTestApiUrl } from '../../dev/testing/spawnTestServer';
 import { TestUser } from '../../dev/testing/TestUser';
+import { uploadAttachment } from '../../dev/testing/uploadAttachment';
 import { getButton, getField, openApp, openTab, signInSeededUser } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
@@ -27,6 +28,17 @@ test('settings', async ({ page, context }) => {
   await page.getByRole('switch', { name: 'Due soon' }).click();
   await getButton(page, 'Sign out').click();
   await captureScreen(page, 'settings-sign-out-unsent');
+});
+
+test('used storage and a running export', async ({ page }) => {
+  const user = await TestUser.signUp(getTestApiUrl());
+  await uploadAttachment(user, await user.createTask(await user.createBoard()), { content: Buffer.alloc(9_400_000) });
+  await page.route('**/me/export', () => undefined);
+  await openApp(page, user);
+  await openSettings(page);
+
+  await getButton(page, /^Export my data/).click();
+  await captureScreen(page, 'settings-exporting');
 });
 
 test('credential forms', async ({ page }) => {

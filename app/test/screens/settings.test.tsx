@@ -10,12 +10,16 @@ import { confirmEmail, signInWithPassword } from '../../src/services/api/authApi
 import { openTab, pressButton, pressControl, typeText } from '../support/actions';
 import { API_URL, createDevice, renderApp } from '../support/renderApp';
 
-async function openSettings(user: TestUser): Promise<FakeServices> {
-  const device = await renderApp(createDevice(user));
+async function openSettingsOnDevice(device: FakeServices): Promise<FakeServices> {
+  await renderApp(device);
   await openTab('Profile');
   await pressButton(/^Settings, /);
   await screen.findByRole('switch', { name: 'Assignments' });
   return device;
+}
+
+function openSettings(user: TestUser): Promise<FakeServices> {
+  return openSettingsOnDevice(createDevice(user));
 }
 
 async function submitEmailChange(email: string, currentPassword: string): Promise<void> {
@@ -66,6 +70,16 @@ test('a time zone that is picked by city shows in Settings', async () => {
   await pressControl('radio', 'Tokyo');
 
   expect(await screen.findByRole('button', { name: 'Time zone, Tokyo' })).toBeVisible();
+});
+
+test('the chosen appearance survives a restart', async () => {
+  const device = await openSettings(await TestUser.signUp(API_URL));
+  await pressControl('radio', 'Dark');
+
+  await screen.unmount();
+  await openSettingsOnDevice(device);
+
+  expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
 });
 
 test('verifying the address removes the row that asks for it', async () => {
@@ -137,6 +151,20 @@ test('signing out warns about an unsent change', async () => {
   await pressButton('Sign out');
 
   expect(await screen.findByText('1 change not sent yet')).toBeVisible();
+});
+
+test('signing out warns about a rejected change', async () => {
+  const { owner, member } = await createTeam(API_URL);
+  await requestAccountDeletion(member.api);
+  const device = await transferBoardOffline(owner);
+  await act(() => device.connectivity.setOnline(true));
+  await pressButton('Back');
+
+  await pressButton('Sign out');
+
+  expect(
+    await within(screen.getByLabelText('Sign out and lose your changes?')).findByText('1 change couldn’t be saved'),
+  ).toBeVisible();
 });
 
 test('signing out leaves no data or file of the user on the device', async () => {

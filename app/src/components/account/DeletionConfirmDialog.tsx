@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { formatCount } from '../../services/formatting/formatCount';
-import { Banner } from '../feedback/Banner';
 import { Dialog } from '../overlays/Dialog';
+import { RowGroup } from '../rows/RowGroup';
+import { RowLayout } from '../rows/RowLayout';
 
 interface DeletionConfirmDialogProps {
   ownedBoardCount: number;
@@ -24,11 +25,13 @@ export function DeletionConfirmDialog({
       onClose={onClose}
     >
       {ownedBoardCount > 0 && (
-        <Banner
-          tone="warning"
-          icon="alert-outline"
-          title={`${formatCount(ownedBoardCount, 'board')} will be deleted with it`}
-        />
+        <RowGroup>
+          <RowLayout
+            icon="view-column-outline"
+            isDestructive
+            label={`${formatCount(ownedBoardCount, 'board')} will be deleted too`}
+          />
+        </RowGroup>
       )}
     </Dialog>
   );

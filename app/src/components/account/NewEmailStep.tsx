@@ -1,7 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import type { ChangeEmailForm } from '../../hooks/account/useChangeEmailForm';
-import { Button } from '../controls/Button';
 import { EmailField } from '../forms/EmailField';
 import { PasswordField } from '../forms/PasswordField';
 import { ScreenIntro } from './ScreenIntro';
@@ -32,7 +31,6 @@ export function NewEmailStep({ form }: { form: ChangeEmailForm }): ReactElement 
           onSubmitEditing={form.sendCode}
         />
       )}
-      <Button label="Send code" isBusy={form.isSending} onPress={form.sendCode} />
     </>
   );
 }

@@ -4,30 +4,31 @@ import { useUnsavedWork, type UnsavedWork } from '../../hooks/account/useUnsaved
 import { useRequest } from '../../hooks/feedback/useRequest';
 import { useShowError } from '../../hooks/feedback/useShowError';
 import { formatCount } from '../../services/formatting/formatCount';
-import { Banner } from '../feedback/Banner';
 import { Dialog } from '../overlays/Dialog';
+import { RowGroup } from '../rows/RowGroup';
+import { RowLayout } from '../rows/RowLayout';
 
-function UnsavedWorkWarnings({ unsentChangeCount, failedChangeCount, uploadCount }: UnsavedWork): ReactElement {
+function UnsavedWorkList({ unsentChangeCount, failedChangeCount, uploadCount }: UnsavedWork): ReactElement {
   return (
-    <>
+    <RowGroup>
       {unsentChangeCount > 0 && (
-        <Banner
-          tone="warning"
+        <RowLayout
           icon="cloud-off-outline"
-          title={`${formatCount(unsentChangeCount, 'change')} not sent yet`}
+          isDestructive
+          label={`${formatCount(unsentChangeCount, 'change')} not sent yet`}
         />
       )}
       {uploadCount > 0 && (
-        <Banner tone="warning" icon="paperclip" title={`${formatCount(uploadCount, 'file')} not uploaded yet`} />
+        <RowLayout icon="paperclip" isDestructive label={`${formatCount(uploadCount, 'file')} not uploaded yet`} />
       )}
       {failedChangeCount > 0 && (
-        <Banner
-          tone="danger"
+        <RowLayout
           icon="alert-circle-outline"
-          title={`${formatCount(failedChangeCount, 'change')} not accepted`}
+          isDestructive
+          label={`${formatCount(failedChangeCount, 'change')} couldn’t be saved`}
         />
       )}
-    </>
+    </RowGroup>
   );
 }
 
@@ -56,7 +57,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
       closeLabel="Stay signed in"
       onClose={onClose}
     >
-      <UnsavedWorkWarnings {...unsavedWork} />
+      {hasUnsavedWork && <UnsavedWorkList {...unsavedWork} />}
     </Dialog>
   );
 }

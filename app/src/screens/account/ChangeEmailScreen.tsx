@@ -13,7 +13,9 @@ export function ChangeEmailScreen(): ReactElement {
 
   return (
     <Screen header={<StackHeader title="Change e-mail" />}>
-      <ScrollContent>
+      <ScrollContent
+        footer={!pendingChange && <Button label="Send code" isBusy={form.isSending} onPress={form.sendCode} />}
+      >
         {pendingChange ? (
           <>
             <EmailCodeStep

@@ -15,7 +15,7 @@ export function ChangePasswordScreen(): ReactElement {
 
   return (
     <Screen header={<StackHeader title="Password" />}>
-      <ScrollContent>
+      <ScrollContent footer={<Button label="Save password" isBusy={form.isBusy} onPress={form.savePassword} />}>
         <ScreenIntro
           icon="lock-outline"
           title={form.hasPassword ? 'Change your password' : 'Set a password'}
@@ -40,10 +40,9 @@ export function ChangePasswordScreen(): ReactElement {
           returnKeyType="done"
           onSubmitEditing={form.savePassword}
         />
-        <Button label="Save password" isBusy={form.isBusy} onPress={form.savePassword} />
         {form.hasPassword && (
           <Text variant="detail" color="onSurfaceVariant" isCentered>
-            Don’t know your current password? Sign out, then tap “Forgot password?”.
+            If you don’t remember your current one, sign out and tap “Forgot password?” to reset it.
           </Text>
         )}
       </ScrollContent>

@@ -21,14 +21,14 @@ export function VerifyEmailScreen({ navigation }: StackScreenProps<'VerifyEmail'
           <>
             <ScreenIntro
               icon="email-check-outline"
-              title="Show that it’s your address"
-              message={`We’ll send a code to ${verification.email}.`}
+              title="Confirm your address"
+              message={`We’ll send a code to ${verification.email} to check that it reaches you.`}
             />
             <FieldError message={verification.errorMessage} />
             <Button label="Send code" isBusy={verification.isSending} onPress={verification.sendCode} />
+            <Button label="Use a different address" variant="link" onPress={() => navigation.replace('ChangeEmail')} />
           </>
         )}
-        <Button label="Use a different address" variant="link" onPress={() => navigation.replace('ChangeEmail')} />
       </ScrollContent>
     </Screen>
   );
