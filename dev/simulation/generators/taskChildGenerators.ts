@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import type { attachmentArgsSchemas, checklistArgsSchemas, MutationArgs } from '@weeklane/domain';
+import type { GeneratorContext, MutationGenerators } from './MutationGenerators';
+import { pickTask } from './taskGenerators';
+
+function pickItem({ data, pickOne }: GeneratorContext): MutationArgs['deleteChecklistItem'] | undefined {
+  const item = pickOne(data.checklistItems.listAll());
+  return item && { boardId: item.boardId, taskId: item.taskId, itemId: item.id };
+}
+
+export const taskChildGenerators: MutationGenerators<
+  keyof typeof checklistArgsSchemas | keyof typeof attachmentArgsSchemas
+> = {
+  createChecklistItem: (context) => {
+    const task = pickTask(context);
+    return task && { ...task, itemId: randomUUID(), text: context.text };
+  },
+  updateChecklistItem: (context) => {
+    const item = pickItem(context);
+    return item && { ...item, ...context.pickOne([{ text: context.text }, { done: true }, { done: false }]) };
+  },
+  reorderChecklistItem: (context) => {
+    const item = pickItem(context);
+    return item && { ...item, nextItemId: pickItem(context)?.itemId };
+  },
+  deleteChecklistItem: pickItem,
+  deleteAttachment: ({ data, pickOne }) => {
+    const attachment = pickOne(data.attachments.listAll());
+    return attachment && { boardId: attachment.boardId, attachmentId: attachment.id };
+  },
+};
