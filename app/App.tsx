@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './src/components/feedback/ErrorBoundary';
 import { ToastProvider } from './src/components/overlays/ToastProvider';
 import { ThemeProvider } from './src/components/providers/ThemeProvider';
 import { ServicesContext } from './src/context/ServicesContext';
@@ -18,9 +19,11 @@ export function App({ services }: { services: AppServices }): ReactElement {
         <SafeAreaProvider>
           <KeyboardProvider>
             <ThemeProvider>
-              <ToastProvider>
-                <AppNavigator />
-              </ToastProvider>
+              <ErrorBoundary>
+                <ToastProvider>
+                  <AppNavigator />
+                </ToastProvider>
+              </ErrorBoundary>
             </ThemeProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

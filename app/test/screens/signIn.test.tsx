@@ -90,3 +90,14 @@ test('"Forgot password?" signs in by code and sets a new password', async () => 
   const login = user.api.post('/auth/login', { email: user.email, password: 'a brand new password' });
   await expect(login).resolves.toMatchObject({ status: 200 });
 });
+
+test('a failure at start-up offers a restart instead of a blank screen', async () => {
+  const device = createDevice(await TestUser.signUp(API_URL));
+  jest.spyOn(device.tokenStorage, 'readToken').mockRejectedValueOnce(new Error('Simulated keychain failure'));
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  await renderApp(device);
+
+  await pressButton('Restart Weeklane');
+
+  expect(await screen.findByRole('heading', { name: 'Home' })).toBeVisible();
+});
