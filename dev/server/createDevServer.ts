@@ -31,12 +31,12 @@ export async function createDevServer(
   });
   server.api.get(
     '/dev/mail',
-    { config: { isPublic: true }, schema: { querystring: z.object({ to: emailSchema }) } },
+    { config: { isPublic: true }, schema: { hide: true, querystring: z.object({ to: emailSchema }) } },
     ({ query }) => mailer.listMessages(query.to),
   );
   server.api.get(
     '/dev/push',
-    { config: { isPublic: true }, schema: { querystring: z.object({ userId: z.string() }) } },
+    { config: { isPublic: true }, schema: { hide: true, querystring: z.object({ userId: z.string() }) } },
     ({ query }) => pushLog.listPayloads(query.userId),
   );
   return server;

@@ -8,6 +8,9 @@ const MAX_CONNECTION_COUNT = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const MISSING_DATABASE_SQLSTATE = '3D000';
 
+/** Frees the scope locks of a process that is frozen or cut off from the database. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+
 function createTypeParsers(): pg.CustomTypesConfig {
   const typeParsers = new pg.TypeOverrides();
   typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
@@ -36,6 +39,7 @@ export async function openPool(databaseUrl: string, onConnectionError: (error: E
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types: createTypeParsers(),
   });
   pool.on('error', onConnectionError);

@@ -2,7 +2,8 @@ import { getErrorCode } from '../http/getErrorCode';
 
 /** SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention. */
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)...$/;
-const READ_ONLY_SQLSTATE = '25006';
+/** A read-only standby after a failover, and an idle transaction that timed out. */
+const OTHER_TRANSIENT_SQLSTATES = ['25006', '25P03'];
 const UNIQUE_VIOLATION_SQLSTATE = '23505';
 const NETWORK_ERROR_CODES = [
   'ECONNREFUSED',
@@ -22,7 +23,7 @@ export function isTransientDatabaseError(error: unknown): boolean {
   const code = getErrorCode(error);
   return (
     TRANSIENT_SQLSTATE_PATTERN.test(code) ||
-    code === READ_ONLY_SQLSTATE ||
+    OTHER_TRANSIENT_SQLSTATES.includes(code) ||
     NETWORK_ERROR_CODES.includes(code) ||
     (error instanceof Error && CONNECTION_ERROR_PATTERN.test(error.message))
   );

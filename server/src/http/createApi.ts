@@ -10,6 +10,7 @@ import { StartupError } from '../StartupError';
 import { handleError, handleUnknownRoute } from './errorHandler';
 import { getErrorCode } from './getErrorCode';
 import { logSerializers } from './logSerializers';
+import { registerOpenApi } from './registerOpenApi';
 
 export type Api = FastifyInstance<Server, IncomingMessage, ServerResponse, FastifyBaseLogger, ZodTypeProvider>;
 
@@ -41,6 +42,7 @@ export async function createApi(config: ServerConfig): Promise<Api> {
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(handleError);
   api.setNotFoundHandler(handleUnknownRoute);
+  await registerOpenApi(api);
   await api.register(helmet);
   await api.register(compress, {
     encodings: ['gzip'],

@@ -1,10 +1,12 @@
 import type { Server as HttpServer } from 'node:http';
+import { setTimeout } from 'node:timers';
+import { setTimeout as delay } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { FastifyBaseLogger } from 'fastify';
-import type pg from 'pg';
 import { Server as SocketServer, type Socket } from 'socket.io';
 import { findSession } from '../auth/sessions';
 import type { Database } from '../database/schema';
+import { createAdapterPool } from './createAdapterPool';
 
 /** Reaches sockets on every server process. */
 export interface LiveUpdates {
@@ -15,13 +17,17 @@ export interface LiveUpdates {
 
 interface LiveUpdatesOptions {
   httpServer: HttpServer;
-  pool: pg.Pool;
+  databaseUrl: string;
   database: Database;
   logger: FastifyBaseLogger;
 }
 
 /** A device sends nothing but its handshake. */
 const MAX_INCOMING_MESSAGE_BYTES = 4096;
+
+/** The adapter reconnects within three seconds. */
+const ADAPTER_RECONNECT_MS = 4000;
+const POOL_END_TIMEOUT_MS = 1000;
 
 /** A socket joins one room named by its user's id and one named by its session's id. */
 async function joinSessionRooms(database: Database, socket: Socket): Promise<boolean> {
@@ -34,7 +40,12 @@ async function joinSessionRooms(database: Database, socket: Socket): Promise<boo
   return true;
 }
 
-export function createLiveUpdates({ httpServer, pool, database, logger }: LiveUpdatesOptions): LiveUpdates {
+export function createLiveUpdates({ httpServer, databaseUrl, database, logger }: LiveUpdatesOptions): LiveUpdates {
+  const pool = createAdapterPool(databaseUrl, {
+    onConnectionError: (error) => logger.warn(error, 'socket.io adapter connection lost'),
+    // Signals from other processes are lost until the adapter listens again, so every device then pulls once.
+    onListenerLost: () => setTimeout(() => socketServer.local.emit('scopeChanged', {}), ADAPTER_RECONNECT_MS).unref(),
+  });
   const socketServer = new SocketServer(httpServer, {
     adapter: createAdapter(pool, { errorHandler: (error) => logger.warn(error, 'socket.io adapter query failed') }),
     transports: ['websocket'],
@@ -64,6 +75,10 @@ export function createLiveUpdates({ httpServer, pool, database, logger }: LiveUp
         socketServer.in([...sessionIds]).disconnectSockets(true);
       }
     },
-    close: () => socketServer.close(),
+    close: async () => {
+      await socketServer.close();
+      // The adapter never releases a LISTEN connection that was still opening when it closed.
+      await Promise.race([pool.end(), delay(POOL_END_TIMEOUT_MS, undefined, { ref: false })]);
+    },
   };
 }
