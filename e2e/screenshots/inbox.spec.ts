@@ -2,24 +2,28 @@ import { expect, type Page } from '@playwright/test';
 import { createTeam } from '../../dev/testing/createTeam';
 import { getTestApiUrl } from '../../dev/testing/spawnTestServer';
 import type { TestUser } from '../../dev/testing/TestUser';
-import { getButton, openApp, signInSeededUser } from '../support/app';
+import { getButton, openApp, openTab, signInSeededUser } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
-async function openAppWithPermission(page: Page, user: TestUser, permission: string): Promise<void> {
+async function openBoardsWithPermission(page: Page, user: TestUser, permission: string): Promise<void> {
   await page.addInitScript((value) => sessionStorage.setItem('notificationPermission', value), permission);
   await openApp(page, user);
+  await openTab(page, 'Boards');
 }
 
 test('inbox', async ({ page }) => {
-  await openApp(page, await signInSeededUser('mira'));
+  await openBoardsWithPermission(page, await signInSeededUser('mira'), 'granted');
+  await expect(getButton(page, /^Inbox, \d+ unread/)).toBeVisible();
+  await captureScreen(page, 'inbox-badge');
+
   await getButton(page, /^Inbox, \d+ unread/).click();
   await expect(getButton(page, 'Mark all as read')).toBeVisible();
   await captureScreen(page, 'inbox');
 });
 
 test('empty inbox before the permission prompt', async ({ page }) => {
-  await openAppWithPermission(page, await signInSeededUser('sam'), 'undetermined');
+  await openBoardsWithPermission(page, await signInSeededUser('sam'), 'undetermined');
   await getButton(page, 'Inbox').click();
   await expect(page.getByText('You’re all caught up')).toBeVisible();
   await captureScreen(page, 'inbox-empty');
@@ -35,7 +39,7 @@ test('inbox with the longest text, offline and with the permission denied', asyn
     { type: 'updateTask', args: { ...task, title, assigneeId: member.id } },
     { type: 'moveTask', args: { ...task, status: 'done' } },
   );
-  await openAppWithPermission(page, member, 'denied');
+  await openBoardsWithPermission(page, member, 'denied');
   await getButton(page, 'Inbox, 2 unread').click();
   await context.setOffline(true);
   await expect(getButton(page, 'Open system settings')).toBeVisible();
