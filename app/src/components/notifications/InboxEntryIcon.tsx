@@ -10,7 +10,7 @@ import { Avatar } from '../primitives/Avatar';
 import { Icon } from '../primitives/Icon';
 
 const AVATAR_SIZE = 40;
-const BADGE_SIZE = 22;
+const BADGE_SIZE = 20;
 
 function getKindSymbol({ kind, value }: InboxNotification): { icon: IconName; color: ColorName } {
   switch (kind) {
@@ -54,7 +54,7 @@ function createStyles({ colors }: Theme) {
     tile: { width: AVATAR_SIZE, height: AVATAR_SIZE, backgroundColor: colors.warningContainer },
     badge: {
       position: 'absolute',
-      right: -6,
+      right: -5,
       bottom: -7,
       width: BADGE_SIZE,
       height: BADGE_SIZE,
