@@ -45,3 +45,11 @@ test('inbox with the longest text, offline and with the permission denied', asyn
   await expect(getButton(page, 'Open system settings')).toBeVisible();
   await captureScreen(page, 'inbox-denied');
 });
+
+test('notification settings with the permission denied', async ({ page }) => {
+  await openBoardsWithPermission(page, await signInSeededUser('mira'), 'denied');
+  await openTab(page, 'Profile');
+  await getButton(page, 'Settings').click();
+  await page.getByRole('switch', { name: 'Missed assignments' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'inbox-settings-denied');
+});

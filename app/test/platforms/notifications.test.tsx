@@ -92,12 +92,13 @@ test('tapping a reminder opens the event from a cold start', async () => {
   expect(await screen.findByDisplayValue('Dentist')).toBeOnTheScreen();
 });
 
-test('denying the permission prompt offers the system settings', async () => {
+test('after a denied prompt the banner opens the system settings', async () => {
   const device = await renderApp(createDevice(await TestUser.signUp(API_URL)));
   device.localNotifications.promptResponse = 'denied';
   await pressButton('Inbox');
-
   await pressButton('Turn on notifications');
 
-  expect(await screen.findByRole('button', { name: 'Open system settings' })).toBeOnTheScreen();
+  await pressButton('Open system settings');
+
+  expect(device.sharingRecord.systemSettingsOpenCount).toBe(1);
 });

@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../../context/ServicesContext';
@@ -8,9 +9,12 @@ import { useMutate } from '../data/useMutate';
 export function useNotificationTaps(): void {
   const { localNotifications } = useServices();
   const navigation = useNavigation();
+  const sheets = useBottomSheetModal();
   const mutate = useMutate();
 
   const openTarget = useEffectEvent(({ id, target }: LocalNotification) => {
+    // A sheet renders above the navigator, so an open one would cover the target's screen.
+    sheets.dismissAll();
     if (target.kind === 'event') {
       navigation.navigate('EventEditor', { eventId: target.eventId });
     } else {

@@ -6,10 +6,13 @@ test.each([
   { permission: 'undetermined', expectedPromptCount: 1 },
   { permission: 'granted', expectedPromptCount: 0 },
   { permission: 'denied', expectedPromptCount: 0 },
-] as const)('requestPermission prompts $expectedPromptCount times when the permission is $permission', async ({ permission, expectedPromptCount }) => {
-  const localNotifications = new FakeLocalNotifications(permission);
+] as const)(
+  'requestPermission prompts $expectedPromptCount times when the permission is $permission',
+  async ({ permission, expectedPromptCount }) => {
+    const localNotifications = new FakeLocalNotifications(permission);
 
-  await getPermissionStore(localNotifications).requestPermission();
+    await getPermissionStore(localNotifications).requestPermission();
 
-  expect(localNotifications.promptCount).toBe(expectedPromptCount);
-});
+    expect(localNotifications.promptCount).toBe(expectedPromptCount);
+  },
+);
