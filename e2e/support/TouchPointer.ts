@@ -5,7 +5,8 @@ interface Point {
   y: number;
 }
 
-const MOVE_STEP_COUNT = 6;
+/** The share of the distance at each move event. Like a finger, the pointer slows down near its destination. */
+const MOVE_RATIOS = [0.3, 0.6, 0.8, 0.92, 0.98, 1];
 
 /** Waits until `target` has stopped moving and can receive a touch, and returns its center. */
 export async function findTouchPoint(target: Locator): Promise<Point> {
@@ -44,9 +45,10 @@ export class TouchPointer {
   async moveTo({ x = this.point.x, y = this.point.y }: Partial<Point>): Promise<void> {
     const start = this.point;
     this.point = { x, y };
-    const ratios = Array.from({ length: MOVE_STEP_COUNT }, (_, index) => (index + 1) / MOVE_STEP_COUNT);
-    const points = ratios.map((ratio) => ({ x: start.x + (x - start.x) * ratio, y: start.y + (y - start.y) * ratio }));
-    await Promise.all(points.map((point) => this.dispatchEvent('touchMove', [point])));
+    for (const ratio of MOVE_RATIOS) {
+      const point = { x: start.x + (x - start.x) * ratio, y: start.y + (y - start.y) * ratio };
+      await this.dispatchEvent('touchMove', [point]);
+    }
   }
 
   release(): Promise<void> {
