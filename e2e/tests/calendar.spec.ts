@@ -42,7 +42,7 @@ test('the list of the day is usable under a month of six rows', async ({ page })
   await expect(getButton(page, 'Tuesday 31 August')).toBeInViewport({ ratio: 1 });
   await expect(eventRows.first()).toBeInViewport({ ratio: 1 });
 
-  await swipeFrom(getButton(page, 'Tuesday 31 August'), 0, -330);
+  await swipeFrom(eventRows.first(), 0, -330);
 
   await expect(eventRows.last()).toBeInViewport({ ratio: 1 });
 });
