@@ -1,52 +1,27 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useThemedStyles } from '../../context/ThemeContext';
 import { useUsedStorageBytes } from '../../hooks/settings/useUsedStorageBytes';
 import { formatByteCount } from '../../services/formatting/formatByteCount';
-import type { Theme } from '../../styles/theme';
-import { radius, spacing } from '../../styles/tokens';
+import { spacing } from '../../styles/tokens';
+import { ProgressBar } from '../feedback/ProgressBar';
 import { ListRow } from '../rows/ListRow';
 
-const NEARLY_FULL_PERCENTAGE = 90;
-const BAR_HEIGHT = 6;
-
+/** Usage can exceed `maxBytes` after Pro has lapsed. */
 export function StorageRow({ maxBytes }: { maxBytes: number }): ReactElement {
-  const styles = useThemedStyles(createStyles);
   const usedBytes = useUsedStorageBytes();
-  const usedPercentage = Math.min((usedBytes / maxBytes) * 100, 100);
-
   return (
-    <View>
+    <View style={styles.row}>
       <ListRow
         icon="database-outline"
         label="Storage used"
         detail="On boards you own"
         value={`${formatByteCount(usedBytes)} of ${formatByteCount(maxBytes)}`}
       />
-      <View style={styles.track}>
-        {usedBytes > 0 && (
-          <View
-            style={[
-              styles.fill,
-              usedPercentage >= NEARLY_FULL_PERCENTAGE && styles.nearlyFullFill,
-              { width: `${usedPercentage}%` },
-            ]}
-          />
-        )}
-      </View>
+      <ProgressBar progress={Math.min(usedBytes / maxBytes, 1)} />
     </View>
   );
 }
 
-function createStyles({ colors }: Theme) {
-  return StyleSheet.create({
-    track: {
-      height: BAR_HEIGHT,
-      marginBottom: spacing.md,
-      borderRadius: radius.full,
-      backgroundColor: colors.surfaceVariant,
-    },
-    fill: { height: BAR_HEIGHT, minWidth: BAR_HEIGHT, borderRadius: radius.full, backgroundColor: colors.accent },
-    nearlyFullFill: { backgroundColor: colors.warning },
-  });
-}
+const styles = StyleSheet.create({
+  row: { paddingBottom: spacing.md },
+});
