@@ -1,3 +1,6 @@
+import { registerFeedRoutes } from './feed/feedRoutes';
+import { registerTrelloImportRoutes } from './imports/trello/trelloImportRoutes';
+import { registerIcsImportRoutes } from './imports/ics/icsImportRoutes';
 import { registerAccountRoutes } from './account/accountRoutes';
 import { registerAttachmentRoutes } from './attachments/attachmentRoutes';
 import { registerAuthRoutes } from './auth/authRoutes';
@@ -24,4 +27,7 @@ export function registerRoutes(api: Api, context: ServerContext): void {
   registerPlanRoutes(api, context);
   registerAvatarRoutes(api, context);
   registerAccountRoutes(api, context);
+  registerIcsImportRoutes(api, context);
+  registerTrelloImportRoutes(api, context);
+  registerFeedRoutes(api, context);
 }

@@ -1,3 +1,7 @@
+import { plannerScreens } from './groups/plannerScreens';
+import { deviceCalendarScreens } from './groups/deviceCalendarScreens';
+import { importScreens } from './groups/importScreens';
+import { searchScreens } from './groups/searchScreens';
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement } from 'react';
 import { SessionEffects } from '../components/providers/SessionEffects';
@@ -29,6 +33,10 @@ const mainScreens = (
     {attachmentScreens}
     {profileScreens}
     {settingsScreens}
+    {searchScreens}
+    {importScreens}
+    {deviceCalendarScreens}
+    {plannerScreens}
   </>
 );
 

@@ -1,3 +1,7 @@
+import type { PlannerRoutes } from './groups/plannerScreens';
+import type { DeviceCalendarRoutes } from './groups/deviceCalendarScreens';
+import type { ImportRoutes } from './groups/importScreens';
+import type { SearchRoutes } from './groups/searchScreens';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -27,6 +31,10 @@ export type TabRoutes = {
 export type StackRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & FirstRunRoutes &
   BoardRoutes &
   TaskRoutes &
+  SearchRoutes &
+  ImportRoutes &
+  DeviceCalendarRoutes &
+  PlannerRoutes &
   SettingsRoutes &
   ProfileRoutes &
   AttachmentRoutes &

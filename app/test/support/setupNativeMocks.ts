@@ -1,3 +1,4 @@
+import { Agent } from 'node:http';
 import { configure } from '@testing-library/react-native';
 import axios from 'axios';
 import { ScrollView } from 'react-native';
@@ -6,6 +7,9 @@ configure({ asyncUtilTimeout: 15_000 });
 
 // React Native's XMLHttpRequest needs a device, so real HTTP goes through axios's Node.js adapter.
 axios.defaults.adapter = jest.requireActual<typeof axios>('axios/dist/node/axios.cjs').getAdapter('http');
+
+// The global agent would reuse a socket of the previous test file, which the server may have closed since.
+axios.defaults.httpAgent = new Agent({ keepAlive: true });
 
 // Reanimated's useScrollOffset needs the native view tag of a ScrollView, which React Native's mock does not have.
 jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);

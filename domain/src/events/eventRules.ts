@@ -23,6 +23,7 @@ export function createEvent(
     ownerId: actorId,
     notes: null,
     reminderMin: null,
+    taskId: null,
     updatedAt: writeTime,
   };
   return { writes: [{ operation: 'insert', collection: 'events', row: mergeFields(event, fields, writeTime).row }] };

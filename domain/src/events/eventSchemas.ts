@@ -27,6 +27,8 @@ export const eventSchema = z.object({
   notes: z.string().nullable(),
   reminderMin: reminderSchema.nullable(),
   color: colorSchema,
+  /** Set for a time block: the task that it reserves time for. That task may be deleted or unreadable. */
+  taskId: z.string().nullable(),
   updatedAt: z.string(),
 });
 export type CalendarEvent = z.output<typeof eventSchema>;
@@ -48,7 +50,7 @@ export const eventFieldsSchema = z.object({
 const eventReferenceSchema = z.object({ eventId: idSchema });
 
 export const eventArgsSchemas = {
-  createEvent: eventReferenceSchema.extend(eventFieldsSchema.shape),
+  createEvent: eventReferenceSchema.extend({ ...eventFieldsSchema.shape, taskId: idSchema.nullish() }),
   updateEvent: eventReferenceSchema.extend(eventFieldsSchema.partial().shape),
   deleteEvent: eventReferenceSchema,
   restoreEvent: eventReferenceSchema,

@@ -4,6 +4,7 @@ import { createRequiredTextSchema, createTextSchema, idSchema, instantSchema } f
 
 export const MAX_TASK_TITLE_LENGTH = 140;
 export const MAX_TASK_DESCRIPTION_LENGTH = 5000;
+export const MAX_ESTIMATE_MINUTES = 60_000;
 
 /** A deleted task or event can be restored for this long, and is then erased. */
 export const RESTORE_PERIOD_DAYS = 30;
@@ -27,6 +28,7 @@ export const taskSchema = z.object({
   priority: taskPrioritySchema,
   assigneeId: z.string().nullable(),
   dueAt: z.string().nullable(),
+  estimateMinutes: z.number().nullable(),
   completedAt: z.string().nullable(),
   completedBy: z.string().nullable(),
   createdBy: z.string(),
@@ -57,6 +59,7 @@ const taskChangesSchema = taskReferenceSchema.extend({
   priority: taskPrioritySchema.optional(),
   assigneeId: idSchema.nullish(),
   dueAt: instantSchema.nullish(),
+  estimateMinutes: z.int().min(1).max(MAX_ESTIMATE_MINUTES).nullish(),
 });
 
 const taskMoveSchema = taskReferenceSchema.extend({

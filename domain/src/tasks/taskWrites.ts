@@ -40,6 +40,7 @@ export function buildNewTask(
     priority: 'medium',
     assigneeId: null,
     dueAt: null,
+    estimateMinutes: null,
     createdBy: context.actorId,
     updatedAt: context.writeTime,
     ...getCompletionFields(context, fields.status),

@@ -1,3 +1,4 @@
 export * from './accountErasure';
 export * from './profileWrites';
 export * from './userSchemas';
+export * from './workingHours';

@@ -1,3 +1,4 @@
+import { workingHoursSchema } from './workingHours';
 import { z } from 'zod';
 import { createRequiredTextSchema, timeZoneSchema } from '../common/fieldSchemas';
 
@@ -16,6 +17,7 @@ export const userSchema = z.object({
   displayName: z.string(),
   avatarUrl: z.string().nullable(),
   timeZone: z.string(),
+  workingHours: workingHoursSchema,
   plan: planSchema,
   proExpiresAt: z.string().nullable(),
   /** By board id: the `completedAt` of the tasks that the user had completed when they last left that board. */
@@ -46,7 +48,7 @@ export type NotificationPrefs = z.output<typeof notificationPrefsSchema>;
 
 export const userArgsSchemas = {
   updateUser: z
-    .object({ displayName: createRequiredTextSchema(MAX_DISPLAY_NAME_LENGTH), timeZone: timeZoneSchema })
+    .object({ displayName: createRequiredTextSchema(MAX_DISPLAY_NAME_LENGTH), timeZone: timeZoneSchema, workingHours: workingHoursSchema })
     .partial(),
   updateNotificationPrefs: notificationTogglesSchema.partial(),
 };

@@ -34,6 +34,7 @@ interface Tables extends SyncedTables {
     expiresAt: string;
   };
   attemptCounters: { keyHash: string; attemptCount: number; expiresAt: string };
+  calendarFeeds: { userId: string; secret: string };
   invites: Invite;
   avatars: { id: string; userId: string; content: Buffer };
 }

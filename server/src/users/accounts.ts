@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   buildProfileWrites,
+  DEFAULT_WORKING_HOURS,
   DomainError,
   MAX_DISPLAY_NAME_LENGTH,
   truncateText,
@@ -65,6 +66,7 @@ export async function createAccount(
     displayName: truncateText(email.slice(0, email.indexOf('@')), MAX_DISPLAY_NAME_LENGTH),
     avatarUrl: null,
     timeZone: 'UTC',
+    workingHours: DEFAULT_WORKING_HOURS,
     plan: 'free',
     proExpiresAt: null,
     leftBoardCompletions: {},

@@ -9,6 +9,7 @@ export const ACCOUNTS_SCRIPT = `
     "displayName" text not null check (char_length("displayName") between 1 and 40),
     "avatarUrl" text,
     "timeZone" text not null,
+    "workingHours" jsonb not null,
     plan text not null check (plan in ('free', 'pro')),
     "proExpiresAt" timestamptz,
     "leftBoardCompletions" jsonb not null,

@@ -10,6 +10,7 @@ export const EVENTS_SCRIPT = `
     notes text check (char_length(notes) <= 2000),
     "reminderMin" integer check ("reminderMin" in (5, 15, 60, 1440)),
     color color_key not null,
+    "taskId" uuid,
     "updatedAt" timestamptz not null,
     "deletedAt" timestamptz,
     "writeTimes" jsonb,

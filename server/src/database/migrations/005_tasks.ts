@@ -9,6 +9,7 @@ export const TASKS_SCRIPT = `
     priority text not null check (priority in ('low', 'medium', 'high', 'urgent')),
     "assigneeId" uuid,
     "dueAt" timestamptz,
+    "estimateMinutes" integer check ("estimateMinutes" between 1 and 60000),
     "completedAt" timestamptz check (("completedAt" is not null) = (status = 'done')),
     "completedBy" uuid check (("completedBy" is not null) = (status = 'done')),
     "createdBy" uuid not null,

@@ -1,3 +1,4 @@
+import { CALENDAR_FEEDS_SCRIPT } from './010_calendar_feeds';
 import { SYNC_SCRIPT } from './001_sync';
 import { ACCOUNTS_SCRIPT } from './002_accounts';
 import { EVENTS_SCRIPT } from './003_events';
@@ -19,4 +20,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   '007_notifications': NOTIFICATIONS_SCRIPT,
   '008_invites': INVITES_SCRIPT,
   '009_avatars': AVATARS_SCRIPT,
+  '010_calendar_feeds': CALENDAR_FEEDS_SCRIPT,
 };

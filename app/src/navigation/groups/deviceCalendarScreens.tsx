@@ -1,0 +1,3 @@
+export type DeviceCalendarRoutes = Record<never, never>;
+
+export const deviceCalendarScreens = <></>;

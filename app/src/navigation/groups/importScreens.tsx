@@ -1,0 +1,3 @@
+export type ImportRoutes = Record<never, never>;
+
+export const importScreens = <></>;

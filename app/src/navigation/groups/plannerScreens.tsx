@@ -1,0 +1,3 @@
+export type PlannerRoutes = Record<never, never>;
+
+export const plannerScreens = <></>;

@@ -1,0 +1,3 @@
+export type SearchRoutes = Record<never, never>;
+
+export const searchScreens = <></>;

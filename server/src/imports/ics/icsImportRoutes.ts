@@ -1,0 +1,6 @@
+import type { Api } from '../../http/createApi';
+import type { ServerContext } from '../../ServerContext';
+
+export function registerIcsImportRoutes(api: Api, context: ServerContext): void {
+  void [api, context];
+}
