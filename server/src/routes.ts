@@ -1,13 +1,13 @@
-import { registerFeedRoutes } from './feed/feedRoutes';
-import { registerTrelloImportRoutes } from './imports/trello/trelloImportRoutes';
-import { registerIcsImportRoutes } from './imports/ics/icsImportRoutes';
 import { registerAccountRoutes } from './account/accountRoutes';
 import { registerAttachmentRoutes } from './attachments/attachmentRoutes';
 import { registerAuthRoutes } from './auth/authRoutes';
 import { registerCredentialRoutes } from './auth/credentialRoutes';
 import { registerAvatarRoutes } from './avatars/avatarRoutes';
+import { registerFeedRoutes } from './feed/feedRoutes';
 import type { Api } from './http/createApi';
 import { registerHealthRoute } from './http/healthRoute';
+import { registerIcsImportRoutes } from './imports/ics/icsImportRoutes';
+import { registerTrelloImportRoutes } from './imports/trello/trelloImportRoutes';
 import { registerInviteRoutes } from './invites/inviteRoutes';
 import { registerNotificationRoutes } from './notifications/notificationRoutes';
 import { registerPlanRoutes } from './plans/planRoutes';

@@ -3,30 +3,11 @@ import { Roboto_500Medium } from '@expo-google-fonts/roboto/500Medium';
 import { Roboto_700Bold } from '@expo-google-fonts/roboto/700Bold';
 import { Asset } from 'expo-asset';
 import { Appearance, TextInput } from 'react-native';
+import { emulateLongPressDrag } from './emulateLongPressDrag';
 import './preview.css';
 
 /** Android's system font, which react-native-web's font list already names. Android draws weight 600 as Medium. */
 const ROBOTO_ASSETS_BY_WEIGHT = { 400: Roboto_400Regular, 600: Roboto_500Medium, 700: Roboto_700Bold };
-
-const LONG_PRESS_DURATION_MS = 300;
-
-/** On a device an active long-press gesture blocks scrolling. A browser would scroll, and cancel the gesture. */
-function preventScrollAfterLongPress(): void {
-  let touchStartTimeMs = 0;
-  document.addEventListener('touchstart', (event) => {
-    touchStartTimeMs = event.timeStamp;
-  });
-  document.addEventListener(
-    'touchmove',
-    (event) => {
-      // The events of a touch that is already scrolling are not cancelable.
-      if (event.cancelable && event.timeStamp - touchStartTimeMs >= LONG_PRESS_DURATION_MS) {
-        event.preventDefault();
-      }
-    },
-    { passive: false },
-  );
-}
 
 /** Supplies a phone's font, and the parts of React Native that react-native-web lacks. */
 export function prepareBrowser(): void {
@@ -37,5 +18,5 @@ export function prepareBrowser(): void {
   Appearance.setColorScheme = (scheme) => {
     document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;
   };
-  preventScrollAfterLongPress();
+  emulateLongPressDrag();
 }

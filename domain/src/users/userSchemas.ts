@@ -1,6 +1,6 @@
-import { workingHoursSchema } from './workingHours';
 import { z } from 'zod';
 import { createRequiredTextSchema, timeZoneSchema } from '../common/fieldSchemas';
+import { workingHoursSchema } from './workingHours';
 
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 
@@ -48,7 +48,11 @@ export type NotificationPrefs = z.output<typeof notificationPrefsSchema>;
 
 export const userArgsSchemas = {
   updateUser: z
-    .object({ displayName: createRequiredTextSchema(MAX_DISPLAY_NAME_LENGTH), timeZone: timeZoneSchema, workingHours: workingHoursSchema })
+    .object({
+      displayName: createRequiredTextSchema(MAX_DISPLAY_NAME_LENGTH),
+      timeZone: timeZoneSchema,
+      workingHours: workingHoursSchema,
+    })
     .partial(),
   updateNotificationPrefs: notificationTogglesSchema.partial(),
 };

@@ -1,5 +1,4 @@
 import type { Server as HttpServer } from 'node:http';
-import { setTimeout } from 'node:timers';
 import { setTimeout as delay } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { FastifyBaseLogger } from 'fastify';
@@ -44,7 +43,7 @@ export function createLiveUpdates({ httpServer, databaseUrl, database, logger }:
   const pool = createAdapterPool(databaseUrl, {
     onConnectionError: (error) => logger.warn(error, 'socket.io adapter connection lost'),
     // Signals from other processes are lost until the adapter listens again, so every device then pulls once.
-    onListenerLost: () => setTimeout(() => socketServer.local.emit('scopeChanged', {}), ADAPTER_RECONNECT_MS).unref(),
+    onListenerLost: () => void delay(ADAPTER_RECONNECT_MS).then(() => socketServer.local.emit('scopeChanged', {})),
   });
   const socketServer = new SocketServer(httpServer, {
     adapter: createAdapter(pool, { errorHandler: (error) => logger.warn(error, 'socket.io adapter query failed') }),

@@ -36,7 +36,7 @@ const FREE_LIMIT_HEADLINES: Record<PlanLimitCode, PaywallHeadline> = {
   },
   storage_limit: {
     title: 'Room for every file',
-    message: `That file doesn’t fit in the ${formatByteCount(free.maxStorageBytes)} of storage on Free. Get Pro, or remove some files to make room.`,
+    message: `That file doesn’t fit in the ${formatByteCount(free.maxStorageBytes)} of storage on Free. Get Pro, or remove some files to make room. Files on recently deleted tasks count too.`,
   },
 };
 
@@ -52,7 +52,7 @@ const PRO_LIMIT_HEADLINES: Partial<Record<PlanLimitCode, PaywallHeadline>> = {
   },
   storage_limit: {
     title: 'Your storage is full',
-    message: `That file doesn’t fit in the ${formatByteCount(pro.maxStorageBytes)} of storage on Pro. Remove some files to make room.`,
+    message: `That file doesn’t fit in the ${formatByteCount(pro.maxStorageBytes)} of storage on Pro. Remove some files to make room. Files on recently deleted tasks count too.`,
   },
 };
 

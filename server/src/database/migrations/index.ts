@@ -1,4 +1,3 @@
-import { CALENDAR_FEEDS_SCRIPT } from './010_calendar_feeds';
 import { SYNC_SCRIPT } from './001_sync';
 import { ACCOUNTS_SCRIPT } from './002_accounts';
 import { EVENTS_SCRIPT } from './003_events';
@@ -8,6 +7,7 @@ import { ATTACHMENTS_SCRIPT } from './006_attachments';
 import { NOTIFICATIONS_SCRIPT } from './007_notifications';
 import { INVITES_SCRIPT } from './008_invites';
 import { AVATARS_SCRIPT } from './009_avatars';
+import { CALENDAR_FEEDS_SCRIPT } from './010_calendar_feeds';
 
 /** Applied in name order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
