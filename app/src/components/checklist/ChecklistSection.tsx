@@ -5,10 +5,10 @@ import { useScrollOffset } from 'react-native-reanimated';
 import { useTheme } from '../../context/ThemeContext';
 import type { ScrollRef } from '../../hooks/checklist/useChecklistDrag';
 import { useData } from '../../hooks/data/useData';
+import { ProgressBar } from '../feedback/ProgressBar';
 import { Section } from '../layout/Section';
 import type { TaskSectionProps } from '../taskDetail/TaskSectionProps';
 import { ChecklistComposer } from './ChecklistComposer';
-import { ChecklistProgressBar } from './ChecklistProgressBar';
 import { ChecklistRows } from './ChecklistRows';
 
 interface ChecklistSectionProps extends TaskSectionProps {
@@ -29,7 +29,7 @@ export function ChecklistSection({ task, isReadOnly, scrollRef }: ChecklistSecti
 
   return (
     <Section label="Checklist" trailingLabel={hasItems ? `${progress.doneCount}/${progress.itemCount}` : undefined}>
-      {hasItems && <ChecklistProgressBar {...progress} />}
+      {hasItems && <ProgressBar progress={progress.doneCount / progress.itemCount} />}
       <View style={card}>
         {hasItems && (
           <ChecklistRows
