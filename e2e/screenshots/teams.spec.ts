@@ -43,6 +43,8 @@ test('board settings with the longest names', async ({ page }) => {
   await captureScreen(page, 'board-settings-member-actions');
 
   await getButton(page, 'Remove from board').click();
+  await captureScreen(page, 'board-settings-remove-member');
+
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Delete board').click();
   await captureScreen(page, 'board-settings-delete');
@@ -58,6 +60,13 @@ test('board settings of a member', async ({ page }) => {
   await owner.applyMutations({ type: 'updateBoard', args: { boardId, archived: true } });
   await expect(page.getByText(/^Members can read this board/)).toBeVisible();
   await captureScreen(page, 'board-settings-read-only');
+
+  await getButton(page, 'Leave board').click();
+  await captureScreen(page, 'board-settings-leave');
+
+  await owner.applyMutations({ type: 'removeMember', args: { boardId, userId: member.id } });
+  await expect(getButton(page, 'Go to Boards')).toBeVisible();
+  await captureScreen(page, 'board-settings-removed');
 });
 
 test('invite', async ({ page, context }) => {
@@ -80,6 +89,9 @@ test('invite', async ({ page, context }) => {
   await getButton(page, 'Send invites').click();
   await expect(getButton(page, /^Revoke invite/)).toHaveCount(3);
   await captureScreen(page, 'invite');
+
+  await getButton(page, 'Revoke invite max@example.com').click();
+  await captureScreen(page, 'invite-revoke');
 });
 
 test('join with a code', async ({ page }) => {

@@ -14,7 +14,8 @@ const STYLESHEET = `
   * { box-sizing: border-box; margin: 0; }
   body {
     display: grid; place-items: center; min-height: 100dvh; padding: 16px;
-    background: var(--background); color: var(--text); font: 15px/1.4 system-ui, Roboto, sans-serif; text-align: center;
+    background: var(--background); color: var(--text); font: 15px/1.4 -apple-system, Roboto, sans-serif;
+    text-align: center;
   }
   main {
     display: grid; gap: 12px; width: 100%; max-width: 400px; padding: 24px;
@@ -22,6 +23,7 @@ const STYLESHEET = `
   }
   svg { justify-self: center; }
   h1 { font-size: 24px; line-height: 1.25; }
+  h1, p { text-wrap: balance; }
   p { color: var(--muted-text); }
   .code {
     padding: 14px 0; border-radius: 12px; background: var(--accent-container); color: var(--accent);

@@ -22,7 +22,8 @@ export function DeleteBoardDialog({ boardName, onDelete, onClose }: DeleteBoardD
     >
       <TextField
         label="Type the board’s name to confirm"
-        value={typedName}
+        placeholder="Board name"
+value={typedName}
         onChangeText={setTypedName}
         autoCorrect={false}
         returnKeyType="done"

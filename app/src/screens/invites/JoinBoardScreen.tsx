@@ -28,7 +28,7 @@ export function JoinBoardScreen({ route }: StackScreenProps<'JoinBoard'>): React
             {linkCode ? 'You’re invited to a board' : 'Enter your invite code'}
           </Text>
           <Text color="onSurfaceVariant" isCentered style={styles.introduction}>
-            Its members will see your name and photo. Your calendar stays private.
+            The board’s members will see your name and photo. Your calendar stays private.
           </Text>
           <CodeField
             label="Invite code"
