@@ -2,13 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createTeam } from '@weeklane/dev/testing/createTeam';
 import { TestUser } from '@weeklane/dev/testing/TestUser';
 import { openTab, pressButton, pressControl, typeText } from '../support/actions';
+import { openBoard, openBoardSettings } from '../support/boardActions';
 import { API_URL, createDevice, renderApp } from '../support/renderApp';
-import { openTeamBoard, openTeamTask } from '../support/taskActions';
 
 test('Acceptance check 6: Invite', async () => {
   const [team, invitee] = await Promise.all([createTeam(API_URL), TestUser.signUp(API_URL, 'Ada L.')]);
-  const ownerDevice = await openTeamBoard(team);
-  await pressButton('Board settings');
+  const ownerDevice = await openBoardSettings(team.owner);
   await pressButton('Invite people');
   await pressButton('Create invite');
   await pressButton('Copy code');
@@ -22,7 +21,8 @@ test('Acceptance check 6: Invite', async () => {
   await screen.findByRole('button', { name: 'Board settings' });
   await screen.unmount();
 
-  await openTeamTask(team);
+  await openBoard(team.owner);
+  await pressButton(/^Send draft, \w+ priority/);
   await pressButton(/^Assignee, /);
   await pressControl('radio', 'Ada L.');
 
@@ -33,8 +33,8 @@ test('Acceptance check 6: Invite', async () => {
 });
 
 test('Acceptance check 11: Owner leaving', async () => {
-  await openTeamBoard(await createTeam(API_URL));
-  await pressButton('Board settings');
+  const { owner } = await createTeam(API_URL);
+  await openBoardSettings(owner);
 
   await pressButton('Leave board');
 

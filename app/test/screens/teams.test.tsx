@@ -7,15 +7,8 @@ import { createTestEmail, TestUser } from '@weeklane/dev/testing/TestUser';
 import type { Board } from '@weeklane/domain';
 import { listOpenInvites } from '../../src/services/api/inviteApi';
 import { openTab, pressButton, pressControl, typeText } from '../support/actions';
+import { openBoardSettings } from '../support/boardActions';
 import { API_URL, createDevice, renderApp } from '../support/renderApp';
-
-async function openBoardSettings(user: TestUser): Promise<FakeServices> {
-  const device = await renderApp(createDevice(user));
-  await openTab('Boards');
-  await pressButton(/^Client A, .*open task/);
-  await pressButton('Board settings');
-  return device;
-}
 
 async function openInviteScreen(owner: TestUser): Promise<FakeServices> {
   const device = await openBoardSettings(owner);
@@ -32,8 +25,8 @@ async function joinAsNewUser(codeText: string): Promise<FakeServices> {
   return device;
 }
 
-function expectServerBoards(user: TestUser, expectedBoards: Partial<Board>[]): Promise<void> {
-  return waitFor(async () => expect((await user.downloadData()).boards.listAll()).toMatchObject(expectedBoards));
+async function expectServerBoards(user: TestUser, expectedBoards: Partial<Board>[]): Promise<void> {
+  await waitFor(async () => expect((await user.downloadData()).boards.listAll()).toMatchObject(expectedBoards));
 }
 
 describe('joining', () => {
@@ -79,7 +72,9 @@ describe('inviting', () => {
 
     await pressButton('Share invite');
 
-    expect(device.sharingRecord.sharedTexts).toEqual([expect.stringMatching(/example\/join\/\w{8}\s.*works for one person/s)]);
+    expect(device.sharingRecord.sharedTexts).toEqual([
+      expect.stringMatching(/example\/join\/\w{8}\s.*works for one person/s),
+    ]);
   });
 
   test('after a rejected address the field keeps only the unsent ones', async () => {

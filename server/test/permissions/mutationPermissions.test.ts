@@ -5,7 +5,15 @@ import { waitUntil } from '@weeklane/dev/testing/waitUntil';
 import { mutationResponseSchema, type MutationArgs, type MutationType } from '@weeklane/domain';
 import { assert, expect, test } from 'vitest';
 import {
-  allowSignedInUsers, collectStatusCodes, createActors, createResources, getRejectionStatusCode, MEMBERS_ONLY, OWNER_ONLY, type Resources, type StatusCodes,
+  allowSignedInUsers,
+  collectStatusCodes,
+  createActors,
+  createResources,
+  getRejectionStatusCode,
+  MEMBERS_ONLY,
+  OWNER_ONLY,
+  type Resources,
+  type StatusCodes,
 } from './permissionFixture';
 
 type MutationCases = {
@@ -41,7 +49,10 @@ const MUTATION_CASES: MutationCases = {
   deleteTask: [MEMBERS_ONLY, ({ boardId, taskId }) => ({ boardId, taskId })],
   restoreTask: [MEMBERS_ONLY, ({ boardId, deletedTaskId }) => ({ boardId, taskId: deletedTaskId })],
 
-  createChecklistItem: [MEMBERS_ONLY, ({ boardId, taskId }) => ({ boardId, taskId, itemId: randomUUID(), text: 'New' })],
+  createChecklistItem: [
+    MEMBERS_ONLY,
+    ({ boardId, taskId }) => ({ boardId, taskId, itemId: randomUUID(), text: 'New' }),
+  ],
   updateChecklistItem: [MEMBERS_ONLY, ({ boardId, taskId, itemId }) => ({ boardId, taskId, itemId, done: true })],
   reorderChecklistItem: [MEMBERS_ONLY, ({ boardId, taskId, itemId }) => ({ boardId, taskId, itemId })],
   deleteChecklistItem: [MEMBERS_ONLY, ({ boardId, taskId, itemId }) => ({ boardId, taskId, itemId })],
@@ -103,12 +114,15 @@ test.each<[MutationType, keyof Resources]>([
   expect(await pushMutation(actors.owner, type, args)).toBe(409);
 });
 
-test.each<MutationType>(['createTask', 'updateTask'])('%s answers 400 for an assignee of another board', async (type) => {
-  const [, buildArgs] = MUTATION_CASES[type];
-  const args = { ...buildArgs(ownResources), assigneeId: foreignResources.memberId };
+test.each<MutationType>(['createTask', 'updateTask'])(
+  '%s answers 400 for an assignee of another board',
+  async (type) => {
+    const [, buildArgs] = MUTATION_CASES[type];
+    const args = { ...buildArgs(ownResources), assigneeId: foreignResources.memberId };
 
-  expect(await pushMutation(actors.owner, type, args)).toBe(400);
-});
+    expect(await pushMutation(actors.owner, type, args)).toBe(400);
+  },
+);
 
 test('markNotificationsRead ignores the notification of another user', async () => {
   const { owner, member } = actors;

@@ -5,7 +5,7 @@ import { uploadAttachment } from '@weeklane/dev/testing/uploadAttachment';
 import { DomainError } from '@weeklane/domain';
 
 type Role = 'owner' | 'member' | 'removedMember' | 'stranger' | 'signedOut';
-export type Actors = Record<Role, TestUser>;
+type Actors = Record<Role, TestUser>;
 export type StatusCodes = Record<Role, number>;
 
 export const OWNER_ONLY: StatusCodes = { owner: 200, member: 403, removedMember: 404, stranger: 404, signedOut: 401 };

@@ -11,7 +11,15 @@ import type { FastifyInstance } from 'fastify';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
 import {
-  allowSignedInUsers, collectStatusCodes, createActors, createResources, getRejectionStatusCode, MEMBERS_ONLY, OWNER_ONLY, type Resources, type StatusCodes,
+  allowSignedInUsers,
+  collectStatusCodes,
+  createActors,
+  createResources,
+  getRejectionStatusCode,
+  MEMBERS_ONLY,
+  OWNER_ONLY,
+  type Resources,
+  type StatusCodes,
 } from './permissionFixture';
 
 type RouteCase = [
@@ -47,17 +55,39 @@ const SESSION_ROUTE_CASES: Record<string, RouteCase> = {
   'PUT /me/avatar': [ANY_USER, ({ api }) => api.put('/me/avatar', buildImageForm())],
   'DELETE /me/avatar': [ANY_USER_NO_CONTENT, ({ api }) => api.delete('/me/avatar')],
   'PUT /me/push-token': [ANY_USER_NO_CONTENT, ({ api }) => api.put('/me/push-token', { pushToken: 'token' })],
-  'PUT /me/password': [ANY_USER_NO_CONTENT, ({ api }) => api.put('/me/password', { password: 'a new password', currentPassword: TEST_PASSWORD })],
-  'PUT /me/email': [ANY_USER_NO_CONTENT, async ({ api, apiUrl, email }) => api.put('/me/email', { email, code: await waitForEmailCode(apiUrl, email) })],
+  'PUT /me/password': [
+    ANY_USER_NO_CONTENT,
+    ({ api }) => api.put('/me/password', { password: 'a new password', currentPassword: TEST_PASSWORD }),
+  ],
+  'PUT /me/email': [
+    ANY_USER_NO_CONTENT,
+    async ({ api, apiUrl, email }) => api.put('/me/email', { email, code: await waitForEmailCode(apiUrl, email) }),
+  ],
 
-  'POST /invites/accept': [ANY_USER, async ({ api, apiUrl }) => api.post('/invites/accept', { code: await createForeignInviteCode(apiUrl) })],
-  'POST /boards/:boardId/invites': [OWNER_ONLY, ({ api }, { boardId }) => api.post(`/boards/${boardId}/invites`, { code: generateInviteCode(crypto) })],
+  'POST /invites/accept': [
+    ANY_USER,
+    async ({ api, apiUrl }) => api.post('/invites/accept', { code: await createForeignInviteCode(apiUrl) }),
+  ],
+  'POST /boards/:boardId/invites': [
+    OWNER_ONLY,
+    ({ api }, { boardId }) => api.post(`/boards/${boardId}/invites`, { code: generateInviteCode(crypto) }),
+  ],
   'GET /boards/:boardId/invites': [OWNER_ONLY, ({ api }, { boardId }) => api.get(`/boards/${boardId}/invites`)],
-  'DELETE /boards/:boardId/invites/:inviteId': [{ ...OWNER_ONLY, owner: 204 }, ({ api }, { boardId, inviteId }) => api.delete(`/boards/${boardId}/invites/${inviteId}`)],
+  'DELETE /boards/:boardId/invites/:inviteId': [
+    { ...OWNER_ONLY, owner: 204 },
+    ({ api }, { boardId, inviteId }) => api.delete(`/boards/${boardId}/invites/${inviteId}`),
+  ],
 
-  'GET /boards/:id/deleted-tasks': [MEMBERS_ONLY, ({ api }, { boardId }) => api.get(`/boards/${boardId}/deleted-tasks`)],
+  'GET /boards/:id/deleted-tasks': [
+    MEMBERS_ONLY,
+    ({ api }, { boardId }) => api.get(`/boards/${boardId}/deleted-tasks`),
+  ],
   'GET /attachments/:id': [MEMBERS_ONLY, ({ api }, { attachmentId }) => api.get(`/attachments/${attachmentId}`)],
-  'POST /tasks/:id/attachments': [MEMBERS_ONLY, ({ api }, { taskId }) => api.post(`/tasks/${taskId}/attachments?attachmentId=${randomUUID()}&fileName=photo.jpg`, buildImageForm())],
+  'POST /tasks/:id/attachments': [
+    MEMBERS_ONLY,
+    ({ api }, { taskId }) =>
+      api.post(`/tasks/${taskId}/attachments?attachmentId=${randomUUID()}&fileName=photo.jpg`, buildImageForm()),
+  ],
 };
 
 const registeredRoutes = { public: new Set<string>(), session: new Set<string>() };

@@ -23,7 +23,7 @@ export function DeleteBoardDialog({ boardName, onDelete, onClose }: DeleteBoardD
       <TextField
         label="Type the board’s name to confirm"
         placeholder="Board name"
-value={typedName}
+        value={typedName}
         onChangeText={setTypedName}
         autoCorrect={false}
         returnKeyType="done"

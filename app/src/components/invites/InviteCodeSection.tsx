@@ -26,7 +26,7 @@ export function InviteCodeSection({ invites, boardName }: { invites: OpenInvites
       <EmptyState
         icon="account-multiple-plus-outline"
         title="Invite with a code or link"
-        message={`Send it through any app you like. Each invite works for one person and lasts ${INVITE_LIFETIME_DAYS} days.`}
+        message={`Send it through any app. It works for one person and lasts ${INVITE_LIFETIME_DAYS} days.`}
       >
         <Button label="Create invite" icon="plus" isCompact isBusy={request.isBusy} onPress={createCode} />
         <FieldError message={request.errorMessage} />
