@@ -1,3 +1,12 @@
-export type SearchRoutes = Record<never, never>;
+import { SearchScreen } from '../../screens/search/SearchScreen';
+import { Stack } from '../Stack';
 
-export const searchScreens = <></>;
+export type SearchRoutes = {
+  Search: undefined;
+};
+
+export const searchScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Search" component={SearchScreen} />
+  </Stack.Group>
+);
