@@ -1,3 +1,7 @@
-export type ImportRoutes = Record<never, never>;
+export type ImportRoutes = {
+  CalendarFeed: undefined;
+  CalendarImport: undefined;
+  TrelloImport: undefined;
+};
 
 export const importScreens = <></>;
