@@ -18,3 +18,12 @@ export const DEFAULT_WORKING_HOURS: WorkingHours = {
   startMinute: 9 * MINUTES_PER_HOUR,
   endMinute: 17 * MINUTES_PER_HOUR,
 };
+
+/** A `startMinute` at or after the end moves the end too, keeping the length as far as the day allows. */
+export function moveWorkingHoursStart(workingHours: WorkingHours, startMinute: number): WorkingHours {
+  if (startMinute < workingHours.endMinute) {
+    return { ...workingHours, startMinute };
+  }
+  const lengthMinutes = workingHours.endMinute - workingHours.startMinute;
+  return { ...workingHours, startMinute, endMinute: Math.min(startMinute + lengthMinutes, MINUTES_PER_DAY) };
+}

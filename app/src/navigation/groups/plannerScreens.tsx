@@ -1,3 +1,8 @@
-export type PlannerRoutes = Record<never, never>;
+import { PlanWeekScreen } from '../../screens/planner/PlanWeekScreen';
+import { MODAL_OPTIONS, Stack } from '../Stack';
 
-export const plannerScreens = <></>;
+export type PlannerRoutes = {
+  PlanWeek: undefined;
+};
+
+export const plannerScreens = <Stack.Screen name="PlanWeek" component={PlanWeekScreen} options={MODAL_OPTIONS} />;
