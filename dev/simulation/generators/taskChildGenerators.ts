@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { attachmentArgsSchemas, checklistArgsSchemas, MutationArgs } from '@weeklane/domain';
+import type { attachmentArgsSchemas, checklistArgsSchemas, commentArgsSchemas, MutationArgs } from '@weeklane/domain';
 import type { GeneratorContext, MutationGenerators } from './MutationGenerators';
 import { pickTask } from './taskGenerators';
 
@@ -8,8 +8,13 @@ function pickItem({ data, pickOne }: GeneratorContext): MutationArgs['deleteChec
   return item && { boardId: item.boardId, taskId: item.taskId, itemId: item.id };
 }
 
+function pickComment({ data, pickOne }: GeneratorContext): MutationArgs['deleteComment'] | undefined {
+  const comment = pickOne(data.comments.listAll());
+  return comment && { boardId: comment.boardId, taskId: comment.taskId, commentId: comment.id };
+}
+
 export const taskChildGenerators: MutationGenerators<
-  keyof typeof checklistArgsSchemas | keyof typeof attachmentArgsSchemas
+  keyof typeof checklistArgsSchemas | keyof typeof attachmentArgsSchemas | keyof typeof commentArgsSchemas
 > = {
   createChecklistItem: (context) => {
     const task = pickTask(context);
@@ -28,4 +33,13 @@ export const taskChildGenerators: MutationGenerators<
     const attachment = pickOne(data.attachments.listAll());
     return attachment && { boardId: attachment.boardId, attachmentId: attachment.id };
   },
+  createComment: (context) => {
+    const task = pickTask(context);
+    return task && { ...task, commentId: randomUUID(), text: context.text };
+  },
+  updateComment: (context) => {
+    const comment = pickComment(context);
+    return comment && { ...comment, text: context.text };
+  },
+  deleteComment: pickComment,
 };

@@ -1,1 +1,2 @@
-export {};
+export * from './commentSchemas';
+export * from './mentions';

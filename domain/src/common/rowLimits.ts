@@ -4,6 +4,7 @@ import { DomainError } from './DomainError';
 export const ROW_LIMITS = {
   tasksPerBoard: 20_000,
   checklistItemsPerTask: 500,
+  commentsPerTask: 1000,
   eventsPerUser: 100_000,
 } as const;
 

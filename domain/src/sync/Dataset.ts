@@ -14,6 +14,7 @@ export interface Dataset {
   checklistItems: RowTable<Rows['checklistItems'], 'boardId' | 'taskId'>;
   attachments: RowTable<Rows['attachments'], 'boardId' | 'taskId'>;
   activities: RowTable<Rows['activities'], 'boardId' | 'taskId'>;
+  comments: RowTable<Rows['comments'], 'boardId' | 'taskId'>;
   notifications: RowTable<Rows['notifications']>;
 }
 
@@ -31,6 +32,7 @@ export function createDataset(): Dataset {
     checklistItems: new RowTable<Rows['checklistItems'], 'boardId' | 'taskId'>(taskChildIndexes),
     attachments: new RowTable<Rows['attachments'], 'boardId' | 'taskId'>(taskChildIndexes),
     activities: new RowTable<Rows['activities'], 'boardId' | 'taskId'>(taskChildIndexes),
+    comments: new RowTable<Rows['comments'], 'boardId' | 'taskId'>(taskChildIndexes),
     notifications: new RowTable({}),
   };
 }

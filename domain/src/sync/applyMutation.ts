@@ -2,6 +2,7 @@ import * as attachmentRules from '../attachments/attachmentRules';
 import * as boardRules from '../boards/boardRules';
 import * as memberRules from '../boards/memberRules';
 import * as checklistRules from '../checklists/checklistRules';
+import * as commentRules from '../comments/commentRules';
 import { DomainError } from '../common/DomainError';
 import * as eventRules from '../events/eventRules';
 import * as notificationRules from '../notifications/notificationRules';
@@ -19,6 +20,7 @@ const rules: { [Type in MutationType]: (context: RuleContext, args: MutationArgs
   ...taskRules,
   ...checklistRules,
   ...attachmentRules,
+  ...commentRules,
   ...notificationRules,
 };
 

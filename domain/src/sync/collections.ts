@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { attachmentSchema } from '../attachments/attachmentSchemas';
 import { boardSchema, memberSchema } from '../boards/boardSchemas';
 import { checklistItemSchema } from '../checklists/checklistSchemas';
+import { commentSchema } from '../comments/commentSchemas';
 import { eventSchema } from '../events/eventSchemas';
 import { notificationSchema } from '../notifications/notificationSchemas';
 import { activitySchema, taskSchema } from '../tasks/taskSchemas';
@@ -18,6 +19,7 @@ export const rowSchemas = {
   checklistItems: checklistItemSchema,
   attachments: attachmentSchema,
   activities: activitySchema,
+  comments: commentSchema,
   notifications: notificationSchema,
 };
 
@@ -32,7 +34,7 @@ export type CollectionRow<Name extends Collection = Collection> = {
 export const COLLECTIONS: readonly Collection[] = z.object(rowSchemas).keyof().options;
 
 /** Rows that are hidden, restored and erased together with their task. */
-export const TASK_CHILD_COLLECTIONS = ['checklistItems', 'attachments', 'activities'] as const;
+export const TASK_CHILD_COLLECTIONS = ['checklistItems', 'attachments', 'activities', 'comments'] as const;
 
 export const BOARD_COLLECTIONS = ['boards', 'members', 'tasks', ...TASK_CHILD_COLLECTIONS] as const;
 

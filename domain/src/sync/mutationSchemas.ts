@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { attachmentArgsSchemas } from '../attachments/attachmentSchemas';
 import { boardArgsSchemas } from '../boards/boardSchemas';
 import { checklistArgsSchemas } from '../checklists/checklistSchemas';
+import { commentArgsSchemas } from '../comments/commentSchemas';
 import { parseInput } from '../common/DomainError';
 import { idSchema, instantSchema } from '../common/fieldSchemas';
 import { eventArgsSchemas } from '../events/eventSchemas';
@@ -16,6 +17,7 @@ export const mutationArgsSchemas = {
   ...taskArgsSchemas,
   ...checklistArgsSchemas,
   ...attachmentArgsSchemas,
+  ...commentArgsSchemas,
   ...notificationArgsSchemas,
 };
 

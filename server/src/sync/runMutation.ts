@@ -1,6 +1,7 @@
 import { applyMutation, type Mutation, type MutationInput, type MutationType, type RuleResult } from '@weeklane/domain';
 import { attachmentLoaders } from '../attachments/attachmentLoaders';
 import { boardLoaders } from '../boards/boardLoaders';
+import { commentLoaders } from '../comments/commentLoaders';
 import { eventLoaders } from '../events/eventLoaders';
 import { enqueueNotifications } from '../notifications/notificationDelivery';
 import { notificationLoaders } from '../notifications/notificationLoaders';
@@ -18,6 +19,7 @@ const loaders: MutationLoaders<MutationType> = {
   ...taskLoaders,
   ...checklistLoaders,
   ...attachmentLoaders,
+  ...commentLoaders,
   ...notificationLoaders,
 };
 

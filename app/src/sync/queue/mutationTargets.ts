@@ -10,6 +10,7 @@ const ID_ARGUMENTS: [string, Collection][] = [
   ['eventId', 'events'],
   ['itemId', 'checklistItems'],
   ['attachmentId', 'attachments'],
+  ['commentId', 'comments'],
   ['taskId', 'tasks'],
   ['boardId', 'boards'],
 ];

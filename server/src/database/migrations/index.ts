@@ -8,6 +8,7 @@ import { NOTIFICATIONS_SCRIPT } from './007_notifications';
 import { INVITES_SCRIPT } from './008_invites';
 import { AVATARS_SCRIPT } from './009_avatars';
 import { CALENDAR_FEEDS_SCRIPT } from './010_calendar_feeds';
+import { COMMENTS_SCRIPT } from './011_comments';
 
 /** Applied in name order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -21,4 +22,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   '008_invites': INVITES_SCRIPT,
   '009_avatars': AVATARS_SCRIPT,
   '010_calendar_feeds': CALENDAR_FEEDS_SCRIPT,
+  '011_comments': COMMENTS_SCRIPT,
 };

@@ -25,7 +25,11 @@ interface PageEnd {
 /** A page ends with the version that takes its estimated size past this. */
 const TARGET_PAGE_BYTES = 4_000_000;
 const ESTIMATED_ROW_BYTES = 300;
-const LONG_TEXT_COLUMNS: Partial<Record<Collection, string>> = { events: 'notes', tasks: 'description' };
+const LONG_TEXT_COLUMNS: Partial<Record<Collection, string>> = {
+  events: 'notes',
+  tasks: 'description',
+  comments: 'text',
+};
 
 const RANGES_SQL = `
   ranges as (
