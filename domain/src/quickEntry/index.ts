@@ -1,1 +1,4 @@
-export {};
+export type { EntryContext } from './EntryContext';
+export * from './parseEventEntry';
+export * from './parseTaskEntry';
+export type { TextSpan } from './textSpans';
