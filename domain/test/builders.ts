@@ -89,6 +89,8 @@ export function buildEvent(fields: Partial<CalendarEvent> = {}): CalendarEvent {
     notes: null,
     reminderMin: null,
     taskId: null,
+    recurrence: null,
+    exceptions: {},
     color: 'green',
     updatedAt: NOW,
     ...fields,

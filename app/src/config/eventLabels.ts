@@ -1,4 +1,9 @@
-import { MAX_EVENT_NOTES_LENGTH, MAX_EVENT_TITLE_LENGTH, type ReminderMinutes } from '@weeklane/domain';
+import {
+  MAX_EVENT_NOTES_LENGTH,
+  MAX_EVENT_TITLE_LENGTH,
+  type RecurrenceFrequency,
+  type ReminderMinutes,
+} from '@weeklane/domain';
 import { getErrorMessage } from './errorMessages';
 
 export const REMINDER_LABELS: Record<ReminderMinutes, string> = {
@@ -16,4 +21,13 @@ export const EVENT_ERROR_MESSAGES = {
   },
   end: { beforeStart: getErrorMessage('end_before_start') },
   notes: { invalid: `Use up to ${MAX_EVENT_NOTES_LENGTH} characters of plain text.` },
+};
+
+export const NO_RECURRENCE_LABEL = 'Never';
+
+export const FREQUENCY_LABELS: Record<RecurrenceFrequency, string> = {
+  daily: 'Daily',
+  weekly: 'Weekly',
+  monthly: 'Monthly',
+  yearly: 'Yearly',
 };

@@ -6,5 +6,5 @@ export const MULTIPLE_MONTHS_KEY = 'multiple';
 
 export function getEventIndexKey(event: CalendarEvent): string {
   const startMonth = getMonthKey(event.start);
-  return event.end.startsWith(startMonth) ? startMonth : MULTIPLE_MONTHS_KEY;
+  return event.recurrence === null && event.end.startsWith(startMonth) ? startMonth : MULTIPLE_MONTHS_KEY;
 }

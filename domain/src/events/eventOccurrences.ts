@@ -1,27 +1,39 @@
-import type { DateRange } from '../time/localDates';
 import type { InstantRange } from '../time/timeZones';
 import type { CalendarEvent } from './eventSchemas';
-import { getEventDateRange, type EventTimes } from './eventTimes';
+import { getEventDateRange, isEventInRange } from './eventTimes';
+import { getSeriesExpansion, isEventSeries } from './recurrence/SeriesExpansion';
 
-/** An event with the `start` and `end` of one occurrence. */
+/** An event with the times and the edited fields of one occurrence. */
 export interface EventOccurrence extends CalendarEvent {
-  /** Unique among all occurrences, and stable while the occurrence exists. */
+  /** Unique among all occurrences, and stable until the time of the whole series changes. */
   key: string;
+  /** The start that the series gives this occurrence, even if it was moved. Null for a single event. */
+  originalStart: string | null;
 }
 
-function isOverlapping({ start, end, allDay }: EventTimes, range: InstantRange, dateRange: DateRange): boolean {
-  if (allDay) {
-    return start <= dateRange.lastDate && end >= dateRange.firstDate;
-  }
-  return start < range.end && (end > range.start || start === range.start);
+function toSingleOccurrence(event: CalendarEvent): EventOccurrence {
+  return { ...event, key: event.id, originalStart: null };
 }
 
-/** Lists the occurrences that overlap `range`. `timeZone` decides which all-day events do. */
+/** Lists the occurrences that overlap `instantRange`. `timeZone` decides which all-day events do. */
 export function listEventOccurrences(
   events: readonly CalendarEvent[],
-  range: InstantRange,
+  instantRange: InstantRange,
   timeZone: string,
 ): EventOccurrence[] {
-  const dateRange = getEventDateRange({ ...range, allDay: false }, timeZone);
-  return events.filter((event) => isOverlapping(event, range, dateRange)).map((event) => ({ ...event, key: event.id }));
+  const start = new Date(instantRange.start).toISOString();
+  const end = new Date(instantRange.end).toISOString();
+  const range = { start, end, ...getEventDateRange({ start, end, allDay: false }, timeZone) };
+  return events
+    .filter((event) => isEventSeries(event) || isEventInRange(event, range))
+    .flatMap((event) =>
+      isEventSeries(event) ? getSeriesExpansion(event).listOccurrences(range) : toSingleOccurrence(event),
+    );
+}
+
+/** Returns undefined if the occurrence is cancelled or no longer part of the series. Defaults to the first one. */
+export function findEventOccurrence(event: CalendarEvent, originalStart?: string | null): EventOccurrence | undefined {
+  return isEventSeries(event)
+    ? getSeriesExpansion(event).findOccurrence(originalStart ?? event.start)
+    : toSingleOccurrence(event);
 }

@@ -2,8 +2,8 @@ import { DomainError } from '../common/DomainError';
 import { mergeFields } from '../sync/mergeFields';
 import type { MutationArgs } from '../sync/mutationSchemas';
 import type { RuleContext, RuleResult } from '../sync/rules';
+import { assertValidEvent, buildNewEvent } from './eventRows';
 import type { CalendarEvent } from './eventSchemas';
-import { assertValidEventTimes } from './eventTimes';
 
 function requireOwnEvent(event: CalendarEvent | undefined, eventId: string, actorId: string): CalendarEvent {
   if (event?.ownerId !== actorId) {
@@ -14,18 +14,12 @@ function requireOwnEvent(event: CalendarEvent | undefined, eventId: string, acto
 
 export function createEvent(
   { actorId, writeTime }: RuleContext,
-  { eventId, ...fields }: MutationArgs['createEvent'],
+  { eventId, exceptions, ...fields }: MutationArgs['createEvent'],
 ): RuleResult {
-  assertValidEventTimes(fields);
-  const event: CalendarEvent = {
-    ...fields,
-    id: eventId,
-    ownerId: actorId,
-    notes: null,
-    reminderMin: null,
-    taskId: null,
-    updatedAt: writeTime,
-  };
+  const { title, start, end, allDay } = fields;
+  const requiredFields = { id: eventId, ownerId: actorId, title, start, end, allDay, updatedAt: writeTime };
+  const event = buildNewEvent({ ...requiredFields, recurrence: fields.recurrence, exceptions });
+  assertValidEvent(event);
   return { writes: [{ operation: 'insert', collection: 'events', row: mergeFields(event, fields, writeTime).row }] };
 }
 
@@ -35,7 +29,7 @@ export function updateEvent(
 ): RuleResult {
   const event = requireOwnEvent(data.events.get(eventId), eventId, actorId);
   const { row, supersededFields } = mergeFields(event, changes, writeTime);
-  assertValidEventTimes(row);
+  assertValidEvent(row);
   return { writes: [{ operation: 'update', collection: 'events', row }], supersededFields };
 }
 

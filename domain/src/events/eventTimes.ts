@@ -1,11 +1,14 @@
 import { DomainError } from '../common/DomainError';
 import type { DateRange } from '../time/localDates';
-import { toLocalDate } from '../time/timeZones';
+import { toLocalDate, type InstantRange } from '../time/timeZones';
 import type { CalendarEvent } from './eventSchemas';
 
 export type EventTimes = Pick<CalendarEvent, 'start' | 'end' | 'allDay'>;
 
-function isLocalDate(boundary: string): boolean {
+/** One range as instants, for timed events, and as dates, for all-day events. */
+export type EventRange = InstantRange & DateRange;
+
+export function isLocalDate(boundary: string): boolean {
   return !boundary.includes('T');
 }
 
@@ -30,4 +33,11 @@ export function getEventDateRange({ start, end, allDay }: EventTimes, timeZone: 
   }
   const lastInstant = end > start ? new Date(Date.parse(end) - 1).toISOString() : start;
   return { firstDate: toLocalDate(start, timeZone), lastDate: toLocalDate(lastInstant, timeZone) };
+}
+
+export function isEventInRange({ start, end, allDay }: EventTimes, range: EventRange): boolean {
+  if (allDay) {
+    return start <= range.lastDate && end >= range.firstDate;
+  }
+  return start < range.end && (end > range.start || start === range.start);
 }

@@ -3,5 +3,6 @@ export * from './dueDates';
 export * from './listActivities';
 export * from './taskPlacement';
 export * from './taskQueries';
+export * from './taskRecurrence';
 export * from './taskSchemas';
 export * from './taskWrites';

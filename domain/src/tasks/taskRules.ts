@@ -7,6 +7,7 @@ import type { MutationArgs } from '../sync/mutationSchemas';
 import type { RowWrite, RuleContext, RuleResult } from '../sync/rules';
 import { assignTaskPosition } from './taskPlacement';
 import { requireTaskOnBoard, requireWritableTask } from './taskQueries';
+import { buildNextTaskWrites, getNextTaskPlacement, shouldCreateNextTask } from './taskRecurrence';
 import type { Task } from './taskSchemas';
 import { buildNewTask, buildTaskInsertWrites, buildTaskUpdateWrites, getCompletionFields } from './taskWrites';
 
@@ -56,8 +57,16 @@ export function moveTask(context: RuleContext, move: MutationArgs['moveTask']): 
 
   const { position, renumberedSiblings } = assignTaskPosition(context.data, move);
   const completionFields = task.status === move.status ? {} : getCompletionFields(context, move.status);
-  const movedTask = { ...row, ...completionFields, position };
-  return { writes: [...buildTaskUpdateWrites(context, task, movedTask), ...buildPositionWrites(renumberedSiblings)] };
+  const createsNextTask = shouldCreateNextTask(task, move);
+  const nextTaskId = createsNextTask ? getNextTaskPlacement(task).taskId : task.nextTaskId;
+  const movedTask = { ...row, ...completionFields, position, nextTaskId };
+  return {
+    writes: [
+      ...buildTaskUpdateWrites(context, task, movedTask),
+      ...buildPositionWrites(renumberedSiblings),
+      ...(createsNextTask ? buildNextTaskWrites(context, task) : []),
+    ],
+  };
 }
 
 /** Has no effect if the task has left `move.status`, so that a late reorder never undoes a move. */

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { boardReferenceSchema } from '../boards/boardSchemas';
-import { createRequiredTextSchema, createTextSchema, idSchema, instantSchema } from '../common/fieldSchemas';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  timeZoneSchema,
+} from '../common/fieldSchemas';
 
 export const MAX_TASK_TITLE_LENGTH = 140;
 export const MAX_TASK_DESCRIPTION_LENGTH = 5000;
@@ -18,6 +24,18 @@ export type TaskPriority = (typeof TASK_PRIORITIES)[number];
 export const taskStatusSchema = z.enum(TASK_STATUSES);
 const taskPrioritySchema = z.enum(TASK_PRIORITIES);
 
+export const RECURRENCE_FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly'] as const;
+export type RecurrenceFrequency = (typeof RECURRENCE_FREQUENCIES)[number];
+
+const taskRecurrenceSchema = z.object({
+  frequency: z.enum(RECURRENCE_FREQUENCIES),
+  /** The zone in which the due time stays the same, whichever member completes the task. */
+  timeZone: z.string(),
+  /** The day to return to after a shorter month has clamped the due date. */
+  dayOfMonth: z.int().min(1).max(31).optional(),
+});
+export type TaskRecurrence = z.output<typeof taskRecurrenceSchema>;
+
 export const taskSchema = z.object({
   id: z.string(),
   boardId: z.string(),
@@ -29,6 +47,9 @@ export const taskSchema = z.object({
   assigneeId: z.string().nullable(),
   dueAt: z.string().nullable(),
   estimateMinutes: z.number().nullable(),
+  recurrence: taskRecurrenceSchema.nullable(),
+  /** The task that the first completion created. It stays set when that task is deleted or this one is reopened. */
+  nextTaskId: z.string().nullable(),
   completedAt: z.string().nullable(),
   completedBy: z.string().nullable(),
   createdBy: z.string(),
@@ -60,6 +81,7 @@ const taskChangesSchema = taskReferenceSchema.extend({
   assigneeId: idSchema.nullish(),
   dueAt: instantSchema.nullish(),
   estimateMinutes: z.int().min(1).max(MAX_ESTIMATE_MINUTES).nullish(),
+  recurrence: taskRecurrenceSchema.extend({ timeZone: timeZoneSchema }).nullish(),
 });
 
 const taskMoveSchema = taskReferenceSchema.extend({

@@ -41,6 +41,8 @@ export function buildNewTask(
     assigneeId: null,
     dueAt: null,
     estimateMinutes: null,
+    recurrence: null,
+    nextTaskId: null,
     createdBy: context.actorId,
     updatedAt: context.writeTime,
     ...getCompletionFields(context, fields.status),

@@ -1,7 +1,9 @@
 import {
   assertRowLimit,
   assignTaskPosition,
+  getNextTaskPlacement,
   requireWritableTask,
+  shouldCreateNextTask,
   type taskArgsSchemas,
   type TaskMove,
   type TaskReference,
@@ -37,12 +39,23 @@ async function countTasks({ database }: SyncTransaction, boardId: string): Promi
 export const taskLoaders: MutationLoaders<keyof typeof taskArgsSchemas> = {
   updateTask: loadTask,
   deleteTask: loadTask,
-  moveTask: loadTaskMove,
   reorderTask: loadTaskMove,
 
   async createTask(transaction, actorId, { boardId, taskId, status = 'todo' }) {
     await loadTaskMove(transaction, actorId, { boardId, taskId, status });
     assertRowLimit('tasksPerBoard', (await countTasks(transaction, boardId)) + 1);
+  },
+
+  async moveTask(transaction, actorId, move) {
+    await loadTaskMove(transaction, actorId, move);
+    const task = requireWritableTask(transaction.data, move, actorId);
+    if (shouldCreateNextTask(task, move)) {
+      await transaction.loadRows({
+        tasks: buildNeighborCondition(getNextTaskPlacement(task)),
+        checklistItems: sql`"taskId" = ${task.id}`,
+      });
+      assertRowLimit('tasksPerBoard', (await countTasks(transaction, task.boardId)) + 1);
+    }
   },
 
   async restoreTask(transaction, actorId, reference) {

@@ -5,7 +5,8 @@ import { OverdueTasksScreen } from '../../screens/calendar/OverdueTasksScreen';
 import { MODAL_OPTIONS, Stack } from '../Stack';
 
 export type CalendarRoutes = {
-  EventEditor: { eventId: string };
+  /** `originalStart` selects an occurrence of a series; the default is the first. */
+  EventEditor: { eventId: string; originalStart?: string | null };
   NewEvent: { initialFields: EventFields };
   OverdueTasks: undefined;
 };
@@ -15,7 +16,7 @@ export const calendarScreens = (
     <Stack.Screen
       name="EventEditor"
       component={EventEditorScreen}
-      getId={({ params }) => params.eventId}
+      getId={({ params }) => `${params.eventId}:${params.originalStart ?? ''}`}
       options={MODAL_OPTIONS}
     />
     <Stack.Screen name="NewEvent" component={NewEventScreen} options={MODAL_OPTIONS} />

@@ -11,6 +11,8 @@ export const EVENTS_SCRIPT = `
     "reminderMin" integer check ("reminderMin" in (5, 15, 60, 1440)),
     color color_key not null,
     "taskId" uuid,
+    recurrence jsonb,
+    exceptions jsonb not null default '{}',
     "updatedAt" timestamptz not null,
     "deletedAt" timestamptz,
     "writeTimes" jsonb,

@@ -10,6 +10,8 @@ export const TASKS_SCRIPT = `
     "assigneeId" uuid,
     "dueAt" timestamptz,
     "estimateMinutes" integer check ("estimateMinutes" between 1 and 60000),
+    recurrence jsonb,
+    "nextTaskId" uuid,
     "completedAt" timestamptz check (("completedAt" is not null) = (status = 'done')),
     "completedBy" uuid check (("completedBy" is not null) = (status = 'done')),
     "createdBy" uuid not null,

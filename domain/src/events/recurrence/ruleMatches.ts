@@ -1,0 +1,90 @@
+import ICAL from 'ical.js';
+import { DAY_MS, DAYS_PER_WEEK, HOUR_MS, MINUTE_MS } from '../../time/durations';
+import { getIsoWeekday, toUtcDate } from '../../time/localDates';
+import { getDayPattern, listPatternDays } from './dayPatterns';
+import { WEEKDAY_CODES, type RecurrenceRule } from './recurrenceRule';
+import { getMonthIndex, getMonthStartMs, getTimeOfDayMs, listMonthIndexes, MONTHS_PER_YEAR } from './wallClock';
+
+/** The weekday of 1970-01-01. */
+const EPOCH_WEEKDAY = ICAL.Time.THURSDAY;
+
+/** How many months a period can extend before or after a month that it overlaps. */
+const PERIOD_MARGIN_MONTHS = { DAILY: 0, WEEKLY: 1, MONTHLY: 0, YEARLY: MONTHS_PER_YEAR - 1 };
+
+/** Numbers the days, weeks, months or years that INTERVAL counts. */
+export function getPeriodIndex({ freq, wkst }: RecurrenceRule, wallClockMs: number): number {
+  switch (freq) {
+    case 'DAILY':
+      return Math.floor(wallClockMs / DAY_MS);
+    case 'WEEKLY':
+      return Math.floor((wallClockMs / DAY_MS + EPOCH_WEEKDAY - wkst) / DAYS_PER_WEEK);
+    case 'MONTHLY':
+      return getMonthIndex(wallClockMs);
+    case 'YEARLY':
+      return new Date(wallClockMs).getUTCFullYear();
+  }
+}
+
+function isMonthIncluded({ freq, parts }: RecurrenceRule, anchorMs: number, monthIndex: number): boolean {
+  const month = new Date(getMonthStartMs(monthIndex)).getUTCMonth();
+  if (parts.BYMONTH) {
+    return parts.BYMONTH.includes(month + 1);
+  }
+  const isAnniversary = freq === 'YEARLY' && !parts.BYDAY && !parts.BYYEARDAY && !parts.BYWEEKNO;
+  return !isAnniversary || month === new Date(anchorMs).getUTCMonth();
+}
+
+/** Applies the BY parts that `getDayPattern` leaves out. */
+function isDayIncluded({ parts: { BYDAY, BYMONTHDAY, BYWEEKNO }, wkst }: RecurrenceRule, dayMs: number): boolean {
+  if (BYWEEKNO && !BYWEEKNO.includes(ICAL.Time.fromDateString(toUtcDate(dayMs)).weekNumber(wkst))) {
+    return false;
+  }
+  if (BYDAY && BYMONTHDAY) {
+    return BYDAY.some((code) => code === WEEKDAY_CODES[getIsoWeekday(toUtcDate(dayMs)) - 1]);
+  }
+  return true;
+}
+
+function listTimesOfDay({ parts: { BYHOUR, BYMINUTE } }: RecurrenceRule, anchorMs: number): number[] {
+  if (!BYHOUR && !BYMINUTE) {
+    return [getTimeOfDayMs(anchorMs)];
+  }
+  const anchor = new Date(anchorMs);
+  const minutes = BYMINUTE ?? [anchor.getUTCMinutes()];
+  return (BYHOUR ?? [anchor.getUTCHours()])
+    .flatMap((hour) => minutes.map((minute) => hour * HOUR_MS + minute * MINUTE_MS))
+    .sort((left, right) => left - right);
+}
+
+function listCandidates(rule: RecurrenceRule, anchorMs: number, monthIndex: number): number[] {
+  if (!isMonthIncluded(rule, anchorMs, monthIndex)) {
+    return [];
+  }
+  const anchorPeriod = getPeriodIndex(rule, anchorMs);
+  const timesOfDay = listTimesOfDay(rule, anchorMs);
+  return listPatternDays(getDayPattern(rule, toUtcDate(anchorMs)), monthIndex)
+    .filter((dayMs) => (getPeriodIndex(rule, dayMs) - anchorPeriod) % rule.interval === 0 && isDayIncluded(rule, dayMs))
+    .flatMap((dayMs) => timesOfDay.map((timeOfDayMs) => dayMs + timeOfDayMs));
+}
+
+/**
+ * Lists the wall-clock times of one month that match `rule`, in ascending order, ignoring COUNT and UNTIL.
+ * `anchorMs` is any start of the series. It supplies the parts that the rule omits and the phase of INTERVAL.
+ */
+export function listRuleMatches(rule: RecurrenceRule, anchorMs: number, monthIndex: number): number[] {
+  const candidates = listCandidates(rule, anchorMs, monthIndex);
+  const positions = rule.parts.BYSETPOS;
+  if (!positions) {
+    return candidates;
+  }
+  const marginMonths = PERIOD_MARGIN_MONTHS[rule.freq];
+  const nearbyCandidates = listMonthIndexes(monthIndex - marginMonths, monthIndex + marginMonths).flatMap((index) =>
+    listCandidates(rule, anchorMs, index),
+  );
+  const periodIndexes = new Set(candidates.map((candidateMs) => getPeriodIndex(rule, candidateMs)));
+  const selectedCandidates = [...periodIndexes].flatMap((periodIndex) => {
+    const periodCandidates = nearbyCandidates.filter((nearbyMs) => getPeriodIndex(rule, nearbyMs) === periodIndex);
+    return positions.map((position) => periodCandidates.at(position > 0 ? position - 1 : position));
+  });
+  return candidates.filter((candidateMs) => selectedCandidates.includes(candidateMs));
+}
