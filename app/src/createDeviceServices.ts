@@ -6,6 +6,7 @@ import type { AppServices } from './services/AppServices';
 import { createBillingServices } from './services/billing/createBillingServices';
 import { createConnectivityService } from './services/device/createConnectivityService';
 import { readDeviceSettings } from './services/device/readDeviceSettings';
+import { createDeviceCalendarService } from './services/deviceCalendars/createDeviceCalendarService';
 import { createFileServices } from './services/files/createFileServices';
 import { createNotificationServices } from './services/notifications/createNotificationServices';
 import { createSharingServices } from './services/sharing/createSharingServices';
@@ -23,6 +24,7 @@ export function createDeviceServices(config: AppConfig): AppServices {
     tokenStorage: secureTokenStorage,
     createId: randomUUID,
     connectivity: createConnectivityService(config.apiUrl),
+    deviceCalendars: createDeviceCalendarService(readDeviceSettings),
     readDeviceSettings,
     DateTimePicker: SystemDateTimePicker,
   };

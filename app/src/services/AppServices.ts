@@ -5,6 +5,7 @@ import type { BillingServices } from './billing/BillingServices';
 import type { ConnectivityService } from './device/ConnectivityService';
 import type { DateTimePickerProps } from './device/DateTimePickerProps';
 import type { DeviceSettings } from './device/DeviceSettings';
+import type { DeviceCalendarService } from './deviceCalendars/DeviceCalendarService';
 import type { FileServices } from './files/FileServices';
 import type { NotificationServices } from './notifications/NotificationServices';
 import type { SharingServices } from './sharing/SharingServices';
@@ -13,6 +14,7 @@ import type { SharingServices } from './sharing/SharingServices';
 export interface AppServices
   extends AppConfig, SessionServices, NotificationServices, SharingServices, FileServices, BillingServices {
   connectivity: ConnectivityService;
+  deviceCalendars: DeviceCalendarService;
   readDeviceSettings: () => DeviceSettings;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -4,6 +4,7 @@ import type { AppServices } from '@weeklane/app/src/services/AppServices';
 import type { ConnectivityService } from '@weeklane/app/src/services/device/ConnectivityService';
 import { readDeviceSettings } from '@weeklane/app/src/services/device/readDeviceSettings';
 import { createFakeBillingServices } from '../billing/createFakeBillingServices';
+import { BrowserDeviceCalendars } from '../deviceCalendars/BrowserDeviceCalendars';
 import { createFakeTokenStorage } from '../fakes/createFakeTokenStorage';
 import { createBrowserFileServices } from '../files/createBrowserFileServices';
 import { createBrowserNotificationServices } from '../notifications/createBrowserNotificationServices';
@@ -33,6 +34,7 @@ export function createBrowserServices(config: AppConfig): AppServices {
     tokenStorage: createFakeTokenStorage(AsyncStorage),
     createId: () => crypto.randomUUID(),
     connectivity: browserConnectivity,
+    deviceCalendars: new BrowserDeviceCalendars(readDeviceSettings().timeZone),
     readDeviceSettings: () => ({ ...readDeviceSettings(), uses24HourClock: !hour12 }),
     DateTimePicker: BrowserDateTimePicker,
   };

@@ -1,6 +1,7 @@
 import type { AppServices } from '@weeklane/app/src/services/AppServices';
 import type { DeviceSettings } from '@weeklane/app/src/services/device/DeviceSettings';
 import { createFakeBillingServices, type FakeBillingServices } from '../billing/createFakeBillingServices';
+import { FakeDeviceCalendars } from '../deviceCalendars/FakeDeviceCalendars';
 import { createFakeFileServices, type FakeFileServices } from '../files/createFakeFileServices';
 import {
   createFakeNotificationServices,
@@ -19,6 +20,7 @@ export type FakeServices = FakeNotificationServices &
   AppServices & {
     storage: MemoryStorage;
     connectivity: FakeConnectivity;
+    deviceCalendars: FakeDeviceCalendars;
     /** What `readDeviceSettings` returns. A test may change it. */
     deviceSettings: DeviceSettings;
   };
@@ -38,6 +40,7 @@ export function createFakeServices(apiUrl: string, timeZone: string): FakeServic
     tokenStorage: createFakeTokenStorage(storage),
     createId: () => crypto.randomUUID(),
     connectivity: new FakeConnectivity(),
+    deviceCalendars: new FakeDeviceCalendars(),
     deviceSettings,
     readDeviceSettings: () => ({ ...deviceSettings }),
     DateTimePicker: FakeDateTimePicker,

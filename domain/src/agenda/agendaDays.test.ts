@@ -1,11 +1,11 @@
 import { expect, test, vi } from 'vitest';
-import { buildBoard, buildDataset, buildEvent, buildTask, MEMBER_ID, OWNER_ID } from '../../test/builders';
+import { buildBoard, buildDataset, buildEvent, buildTask, MEMBER_ID, NOW, OWNER_ID } from '../../test/builders';
 import type { Dataset } from '../sync/Dataset';
 import { addDaysToDate, getMonthGridRange, getWeekRange } from '../time/localDates';
 import { filterAgendaByAssignee, listAgendaDays, type AgendaDay } from './agendaDays';
 
 function listWeekDays(data: Dataset, date: string, timeZone = 'Europe/Berlin') {
-  return listAgendaDays(data, getWeekRange(date), timeZone);
+  return listAgendaDays(data, { dateRange: getWeekRange(date), timeZone, now: NOW });
 }
 
 function listDatesWithItems(days: AgendaDay[]) {
@@ -15,7 +15,7 @@ function listDatesWithItems(days: AgendaDay[]) {
 function listTitles(days: AgendaDay[]) {
   return days
     .flatMap((day) => day.items)
-    .map((item) => (item.kind === 'event' ? item.occurrence.title : item.deadline.task.title));
+    .map((item) => (item.kind === 'deadline' ? item.deadline.task.title : item.occurrence.title));
 }
 
 test('a day lists all-day events first, then events and deadlines by time', () => {
@@ -127,7 +127,7 @@ test('a month grid reads only the events of its three months out of 5,000 daily 
   const data = buildDataset({ events: dates.map((date) => buildEvent({ allDay: true, start: date, end: date })) });
   const listBy = vi.spyOn(data.events, 'listBy');
 
-  listAgendaDays(data, getMonthGridRange('2027-06-10'), 'Europe/Berlin');
+  listAgendaDays(data, { dateRange: getMonthGridRange('2027-06-10'), timeZone: 'Europe/Berlin', now: NOW });
 
   expect(listBy.mock.results.flatMap((result) => (result.type === 'return' ? result.value : []))).toHaveLength(92);
 });

@@ -4,6 +4,7 @@ import type { Dataset } from '../sync/Dataset';
 import { addDaysToDate, addMonthsToDate, getMonthKey, getMonthStart, type DateRange } from '../time/localDates';
 import { toInstantRange } from '../time/timeZones';
 import { buildAgendaTask, type AgendaTask } from './agendaTasks';
+import { resolveTimeBlocks } from './timeBlocks';
 
 export interface Deadline extends AgendaTask {
   dueAt: string;
@@ -23,10 +24,16 @@ function listMonthKeys({ firstDate, lastDate }: DateRange): string[] {
   return monthKeys;
 }
 
-/** Reads only the events of the months that `dateRange` touches. */
-export function listOccurrencesInRange(data: Dataset, dateRange: DateRange, timeZone: string): EventOccurrence[] {
+/** Reads only the events of the months that `dateRange` touches. `now` decides which time blocks are left out. */
+export function listOccurrencesInRange(
+  data: Dataset,
+  dateRange: DateRange,
+  timeZone: string,
+  now: string,
+): EventOccurrence[] {
   const events = [...listMonthKeys(dateRange), MULTIPLE_MONTHS_KEY].flatMap((key) => data.events.listBy('month', key));
-  return listEventOccurrences(events, toInstantRange(dateRange, timeZone), timeZone);
+  const occurrences = listEventOccurrences(events, toInstantRange(dateRange, timeZone), timeZone);
+  return resolveTimeBlocks(data, occurrences, timeZone, now);
 }
 
 /** Lists the tasks of active boards that are due in `dateRange`, completed ones included. */

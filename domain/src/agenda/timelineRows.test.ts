@@ -9,7 +9,11 @@ test.each([
   { now: '2027-01-12T23:00:00.000Z', expected: ['dayHeader', 'item'] },
 ])('at $now the rows of a day with one event are $expected', ({ now, expected }) => {
   const data = buildDataset({ events: [buildEvent({ start: '2027-01-12T14:00:00.000Z' })] });
-  const days = listAgendaDays(data, { firstDate: '2027-01-12', lastDate: '2027-01-12' }, 'Europe/Berlin');
+  const days = listAgendaDays(data, {
+    dateRange: { firstDate: '2027-01-12', lastDate: '2027-01-12' },
+    timeZone: 'Europe/Berlin',
+    now,
+  });
 
   const rows = listTimelineRows(days, now, 'Europe/Berlin');
 

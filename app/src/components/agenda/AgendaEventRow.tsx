@@ -1,4 +1,4 @@
-import type { AgendaEventItem, EventDaySpan } from '@weeklane/domain';
+import { getTimeBlock, type AgendaOccurrenceItem, type EventDaySpan } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme, useThemedStyles } from '../../context/ThemeContext';
@@ -7,6 +7,7 @@ import { formatEventDetail } from '../../services/formatting/agendaText';
 import { radius } from '../../styles/tokens';
 import { createAgendaRowStyles } from './agendaRowStyles';
 import { EventButton } from './EventButton';
+import { MoveBlockButton } from './MoveBlockButton';
 import { RowTime } from './RowTime';
 
 function SpanTime({ span: { startMinute, endMinute } }: { span: EventDaySpan }): ReactElement {
@@ -18,20 +19,27 @@ function SpanTime({ span: { startMinute, endMinute } }: { span: EventDaySpan }):
   return endText === null ? <RowTime text="All day" /> : <RowTime text={endText} caption="ends" />;
 }
 
-export function AgendaEventRow({ item }: { item: AgendaEventItem }): ReactElement {
+export function AgendaEventRow({ item }: { item: AgendaOccurrenceItem }): ReactElement {
   const { colors } = useTheme();
   const rowStyles = useThemedStyles(createAgendaRowStyles);
   const now = useNow();
+  const block = getTimeBlock(item);
+  const colorBar = (
+    <View style={rowStyles.leading}>
+      <View style={[styles.colorBar, { backgroundColor: colors[item.occurrence.color] }]} />
+    </View>
+  );
   return (
     <View style={rowStyles.card}>
+      {block && (
+        <View style={rowStyles.leading}>
+          <MoveBlockButton block={block} />
+        </View>
+      )}
       <EventButton
         item={item}
         detail={formatEventDetail(item, now)}
-        leading={
-          <View style={rowStyles.leading}>
-            <View style={[styles.colorBar, { backgroundColor: colors[item.occurrence.color] }]} />
-          </View>
-        }
+        leading={block ? null : colorBar}
         trailing={<SpanTime span={item.span} />}
       />
     </View>

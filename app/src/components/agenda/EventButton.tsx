@@ -1,45 +1,51 @@
 import { useNavigation } from '@react-navigation/native';
-import type { AgendaEventItem } from '@weeklane/domain';
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { useThemedStyles } from '../../context/ThemeContext';
-import { useAccountTime } from '../../context/TimeContext';
-import { describeEventItem } from '../../services/formatting/agendaText';
-import { Text } from '../primitives/Text';
-import { Touchable } from '../primitives/Touchable';
-import { createAgendaRowStyles } from './agendaRowStyles';
+import { findLinkedTask, type AgendaDeviceEventItem, type AgendaEventItem, type DeviceEvent } from '@weeklane/domain';
+import { useState, type ReactElement } from 'react';
+import { useOpenEventEditor } from '../../hooks/calendar/useOpenEventEditor';
+import { useData } from '../../hooks/data/useData';
+import { DeviceEventSheet } from '../deviceCalendars/DeviceEventSheet';
+import { OccurrenceButton, type OccurrenceContentProps } from './OccurrenceButton';
 
-interface EventButtonProps {
-  item: AgendaEventItem;
-  /** The line under the title, left out when empty. */
-  detail: string;
-  leading?: ReactNode;
-  trailing?: ReactNode;
+function DeviceEventButton(props: OccurrenceContentProps<AgendaDeviceEventItem>): ReactElement {
+  const { occurrence } = props.item;
+  // Holds the event instead of a flag, because FlashList may reuse this row for another event while the sheet is open.
+  const [openEvent, setOpenEvent] = useState<DeviceEvent | null>(null);
+  return (
+    <>
+      <OccurrenceButton
+        {...props}
+        source={{ icon: 'cellphone', label: occurrence.calendarName }}
+        accessibilityHint="From this phone’s calendar. Shows its details."
+        onPress={() => setOpenEvent(occurrence)}
+      />
+      {openEvent && <DeviceEventSheet event={openEvent} onClose={() => setOpenEvent(null)} />}
+    </>
+  );
 }
 
-/** The content of an event's card. It opens the event. */
-export function EventButton({ item, detail, leading, trailing }: EventButtonProps): ReactElement {
+function AccountEventButton(props: OccurrenceContentProps<AgendaEventItem>): ReactElement {
   const navigation = useNavigation();
-  const rowStyles = useThemedStyles(createAgendaRowStyles);
-  const { formatter } = useAccountTime();
+  const openEventEditor = useOpenEventEditor();
+  const linkedTask = useData((data) => findLinkedTask(data, props.item.occurrence.taskId));
+  if (linkedTask === null) {
+    return <OccurrenceButton {...props} onPress={() => openEventEditor(props.item.occurrence)} />;
+  }
+  const { task, board } = linkedTask;
   return (
-    <Touchable
-      label={describeEventItem(item, formatter)}
-      onPress={() => navigation.navigate('EventEditor', { eventId: item.occurrence.id })}
-      style={rowStyles.content}
-    >
-      {leading}
-      <View style={rowStyles.summary}>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {item.occurrence.title}
-        </Text>
-        {detail !== '' && (
-          <Text variant="detail" color="onSurfaceVariant" numberOfLines={1} isTabular>
-            {detail}
-          </Text>
-        )}
-      </View>
-      {trailing}
-    </Touchable>
+    <OccurrenceButton
+      {...props}
+      source={{ icon: 'timer-sand', label: `Time block · ${board.name}` }}
+      accessibilityHint="Opens the task"
+      onPress={() => navigation.navigate('TaskDetail', { boardId: board.id, taskId: task.id })}
+    />
+  );
+}
+
+/** The content of an event's card. An event opens its editor, a time block its task, and a device event its details. */
+export function EventButton({ item, ...content }: OccurrenceContentProps): ReactElement {
+  return item.kind === 'deviceEvent' ? (
+    <DeviceEventButton item={item} {...content} />
+  ) : (
+    <AccountEventButton item={item} {...content} />
   );
 }

@@ -4,7 +4,7 @@ import type { ColorName } from '../../styles/theme';
 const MAX_DOT_COUNT = 4;
 
 export function getItemColor(item: AgendaItem, now: string): ColorName {
-  if (item.kind === 'event') {
+  if (item.kind !== 'deadline') {
     return item.occurrence.color;
   }
   return isTaskOverdue(item.deadline.task, now) ? 'danger' : item.deadline.board.color;

@@ -1,4 +1,4 @@
-import { isTaskOverdue, type AgendaItem } from '@weeklane/domain';
+import { getTimeBlock, isTaskOverdue, type AgendaItem } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme, useThemedStyles } from '../../context/ThemeContext';
@@ -9,6 +9,7 @@ import type { Theme } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 import { getItemColor } from '../agenda/agendaColors';
 import { EventButton } from '../agenda/EventButton';
+import { MoveBlockButton } from '../agenda/MoveBlockButton';
 import { TaskButton } from '../agenda/TaskButton';
 import { Avatar } from '../primitives/Avatar';
 import { Icon } from '../primitives/Icon';
@@ -19,10 +20,10 @@ const MARKER_SIZE = 12;
 
 /** Empty for a timed event that started on an earlier day. */
 function formatStartTime(item: AgendaItem, formatter: DateFormatter): string {
-  if (item.kind === 'event' && item.occurrence.allDay) {
+  if (item.kind !== 'deadline' && item.occurrence.allDay) {
     return 'All day';
   }
-  const minuteOfDay = item.kind === 'event' ? item.span.startMinute : item.deadline.due?.minuteOfDay;
+  const minuteOfDay = item.kind !== 'deadline' ? item.span.startMinute : item.deadline.due?.minuteOfDay;
   return typeof minuteOfDay === 'number' ? formatter.formatMinuteOfDay(minuteOfDay) : '';
 }
 
@@ -33,6 +34,7 @@ export function TimelineItem({ item }: { item: AgendaItem }): ReactElement {
   const { formatter } = useAccountTime();
   const now = useNow();
   const color = colors[getItemColor(item, now)];
+  const block = getTimeBlock(item);
   const isOverdue = item.kind === 'deadline' && isTaskOverdue(item.deadline.task, now);
 
   return (
@@ -42,14 +44,16 @@ export function TimelineItem({ item }: { item: AgendaItem }): ReactElement {
       </View>
       <View style={styles.axis}>
         <View style={styles.axisLine} />
-        <View style={[styles.marker, { borderColor: color }, item.kind === 'event' && { backgroundColor: color }]} />
+        <View style={[styles.marker, { borderColor: color }, item.kind !== 'deadline' && { backgroundColor: color }]} />
       </View>
       <View style={styles.card}>
-        {item.kind === 'event' ? (
+        {item.kind !== 'deadline' ? (
           <EventButton
             item={item}
             detail={formatEventSpan(item.span, formatter)}
-            trailing={item.occurrence.reminderMin !== null && <Icon name="bell-outline" size={17} />}
+            trailing={
+              item.kind === 'event' && item.occurrence.reminderMin !== null && <Icon name="bell-outline" size={17} />
+            }
           />
         ) : (
           <TaskButton
@@ -57,6 +61,11 @@ export function TimelineItem({ item }: { item: AgendaItem }): ReactElement {
             badge={isOverdue ? <Pill label="Overdue" tone="danger" icon="alert-circle" /> : undefined}
             trailing={item.deadline.assignee && <Avatar person={item.deadline.assignee} />}
           />
+        )}
+        {block && (
+          <View style={styles.blockAction}>
+            <MoveBlockButton block={block} />
+          </View>
         )}
       </View>
     </View>
@@ -84,5 +93,6 @@ function createStyles({ colors, card }: Theme) {
       backgroundColor: colors.background,
     },
     card: { ...card, flex: 1, flexDirection: 'row', marginBottom: spacing.sm, paddingLeft: spacing.md },
+    blockAction: { justifyContent: 'center', marginLeft: -spacing.sm, marginRight: spacing.xs },
   });
 }

@@ -1,8 +1,17 @@
 import { listAgendaDays, type AgendaDay, type DateRange } from '@weeklane/domain';
-import { useAccountTime } from '../../context/TimeContext';
+import { useAccountTime, useNow } from '../../context/TimeContext';
 import { useData } from '../data/useData';
+import { useDeviceEvents } from '../deviceCalendars/useDeviceEvents';
 
-export function useAgendaDays(dateRange: DateRange): AgendaDay[] {
+interface Agenda {
+  days: AgendaDay[];
+  areDeviceEventsUnavailable: boolean;
+}
+
+export function useAgendaDays(dateRange: DateRange): Agenda {
   const { timeZone } = useAccountTime();
-  return useData((data) => listAgendaDays(data, dateRange, timeZone));
+  const now = useNow();
+  const { events: deviceEvents, isUnavailable } = useDeviceEvents(dateRange);
+  const days = useData((data) => listAgendaDays(data, { dateRange, timeZone, now, deviceEvents }));
+  return { days, areDeviceEventsUnavailable: isUnavailable };
 }

@@ -34,7 +34,7 @@ export function useWeekSchedule(weekRange: DateRange): WeekSchedule {
   const { timeZone } = useAccountTime();
   const now = useNow();
   const [deadlineFilter, setDeadlineFilter] = usePreference(DEADLINE_FILTER_PREFERENCE);
-  const unfilteredDays = useAgendaDays(weekRange);
+  const unfilteredDays = useAgendaDays(weekRange).days;
 
   const days = useMemo(
     () => (deadlineFilter === 'own' ? filterAgendaByAssignee(unfilteredDays, userId) : unfilteredDays),

@@ -1,3 +1,8 @@
-export type DeviceCalendarRoutes = Record<never, never>;
+import { DeviceCalendarsScreen } from '../../screens/deviceCalendars/DeviceCalendarsScreen';
+import { Stack } from '../Stack';
 
-export const deviceCalendarScreens = <></>;
+export type DeviceCalendarRoutes = {
+  DeviceCalendars: undefined;
+};
+
+export const deviceCalendarScreens = <Stack.Screen name="DeviceCalendars" component={DeviceCalendarsScreen} />;

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AgendaEventRow } from '../../components/agenda/AgendaEventRow';
 import { AgendaTaskRow } from '../../components/agenda/AgendaTaskRow';
 import { FLOATING_BUTTON_CLEARANCE, FloatingAddButton } from '../../components/controls/FloatingAddButton';
+import { CalendarAccessBanner } from '../../components/deviceCalendars/CalendarAccessBanner';
 import { QuickEventSheet } from '../../components/events/QuickEventSheet';
 import { DayHeading } from '../../components/home/DayHeading';
 import { EmptyDay } from '../../components/home/EmptyDay';
@@ -14,6 +15,7 @@ import { TimeZoneBanner } from '../../components/home/TimeZoneBanner';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { InboxButton } from '../../components/notifications/InboxButton';
+import { SearchButton } from '../../components/search/SearchButton';
 import { useAccountTime } from '../../context/TimeContext';
 import { useAgendaDays } from '../../hooks/calendar/useAgendaDays';
 import { useSelectedDate } from '../../hooks/calendar/useSelectedDate';
@@ -21,20 +23,27 @@ import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
 import { spacing } from '../../styles/tokens';
 
 function renderAgendaItem({ item }: { item: AgendaItem }): ReactElement {
-  return item.kind === 'event' ? <AgendaEventRow item={item} /> : <AgendaTaskRow agendaTask={item.deadline} />;
+  return item.kind === 'deadline' ? <AgendaTaskRow agendaTask={item.deadline} /> : <AgendaEventRow item={item} />;
 }
 
 export function HomeScreen(): ReactElement {
   const { formatter, today } = useAccountTime();
   const selection = useSelectedDate();
   const { selectedDate, selectDate } = selection;
-  const days = useAgendaDays(getMonthGridRange(selectedDate));
+  const { days, areDeviceEventsUnavailable } = useAgendaDays(getMonthGridRange(selectedDate));
   const items = days.find((day) => day.date === selectedDate)?.items ?? [];
   const pullToRefresh = usePullToRefresh();
   const [isAddingEvent, setIsAddingEvent] = useState(false);
 
+  const headerActions = (
+    <>
+      <SearchButton />
+      <InboxButton />
+    </>
+  );
+
   return (
-    <Screen header={<TabHeader title="Home" subtitle={formatter.formatLongDate(today)} actions={<InboxButton />} />}>
+    <Screen header={<TabHeader title="Home" subtitle={formatter.formatLongDate(today)} actions={headerActions} />}>
       <FlashList
         {...pullToRefresh}
         data={items}
@@ -46,6 +55,7 @@ export function HomeScreen(): ReactElement {
         ListHeaderComponent={
           <View style={styles.listHeader}>
             <TimeZoneBanner />
+            {areDeviceEventsUnavailable && <CalendarAccessBanner />}
             <MonthCard days={days} selection={selection} />
             <OverdueBanner />
             <DayHeading date={selectedDate} items={items} />

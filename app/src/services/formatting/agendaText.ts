@@ -1,11 +1,14 @@
 import {
   countMinutesBetween,
+  getEventDateRange,
   isTaskOverdue,
   MINUTES_PER_HOUR,
-  type AgendaEventItem,
+  toLocalDate,
   type AgendaItem,
+  type AgendaOccurrenceItem,
   type AgendaTask,
   type EventDaySpan,
+  type EventTimes,
 } from '@weeklane/domain';
 import { REMINDER_LABELS } from '../../config/eventLabels';
 import type { DateFormatter } from './DateFormatter';
@@ -38,7 +41,7 @@ function formatDayNumber({ dayNumber, dayCount }: EventDaySpan): string | null {
 }
 
 /** "In 19 min" shortly before a timed event of one day, "Now" during it, and otherwise null. */
-function formatCountdown({ occurrence, span }: AgendaEventItem, now: string): string | null {
+function formatCountdown({ occurrence, span }: AgendaOccurrenceItem, now: string): string | null {
   if (occurrence.allDay || span.dayCount > 1 || occurrence.end <= now) {
     return null;
   }
@@ -54,16 +57,44 @@ export function formatEventSpan(span: EventDaySpan, formatter: DateFormatter): s
   return [formatSpanTimes(span, formatter), formatDayNumber(span)].filter(Boolean).join(DETAIL_SEPARATOR);
 }
 
-/** The countdown or day number, then the first line of the notes or else the reminder. Empty when there is neither. */
-export function formatEventDetail(item: AgendaEventItem, now: string): string {
+/** The two lines that state all of an event's times: "Tuesday 12 January" and "15:00 – 16:00". */
+export function formatEventTimes(
+  times: EventTimes,
+  timeZone: string,
+  formatter: DateFormatter,
+): { label: string; detail: string } {
+  const { firstDate, lastDate } = getEventDateRange(times, timeZone);
+  const startDateText = formatter.formatLongDate(firstDate);
+  if (times.allDay) {
+    const detail = firstDate === lastDate ? 'All day' : `All day, until ${formatter.formatLongDate(lastDate)}`;
+    return { label: startDateText, detail };
+  }
+  const startTimeText = formatter.formatTime(times.start);
+  const endTimeText = formatter.formatTime(times.end);
+  if (firstDate === lastDate) {
+    return { label: startDateText, detail: `${startTimeText} – ${endTimeText}` };
+  }
+  const endDateText = formatter.formatLongDate(toLocalDate(times.end, timeZone));
+  return { label: `${startDateText}, ${startTimeText}`, detail: `Until ${endDateText}, ${endTimeText}` };
+}
+
+/** The location of a device event. For any other event, the first line of its notes or else its reminder. */
+function formatEventExcerpt(item: AgendaOccurrenceItem): string | null {
+  if (item.kind === 'deviceEvent') {
+    return item.occurrence.location?.split('\n')[0] ?? null;
+  }
   const { notes, reminderMin } = item.occurrence;
-  const reminderText = reminderMin === null ? null : `Reminder ${REMINDER_LABELS[reminderMin]}`;
-  const parts = [formatCountdown(item, now), formatDayNumber(item.span), notes?.split('\n')[0] ?? reminderText];
+  return notes?.split('\n')[0] ?? (reminderMin === null ? null : `Reminder ${REMINDER_LABELS[reminderMin]}`);
+}
+
+/** The countdown or day number, then the excerpt. Empty when there is neither. */
+export function formatEventDetail(item: AgendaOccurrenceItem, now: string): string {
+  const parts = [formatCountdown(item, now), formatDayNumber(item.span), formatEventExcerpt(item)];
   return parts.filter(Boolean).join(DETAIL_SEPARATOR);
 }
 
 /** The screen-reader label of an event: "Dentist, 15:00 – 16:00". */
-export function describeEventItem({ occurrence, span }: AgendaEventItem, formatter: DateFormatter): string {
+export function describeEventItem({ occurrence, span }: AgendaOccurrenceItem, formatter: DateFormatter): string {
   return [occurrence.title, formatSpanTimes(span, formatter), formatDayNumber(span)].filter(Boolean).join(', ');
 }
 

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/controls/Button';
+import { CalendarAccessDenied } from '../../components/deviceCalendars/CalendarAccessDenied';
+import { CalendarAccessIntro } from '../../components/deviceCalendars/CalendarAccessIntro';
+import { DeviceCalendarList } from '../../components/deviceCalendars/DeviceCalendarList';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { useDeviceCalendars } from '../../hooks/deviceCalendars/useDeviceCalendars';
+
+export function DeviceCalendarsScreen(): ReactElement {
+  const { status, calendars, requestPermission, refreshCalendars } = useDeviceCalendars();
+  return (
+    <Screen header={<StackHeader title="Phone calendars" />}>
+      <ScrollContent>
+        {status === 'loading' && <Skeleton />}
+        {status === 'undetermined' && <CalendarAccessIntro onContinue={requestPermission} />}
+        {status === 'denied' && <CalendarAccessDenied />}
+        {status === 'granted' && <DeviceCalendarList calendars={calendars} onRefresh={refreshCalendars} />}
+        {status === 'error' && (
+          <EmptyState
+            icon="calendar-alert-outline"
+            title="Couldn’t read your calendars"
+            message="This phone didn’t hand over its calendars. Your Weeklane events aren’t affected."
+          >
+            <Button label="Try again" icon="refresh" onPress={refreshCalendars} />
+          </EmptyState>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}
