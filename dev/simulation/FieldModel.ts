@@ -29,6 +29,7 @@ const TARGETS: [Collection, string | null, MutationType[]][] = [
   ['tasks', 'taskId', ['createTask', 'updateTask', 'moveTask', 'deleteTask', 'restoreTask']],
   ['checklistItems', 'itemId', ['createChecklistItem', 'updateChecklistItem', 'deleteChecklistItem']],
   ['attachments', 'attachmentId', ['deleteAttachment']],
+  ['comments', 'commentId', ['createComment', 'updateComment', 'deleteComment']],
 ];
 
 /** Predicts each field from the accepted mutations in commit order. It shares no code with the rules in `domain`. */

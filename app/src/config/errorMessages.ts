@@ -24,6 +24,8 @@ const ERROR_MESSAGES: Record<string, string> = {
   task_not_found: 'The task was deleted.',
   item_not_found: 'The checklist item was deleted.',
   attachment_not_found: 'The file was removed.',
+  comment_not_found: 'The comment was deleted.',
+  author_required: 'Only the person who wrote a comment can change it.',
   event_not_found: 'The event was deleted.',
   end_before_start: 'The end can’t be before the start.',
   id_conflict: 'It has already been added.',

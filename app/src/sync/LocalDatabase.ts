@@ -1,4 +1,5 @@
 import {
+  decodeMentions,
   DomainError,
   parseMutation,
   type Dataset,
@@ -137,10 +138,11 @@ export class LocalDatabase {
   private createEntry(input: MutationInput): Omit<QueueEntry, 'formatVersion' | 'sequence'> {
     const mutation = parseMutation(this.stampMutation(input));
     const restoredId = isRestoreMutation(mutation) ? getTargetId(mutation) : undefined;
+    const subjectName = getSubjectName(findTargetRow(this.data, mutation, this.options.user.id) ?? mutation.args);
     return {
       id: mutation.id,
       mutation,
-      subjectName: getSubjectName(findTargetRow(this.data, mutation, this.options.user.id) ?? mutation.args),
+      subjectName: subjectName && decodeMentions(subjectName, this.data.members.listAll()),
       deletedRows: restoredId ? this.replica.getDeletedRows(restoredId) : [],
       failure: null,
     };

@@ -66,6 +66,7 @@ export const taskLoaders: MutationLoaders<keyof typeof taskArgsSchemas> = {
       checklistItems: isChild,
       attachments: isChild,
       activities: isChild,
+      comments: isChild,
     });
     if (transaction.deletedRows.length === 0) {
       // The rule accepts empty `deletedRows`, so an erased or unknown task is rejected here.

@@ -22,6 +22,8 @@ type MutationCases = {
 
 const ANY_USER = allowSignedInUsers(200);
 const CREATOR_ONLY: StatusCodes = { ...OWNER_ONLY, member: 404 };
+/** The owner wrote the fixture's comment. */
+const AUTHOR_ONLY = OWNER_ONLY;
 const EVENT_FIELDS = { title: 'Trip', start: '2027-01-12', end: '2027-01-12', allDay: true, color: 'green' } as const;
 
 /** A new mutation type fails the type check until it has a row here. */
@@ -57,6 +59,10 @@ const MUTATION_CASES: MutationCases = {
   reorderChecklistItem: [MEMBERS_ONLY, ({ boardId, taskId, itemId }) => ({ boardId, taskId, itemId })],
   deleteChecklistItem: [MEMBERS_ONLY, ({ boardId, taskId, itemId }) => ({ boardId, taskId, itemId })],
   deleteAttachment: [MEMBERS_ONLY, ({ boardId, attachmentId }) => ({ boardId, attachmentId })],
+
+  createComment: [MEMBERS_ONLY, ({ boardId, taskId }) => ({ boardId, taskId, commentId: randomUUID(), text: 'New' })],
+  updateComment: [AUTHOR_ONLY, ({ boardId, taskId, commentId }) => ({ boardId, taskId, commentId, text: 'Edited' })],
+  deleteComment: [AUTHOR_ONLY, ({ boardId, taskId, commentId }) => ({ boardId, taskId, commentId })],
 };
 
 const server = await startServerForFile();
@@ -95,6 +101,9 @@ test.each<[MutationType, keyof Resources]>([
   ['reorderChecklistItem', 'itemId'],
   ['deleteChecklistItem', 'itemId'],
   ['deleteAttachment', 'attachmentId'],
+  ['createComment', 'taskId'],
+  ['updateComment', 'commentId'],
+  ['deleteComment', 'commentId'],
 ])('%s answers 404 for the %s of another board', async (type, idName) => {
   const [, buildArgs] = MUTATION_CASES[type];
   const args = buildArgs({ ...ownResources, [idName]: foreignResources[idName] });
@@ -107,6 +116,7 @@ test.each<[MutationType, keyof Resources]>([
   ['createEvent', 'eventId'],
   ['createTask', 'taskId'],
   ['createChecklistItem', 'itemId'],
+  ['createComment', 'commentId'],
 ])('%s answers 409 for a %s that another user holds', async (type, idName) => {
   const [, buildArgs] = MUTATION_CASES[type];
   const args = { ...buildArgs(ownResources), [idName]: foreignResources[idName] };

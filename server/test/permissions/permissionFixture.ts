@@ -19,6 +19,7 @@ export interface Resources {
   deletedTaskId: string;
   itemId: string;
   attachmentId: string;
+  commentId: string;
   inviteId: string;
   eventId: string;
   deletedEventId: string;
@@ -50,8 +51,10 @@ export async function createResources({ owner, member, removedMember }: Actors):
   ]);
   const attachment = await uploadAttachment(owner, task);
   const itemId = randomUUID();
+  const commentId = randomUUID();
   await owner.applyMutations(
     { type: 'createChecklistItem', args: { ...task, itemId, text: 'Footer' } },
+    { type: 'createComment', args: { ...task, commentId, text: 'Looks good' } },
     { type: 'deleteTask', args: deletedTask },
     { type: 'deleteEvent', args: { eventId: deletedEventId } },
     { type: 'removeMember', args: { boardId, userId: removedMember.id } },
@@ -62,6 +65,7 @@ export async function createResources({ owner, member, removedMember }: Actors):
     deletedTaskId: deletedTask.taskId,
     itemId,
     attachmentId: attachment.id,
+    commentId,
     inviteId: invite.id,
     eventId,
     deletedEventId,

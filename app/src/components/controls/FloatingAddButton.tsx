@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useThemedStyles } from '../../context/ThemeContext';
+import { useBottomInset } from '../../hooks/device/useBottomInset';
 import type { Theme } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 import { GradientFill } from '../primitives/GradientFill';
@@ -14,8 +15,9 @@ export const FLOATING_BUTTON_CLEARANCE = BUTTON_SIZE + 2 * spacing.gutter;
 
 export function FloatingAddButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const bottomInset = useBottomInset();
   return (
-    <Touchable label={label} onPress={() => onPress()} style={styles.button}>
+    <Touchable label={label} onPress={() => onPress()} style={[styles.button, { marginBottom: bottomInset }]}>
       <GradientFill style={styles.fill}>
         <Icon name="plus" size={28} color="onGradient" />
       </GradientFill>

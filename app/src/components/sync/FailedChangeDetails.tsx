@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { isPlanLimitCode } from '@weeklane/domain';
+import { decodeMentions, isPlanLimitCode } from '@weeklane/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../config/errorMessages';
 import { useSession } from '../../context/SessionContext';
+import { useData } from '../../hooks/data/useData';
 import { getUnsavedText } from '../../services/formatting/describeChanges';
 import { formatCount } from '../../services/formatting/formatCount';
 import { spacing } from '../../styles/tokens';
@@ -20,7 +21,7 @@ export function FailedChangeDetails({ change }: { change: FailedChange }): React
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { failure, dependentEntries } = change;
   const limitCode = failure.kind === 'rejected' && isPlanLimitCode(failure.code) ? failure.code : null;
-  const unsavedText = getUnsavedText(change);
+  const unsavedText = useData((data) => decodeMentions(getUnsavedText(change), data.members.listAll()));
 
   return (
     <>

@@ -5,7 +5,8 @@ import { TaskDetailScreen } from '../../screens/tasks/TaskDetailScreen';
 import { Stack } from '../Stack';
 
 export type TaskRoutes = {
-  TaskDetail: TaskReference;
+  /** With `commentId` the screen scrolls to that comment. */
+  TaskDetail: TaskReference & { commentId?: string };
   RecentlyDeleted: { boardId: string };
   UnsentChanges: undefined;
 };

@@ -27,6 +27,9 @@ const MUTATION_LABELS: Partial<Record<MutationType, string>> = {
   reorderChecklistItem: 'Checklist item moved',
   deleteChecklistItem: 'Checklist item deleted',
   deleteAttachment: 'File removed',
+  createComment: 'New comment',
+  updateComment: 'Comment edited',
+  deleteComment: 'Comment deleted',
 };
 
 const FIELD_LABELS: Record<string, string> = {
