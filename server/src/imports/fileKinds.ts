@@ -1,6 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 import { ImportFileError } from '@weeklane/domain';
-import { fileTypeFromBuffer } from 'file-type';
+import { fileTypeFromBuffer, type FileTypeResult } from 'file-type';
 
 const EXPECTED_FILE_DESCRIPTIONS = {
   calendar: 'a calendar file (.ics) or the zip that Google Calendar exports',
@@ -40,9 +40,15 @@ const TEXT_FORMATS = [
   { pattern: /^$/, description: 'an empty file' },
 ];
 
-async function describeFile(content: Uint8Array): Promise<string> {
+/** Returns undefined for text. `file-type` reports the BOM of UTF-16 text as `mp1` audio. */
+async function detectFileType(content: Uint8Array): Promise<FileTypeResult | undefined> {
   const fileType = await fileTypeFromBuffer(content);
-  if (fileType && fileType.ext !== 'ics') {
+  return fileType?.ext === 'ics' || fileType?.ext === 'mp1' ? undefined : fileType;
+}
+
+async function describeFile(content: Uint8Array): Promise<string> {
+  const fileType = await detectFileType(content);
+  if (fileType) {
     const [mediaType = ''] = fileType.mime.split('/');
     return (
       DESCRIPTIONS_BY_EXTENSION[fileType.ext] ?? DESCRIPTIONS_BY_MEDIA_TYPE[mediaType] ?? `a .${fileType.ext} file`
@@ -64,8 +70,7 @@ export async function decodeImportFile(content: Uint8Array, importKind: ImportKi
   if (isUtf8(content)) {
     return new TextDecoder().decode(content);
   }
-  const fileType = await fileTypeFromBuffer(content);
-  if (fileType && fileType.ext !== 'ics') {
+  if (await detectFileType(content)) {
     throw await createWrongFileError(content, importKind);
   }
   throw new ImportFileError(
