@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useAccountTime } from '../../context/TimeContext';
 import { getTimeZoneCity } from '../../services/formatting/timeZoneOptions';
 import { Section } from '../layout/Section';
+import { WorkingHoursRow } from '../planner/WorkingHoursRow';
 import { ListRow } from '../rows/ListRow';
 import { RowGroup } from '../rows/RowGroup';
 
@@ -17,6 +18,13 @@ export function CalendarSection(): ReactElement {
           label="Time zone"
           value={getTimeZoneCity(timeZone)}
           onPress={() => navigation.navigate('TimeZone')}
+        />
+        <WorkingHoursRow />
+        <ListRow
+          icon="calendar-sync-outline"
+          label="Calendar feed"
+          detail="Your deadlines in other calendars"
+          onPress={() => navigation.navigate('CalendarFeed')}
         />
       </RowGroup>
     </Section>

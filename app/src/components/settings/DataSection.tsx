@@ -10,6 +10,18 @@ export function DataSection(): ReactElement {
   return (
     <Section label="Your data">
       <RowGroup>
+        <ListRow
+          icon="calendar-import"
+          label="Import a calendar"
+          detail="From Google, Apple, Outlook and others"
+          onPress={() => navigation.navigate('CalendarImport')}
+        />
+        <ListRow
+          icon="trello"
+          label="Import from Trello"
+          detail="A board with its cards and comments"
+          onPress={() => navigation.navigate('TrelloImport')}
+        />
         <ExportRow />
         <ListRow icon="shield-lock-outline" label="Privacy" onPress={() => navigation.navigate('Privacy')} />
       </RowGroup>

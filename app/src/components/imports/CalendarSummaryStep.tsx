@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ImportResult } from '@weeklane/domain';
+import type { ReactElement } from 'react';
+import { formatCount } from '../../services/formatting/formatCount';
+import { ScreenIntro } from '../account/ScreenIntro';
+import { Button } from '../controls/Button';
+import { ScrollContent } from '../layout/ScrollContent';
+import { ImportWarnings } from './ImportWarnings';
+
+interface CalendarSummaryStepProps {
+  result: ImportResult;
+  onImportAnother: () => void;
+}
+
+export function CalendarSummaryStep({ result, onImportAnother }: CalendarSummaryStepProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <ScrollContent
+      footer={
+        <>
+          <Button
+            label="Open calendar"
+            onPress={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
+          />
+          <Button label="Import another file" variant="link" onPress={onImportAnother} />
+        </>
+      }
+    >
+      {result.importedCount > 0 ? (
+        <ScreenIntro
+          icon="check-bold"
+          title={`${formatCount(result.importedCount, 'event')} imported`}
+          message="Everything that came in is on Home and Schedule."
+        />
+      ) : (
+        <ScreenIntro
+          icon="calendar-remove-outline"
+          tone="warning"
+          title="No events imported"
+          message="The file has no events that could come in. Check that you exported the right calendar."
+        />
+      )}
+      {(result.importedCount > 0 || result.warnings.length > 0) && <ImportWarnings warnings={result.warnings} />}
+    </ScrollContent>
+  );
+}

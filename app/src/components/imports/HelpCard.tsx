@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useThemedStyles } from '../../context/ThemeContext';
+import type { Theme } from '../../styles/theme';
+import { radius, spacing } from '../../styles/tokens';
+import { Chip } from '../controls/Chip';
+import { Icon } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+
+export interface HelpGuide {
+  appName: string;
+  steps: string[];
+}
+
+/** Numbered steps to follow in another app. With several guides, the user picks the app. */
+export function HelpCard({ title, guides }: { title: string; guides: HelpGuide[] }): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  const [selectedGuide, setSelectedGuide] = useState(guides[0]);
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.heading}>
+        <Icon name="lightbulb-on-outline" color="info" />
+        <Text variant="bodyStrong" color="info" role="heading" style={styles.text}>
+          {title}
+        </Text>
+      </View>
+      {guides.length > 1 && (
+        <View role="radiogroup" style={styles.chips}>
+          {guides.map((guide) => (
+            <Chip
+              key={guide.appName}
+              role="radio"
+              label={guide.appName}
+              isSelected={guide === selectedGuide}
+              onPress={() => setSelectedGuide(guide)}
+            />
+          ))}
+        </View>
+      )}
+      {selectedGuide?.steps.map((step, index) => (
+        <View key={step} accessible style={styles.step}>
+          <View style={styles.stepNumber}>
+            <Text variant="captionStrong" color="info" isCentered isTabular>
+              {index + 1}
+            </Text>
+          </View>
+          <Text style={styles.text}>{step}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function createStyles({ colors }: Theme) {
+  return StyleSheet.create({
+    card: { gap: spacing.md, padding: spacing.lg, borderRadius: radius.large, backgroundColor: colors.infoContainer },
+    heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginVertical: -spacing.xs },
+    step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+    stepNumber: { minWidth: 22, padding: 3, borderRadius: radius.full, backgroundColor: colors.surface },
+    text: { flex: 1 },
+  });
+}
