@@ -50,6 +50,10 @@ export function getTimeBlock(item: AgendaItem): EventOccurrence | null {
   return item.kind === 'event' && item.occurrence.taskId !== null ? item.occurrence : null;
 }
 
+export function isRecurringItem(item: AgendaItem): boolean {
+  return item.kind === 'event' && item.occurrence.originalStart !== null;
+}
+
 /** Returns the item's instant. For an all-day event it is the empty string, which sorts before every instant. */
 export function getAgendaSortKey(item: AgendaItem): string {
   if (item.kind === 'deadline') {

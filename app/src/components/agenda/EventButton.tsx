@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { findLinkedTask, type AgendaDeviceEventItem, type AgendaEventItem, type DeviceEvent } from '@weeklane/domain';
+import {
+  findLinkedTask,
+  isRecurringItem,
+  type AgendaDeviceEventItem,
+  type AgendaEventItem,
+  type DeviceEvent,
+} from '@weeklane/domain';
 import { useState, type ReactElement } from 'react';
 import { useOpenEventEditor } from '../../hooks/calendar/useOpenEventEditor';
 import { useData } from '../../hooks/data/useData';
@@ -28,7 +34,13 @@ function AccountEventButton(props: OccurrenceContentProps<AgendaEventItem>): Rea
   const openEventEditor = useOpenEventEditor();
   const linkedTask = useData((data) => findLinkedTask(data, props.item.occurrence.taskId));
   if (linkedTask === null) {
-    return <OccurrenceButton {...props} onPress={() => openEventEditor(props.item.occurrence)} />;
+    return (
+      <OccurrenceButton
+        {...props}
+        accessibilityHint={isRecurringItem(props.item) ? 'Repeating event' : undefined}
+        onPress={() => openEventEditor(props.item.occurrence)}
+      />
+    );
   }
   const { task, board } = linkedTask;
   return (

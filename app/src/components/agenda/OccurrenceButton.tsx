@@ -1,4 +1,4 @@
-import type { AgendaOccurrenceItem } from '@weeklane/domain';
+import { isRecurringItem, type AgendaOccurrenceItem } from '@weeklane/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../context/ThemeContext';
@@ -37,9 +37,12 @@ export function OccurrenceButton(props: OccurrenceButtonProps): ReactElement {
     <Touchable label={label} accessibilityHint={accessibilityHint} onPress={onPress} style={rowStyles.content}>
       {leading}
       <View style={rowStyles.summary}>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {title}
-        </Text>
+        <View style={styles.line}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.lineText}>
+            {title}
+          </Text>
+          {isRecurringItem(item) && <Icon name="repeat" size={15} />}
+        </View>
         {detail !== '' && (
           <Text variant="detail" color="onSurfaceVariant" numberOfLines={1} isTabular>
             {detail}

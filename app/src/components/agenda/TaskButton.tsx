@@ -7,6 +7,7 @@ import { useThemedStyles } from '../../context/ThemeContext';
 import { useAccountTime, useNow } from '../../context/TimeContext';
 import { describeAgendaTask } from '../../services/formatting/agendaText';
 import { spacing } from '../../styles/tokens';
+import { Icon } from '../primitives/Icon';
 import { Pill } from '../primitives/Pill';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -48,6 +49,7 @@ export function TaskButton({ agendaTask, badge, trailing }: TaskButtonProps): Re
         <View style={styles.pills}>
           <Pill label={board.name} tone={board.color} />
           {!isDone && (badge ?? <PriorityPill priority={task.priority} />)}
+          {task.recurrence !== null && <Icon name="repeat" size={15} />}
         </View>
       </View>
       {trailing}
@@ -57,5 +59,12 @@ export function TaskButton({ agendaTask, badge, trailing }: TaskButtonProps): Re
 
 const styles = StyleSheet.create({
   doneTitle: { textDecorationLine: 'line-through' },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs, marginBottom: 2 },
+  pills: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginTop: spacing.xs,
+    marginBottom: 2,
+  },
 });

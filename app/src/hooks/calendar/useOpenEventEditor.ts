@@ -3,5 +3,5 @@ import type { EventOccurrence } from '@weeklane/domain';
 
 export function useOpenEventEditor(): (occurrence: EventOccurrence) => void {
   const navigation = useNavigation();
-  return ({ id }) => navigation.navigate('EventEditor', { eventId: id });
+  return ({ id, originalStart }) => navigation.navigate('EventEditor', { eventId: id, originalStart });
 }

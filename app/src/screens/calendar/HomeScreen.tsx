@@ -15,6 +15,7 @@ import { TimeZoneBanner } from '../../components/home/TimeZoneBanner';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { InboxButton } from '../../components/notifications/InboxButton';
+import { AtRiskBanner } from '../../components/planner/AtRiskBanner';
 import { SearchButton } from '../../components/search/SearchButton';
 import { useAccountTime } from '../../context/TimeContext';
 import { useAgendaDays } from '../../hooks/calendar/useAgendaDays';
@@ -58,6 +59,7 @@ export function HomeScreen(): ReactElement {
             {areDeviceEventsUnavailable && <CalendarAccessBanner />}
             <MonthCard days={days} selection={selection} />
             <OverdueBanner />
+            <AtRiskBanner />
             <DayHeading date={selectedDate} items={items} />
           </View>
         }

@@ -9,6 +9,7 @@ import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabHeader } from '../../components/layout/TabHeader';
+import { PlanWeekButton } from '../../components/planner/PlanWeekButton';
 import { Timeline, type TimelineHandle } from '../../components/schedule/Timeline';
 import { useAccountTime } from '../../context/TimeContext';
 import { useSelectedDate } from '../../hooks/calendar/useSelectedDate';
@@ -72,6 +73,7 @@ export function ScheduleScreen(): ReactElement {
           <Skeleton />
         </ScrollContent>
       )}
+      <PlanWeekButton />
     </Screen>
   );
 }
