@@ -1,1 +1,6 @@
-export {};
+export * from './availability';
+export * from './estimates';
+export * from './freeSlots';
+export * from './plannerQueries';
+export * from './planWeek';
+export * from './taskBlocks';

@@ -1,0 +1,69 @@
+import { MINUTE_MS } from '../time/durations';
+import type { InstantRange } from '../time/timeZones';
+
+/** Epoch milliseconds; `endMs` is exclusive. */
+export interface Interval {
+  startMs: number;
+  endMs: number;
+}
+
+export const GRID_MINUTES = 15;
+
+/** Every UTC offset is a multiple of 15 minutes, so the UTC grid is also the wall-clock grid. */
+const GRID_MS = GRID_MINUTES * MINUTE_MS;
+
+export function parseInterval({ start, end }: InstantRange): Interval {
+  return { startMs: Date.parse(start), endMs: Date.parse(end) };
+}
+
+export function serializeInterval({ startMs, endMs }: Interval): InstantRange {
+  return { start: new Date(startMs).toISOString(), end: new Date(endMs).toISOString() };
+}
+
+export function countIntervalMinutes({ startMs, endMs }: Interval): number {
+  return (endMs - startMs) / MINUTE_MS;
+}
+
+export function sumIntervalMinutes(intervals: readonly Interval[]): number {
+  return intervals.reduce((total, interval) => total + countIntervalMinutes(interval), 0);
+}
+
+export function roundUpToGrid(minuteCount: number): number {
+  return Math.ceil(minuteCount / GRID_MINUTES) * GRID_MINUTES;
+}
+
+function isNonEmpty({ startMs, endMs }: Interval): boolean {
+  return startMs < endMs;
+}
+
+/** Moves both ends inward to the grid, and drops the intervals that become empty. */
+export function shrinkToGrid(intervals: readonly Interval[]): Interval[] {
+  return intervals
+    .map(({ startMs, endMs }) => ({
+      startMs: Math.ceil(startMs / GRID_MS) * GRID_MS,
+      endMs: Math.floor(endMs / GRID_MS) * GRID_MS,
+    }))
+    .filter(isNonEmpty);
+}
+
+/** Returns the parts of `intervals` that lie before `limitMs`. */
+export function truncateIntervals(intervals: readonly Interval[], limitMs: number): Interval[] {
+  return intervals.map(({ startMs, endMs }) => ({ startMs, endMs: Math.min(endMs, limitMs) })).filter(isNonEmpty);
+}
+
+/** Keeps the order of `intervals`. `removedIntervals` may overlap each other and be in any order. */
+export function subtractIntervals(intervals: readonly Interval[], removedIntervals: readonly Interval[]): Interval[] {
+  const sortedRemovals = removedIntervals.filter(isNonEmpty).sort((left, right) => left.startMs - right.startMs);
+  const remainders: Interval[] = [];
+  for (const { startMs, endMs } of intervals) {
+    let cursorMs = startMs;
+    for (const removal of sortedRemovals) {
+      if (removal.startMs < endMs && removal.endMs > cursorMs) {
+        remainders.push({ startMs: cursorMs, endMs: removal.startMs });
+        cursorMs = removal.endMs;
+      }
+    }
+    remainders.push({ startMs: cursorMs, endMs });
+  }
+  return remainders.filter(isNonEmpty);
+}
