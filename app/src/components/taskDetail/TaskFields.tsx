@@ -7,17 +7,16 @@ import { useData } from '../../hooks/data/useData';
 import { useTaskActions } from '../../hooks/tasks/useTaskActions';
 import { spacing } from '../../styles/tokens';
 import { SegmentedControl } from '../controls/SegmentedControl';
+import { TaskRiskCard } from '../planner/task/TaskRiskCard';
+import { TaskTimeRows } from '../planner/task/TaskTimeRows';
 import { Avatar } from '../primitives/Avatar';
 import { Text } from '../primitives/Text';
+import { TaskRecurrenceRow } from '../recurrence/TaskRecurrenceRow';
 import { ListRow } from '../rows/ListRow';
 import { RowGroup } from '../rows/RowGroup';
-import { AssigneeSheet } from '../tasks/AssigneeSheet';
-import { DueDateSheet } from '../tasks/DueDateSheet';
 import { PriorityPill } from '../tasks/PriorityPill';
-import { PrioritySheet } from '../tasks/PrioritySheet';
+import { TaskSheet, type TaskSheetName } from '../tasks/TaskSheet';
 import type { TaskSectionProps } from './TaskSectionProps';
-
-type SheetName = 'assignee' | 'dueDate' | 'priority';
 
 const STATUS_OPTIONS = TASK_STATUSES.map((status) => ({ value: status, label: STATUS_LABELS[status] }));
 
@@ -51,12 +50,11 @@ export function TaskFields({ task, isReadOnly }: TaskSectionProps): ReactElement
   const { formatter } = useAccountTime();
   const { setStatus } = useTaskActions(task);
   const assignee = useData((data) => findMember(data, task.boardId, task.assigneeId));
-  const [openSheetName, setOpenSheetName] = useState<SheetName | null>(null);
+  const [openSheetName, setOpenSheetName] = useState<TaskSheetName | null>(null);
   const isOverdue = isTaskOverdue(task, useNow());
   const dueText = task.dueAt ? formatter.formatRelativeDateTime(task.dueAt) : 'No date';
-  const sheetProps = { task, onClose: () => setOpenSheetName(null) };
 
-  function createPressHandler(sheetName: SheetName): (() => void) | undefined {
+  function createPressHandler(sheetName: TaskSheetName): (() => void) | undefined {
     return isReadOnly ? undefined : () => setOpenSheetName(sheetName);
   }
 
@@ -84,6 +82,7 @@ export function TaskFields({ task, isReadOnly }: TaskSectionProps): ReactElement
           trailing={task.dueAt && <DueValue text={dueText} isOverdue={isOverdue} />}
           onPress={createPressHandler('dueDate')}
         />
+        <TaskRecurrenceRow task={task} isReadOnly={isReadOnly} />
         <ListRow
           label="Priority"
           icon="flag-outline"
@@ -99,9 +98,9 @@ export function TaskFields({ task, isReadOnly }: TaskSectionProps): ReactElement
           />
         )}
       </RowGroup>
-      {openSheetName === 'assignee' && <AssigneeSheet {...sheetProps} />}
-      {openSheetName === 'dueDate' && <DueDateSheet {...sheetProps} />}
-      {openSheetName === 'priority' && <PrioritySheet {...sheetProps} />}
+      <TaskTimeRows task={task} isReadOnly={isReadOnly} onOpenSheet={setOpenSheetName} />
+      <TaskRiskCard taskId={task.id} onOpenSheet={setOpenSheetName} />
+      {openSheetName && <TaskSheet name={openSheetName} task={task} onClose={() => setOpenSheetName(null)} />}
     </View>
   );
 }

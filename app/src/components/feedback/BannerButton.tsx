@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import type { IconName } from '../../styles/icons';
+import { getToneBackground, getToneForeground, type Tone } from '../../styles/theme';
+import { MIN_TOUCH_TARGET, radius, spacing } from '../../styles/tokens';
+import { Icon } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+
+interface BannerButtonProps {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  /** A verb. Screen readers announce it before `title`. */
+  actionLabel: string;
+  onPress: () => void;
+}
+
+/** Unlike a Banner, it is one button. */
+export function BannerButton({ tone, icon, title, actionLabel, onPress }: BannerButtonProps): ReactElement {
+  const backgroundColor = getToneBackground(useTheme(), tone);
+  const color = getToneForeground(tone);
+  return (
+    <Touchable label={`${actionLabel} ${title}`} onPress={() => onPress()} style={[styles.banner, { backgroundColor }]}>
+      <Icon name={icon} color={color} />
+      <Text variant="bodyStrong" color={color} style={styles.title}>
+        {title}
+      </Text>
+      <Text variant="bodyStrong" color={color}>
+        {actionLabel}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.medium,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ColorName } from '../../../styles/theme';
+import { spacing } from '../../../styles/tokens';
+import { Icon } from '../../primitives/Icon';
+import { Text } from '../../primitives/Text';
+
+function LegendEntry({ label, color }: { label: string; color: ColorName }): ReactElement {
+  return (
+    <View style={styles.entry}>
+      <Icon name="circle" size={10} color={color} />
+      <Text variant="caption" color="onSurfaceVariant">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function ChartLegend(): ReactElement {
+  return (
+    <View style={styles.legend}>
+      <LegendEntry label="Events" color="onSurfaceVariant" />
+      <LegendEntry label="Task time" color="accent" />
+      <Text variant="caption" color="onSurfaceVariant" style={styles.hint}>
+        Tap a day to leave it out
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, marginTop: spacing.xs },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  hint: { marginLeft: 'auto' },
+});

@@ -1,0 +1,37 @@
+import type { TaskBlock } from '@weeklane/domain';
+import type { ReactElement } from 'react';
+import { useAccountTime } from '../../../context/TimeContext';
+import { useDeleteBlock } from '../../../hooks/planner/useDeleteBlock';
+import { Button } from '../../controls/Button';
+import { formatSlot } from '../plannerText';
+import { PagedSection } from './PagedSection';
+import { TaskSummary } from './TaskSummary';
+
+interface BlockSectionProps {
+  label: string;
+  /** Labels the button that deletes a block. */
+  actionLabel: string;
+  toastMessage: string;
+  taskBlocks: TaskBlock[];
+}
+
+export function BlockSection({ label, actionLabel, toastMessage, taskBlocks }: BlockSectionProps): ReactElement {
+  const accountTime = useAccountTime();
+  const deleteBlock = useDeleteBlock(toastMessage);
+
+  function renderRow({ task, block }: TaskBlock): ReactElement {
+    const slotText = formatSlot(block, accountTime);
+    const deleteButton = (
+      <Button
+        variant="link"
+        label={actionLabel}
+        accessibilityLabel={`${actionLabel}, ${task.title}, ${slotText}`}
+        onPress={() => deleteBlock(block.id)}
+        style={{ flexShrink: 1 }}
+      />
+    );
+    return <TaskSummary key={block.id} task={task} detail={slotText} trailing={deleteButton} />;
+  }
+
+  return <PagedSection label={label} items={taskBlocks} renderRow={renderRow} />;
+}

@@ -1,0 +1,57 @@
+import type { TaskPlan } from '@weeklane/domain';
+import type { ReactElement } from 'react';
+import { useAccountTime } from '../../../context/TimeContext';
+import type { SuggestionSelection } from '../../../hooks/planner/useSuggestionSelection';
+import { Section } from '../../layout/Section';
+import { Icon } from '../../primitives/Icon';
+import { Touchable } from '../../primitives/Touchable';
+import { RowGroup } from '../../rows/RowGroup';
+import { formatSlot } from '../plannerText';
+import { TaskSummary } from './TaskSummary';
+
+interface SuggestionRowProps {
+  suggestion: TaskPlan;
+  selection: SuggestionSelection;
+}
+
+interface SuggestionSectionProps {
+  suggestions: TaskPlan[];
+  selection: SuggestionSelection;
+}
+
+function SuggestionRow({ suggestion: { task, slots }, selection }: SuggestionRowProps): ReactElement {
+  const accountTime = useAccountTime();
+  const slotTexts = slots.map((slot) => formatSlot(slot, accountTime));
+  const isSelected = selection.isTaskSelected(task.id);
+  const checkbox = isSelected ? (
+    <Icon name="checkbox-marked" size={24} color="accent" />
+  ) : (
+    <Icon name="checkbox-blank-outline" size={24} />
+  );
+
+  return (
+    <Touchable
+      role="checkbox"
+      label={[task.title, ...slotTexts].join(', ')}
+      aria-checked={isSelected}
+      onPress={() => selection.toggleTask(task.id)}
+    >
+      <TaskSummary task={task} detail={slotTexts.join('\n')} leading={checkbox} />
+    </Touchable>
+  );
+}
+
+export function SuggestionSection({ suggestions, selection }: SuggestionSectionProps): ReactElement | null {
+  if (suggestions.length === 0) {
+    return null;
+  }
+  return (
+    <Section label="Suggested time">
+      <RowGroup>
+        {suggestions.map((suggestion) => (
+          <SuggestionRow key={suggestion.task.id} suggestion={suggestion} selection={selection} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

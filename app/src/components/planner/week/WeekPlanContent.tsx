@@ -1,0 +1,70 @@
+import { getPlanStatus, type WeekPlan } from '@weeklane/domain';
+import type { ReactElement } from 'react';
+import { useAddBlocks } from '../../../hooks/planner/useAddBlocks';
+import { useSuggestionSelection } from '../../../hooks/planner/useSuggestionSelection';
+import { formatCount } from '../../../services/formatting/formatCount';
+import { Button } from '../../controls/Button';
+import { Banner } from '../../feedback/Banner';
+import { ScrollContent } from '../../layout/ScrollContent';
+import { LoadChart } from '../chart/LoadChart';
+import { BlockSection } from './BlockSection';
+import { DeferredSection } from './DeferredSection';
+import { PlanStatusCard } from './PlanStatusCard';
+import { RiskList } from './RiskList';
+import { SuggestionSection } from './SuggestionSection';
+import { UnestimatedSection } from './UnestimatedSection';
+
+interface WeekPlanContentProps {
+  plan: WeekPlan;
+  isDeviceCalendarUnavailable: boolean;
+  onEditWorkingHours: () => void;
+}
+
+export function WeekPlanContent({
+  plan,
+  isDeviceCalendarUnavailable,
+  onEditWorkingHours,
+}: WeekPlanContentProps): ReactElement {
+  const selection = useSuggestionSelection(plan.suggestions);
+  const addBlocks = useAddBlocks();
+  const blockCount = selection.selectedBlocks.length;
+
+  const addButton = plan.suggestions.length > 0 && (
+    <Button
+      label={blockCount === 0 ? 'No blocks selected' : `Add ${formatCount(blockCount, 'block')} to my calendar`}
+      isDisabled={blockCount === 0}
+      onPress={() => addBlocks(selection.selectedBlocks)}
+    />
+  );
+
+  return (
+    <ScrollContent footer={addButton}>
+      {isDeviceCalendarUnavailable && (
+        <Banner
+          tone="neutral"
+          icon="calendar-alert"
+          title="Your phone’s calendars can’t be read"
+          message="This plan may overlap their events. Check calendar access in Settings."
+        />
+      )}
+      <LoadChart plan={plan} selectedSlots={selection.selectedBlocks.map(({ slot }) => slot)} />
+      <PlanStatusCard status={getPlanStatus(plan)} onEditWorkingHours={onEditWorkingHours} />
+      <RiskList risks={plan.risks} />
+      <SuggestionSection suggestions={plan.suggestions} selection={selection} />
+      <BlockSection
+        label="Past blocks"
+        actionLabel="Didn’t get to it"
+        toastMessage="That time is back in your plan"
+        taskBlocks={plan.pastBlocks}
+      />
+      <BlockSection
+        label="Blocks after their deadline"
+        actionLabel="Remove"
+        toastMessage="Block removed"
+        taskBlocks={plan.blocksAfterDeadline}
+      />
+      <UnestimatedSection tasks={plan.unestimatedTasks} />
+      <DeferredSection taskPlans={plan.deferredPlans} />
+    </ScrollContent>
+  );
+}

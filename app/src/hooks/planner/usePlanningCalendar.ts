@@ -1,0 +1,47 @@
+import {
+  getPlanningRange,
+  listEventOccurrences,
+  resolveTimeBlocks,
+  toInstantRange,
+  type CalendarEvent,
+  type PlanningCalendar,
+} from '@weeklane/domain';
+import { useMemo } from 'react';
+import { useAccountTime, useNow } from '../../context/TimeContext';
+import { useCurrentUser } from '../data/useCurrentUser';
+import { useData } from '../data/useData';
+import { useSyncStatus } from '../data/useSyncStatus';
+import { useDeviceEvents } from '../deviceCalendars/useDeviceEvents';
+import { useExcludedDates } from './useExcludedDates';
+
+interface PlanningCalendarState {
+  /** Keeps its identity until the minute or one of its inputs changes. */
+  calendar: PlanningCalendar;
+  storedEvents: readonly CalendarEvent[];
+  /** False while `calendar` may lack events. */
+  isLoaded: boolean;
+  isDeviceCalendarUnavailable: boolean;
+}
+
+export function usePlanningCalendar(): PlanningCalendarState {
+  const { today, timeZone } = useAccountTime();
+  const now = useNow();
+  const { workingHours } = useCurrentUser();
+  const { excludedDates } = useExcludedDates();
+  const hasCompleteCopy = useSyncStatus((status) => status.hasCompleteCopy);
+  const { events: deviceEvents, isLoaded, isUnavailable } = useDeviceEvents(getPlanningRange(today));
+
+  // Occurrences are expanded outside the selector, so that a change to any other table does not repeat that work.
+  const storedEvents = useData((data) => data.events.listAll());
+  const occurrences = useMemo(
+    () => listEventOccurrences(storedEvents, toInstantRange(getPlanningRange(today), timeZone), timeZone),
+    [storedEvents, today, timeZone],
+  );
+  const activeOccurrences = useData((data) => resolveTimeBlocks(data, occurrences, timeZone, now));
+  const calendar = useMemo(
+    () => ({ now, timeZone, workingHours, excludedDates, events: [...activeOccurrences, ...deviceEvents] }),
+    [now, timeZone, workingHours, excludedDates, activeOccurrences, deviceEvents],
+  );
+
+  return { calendar, storedEvents, isLoaded: hasCompleteCopy && isLoaded, isDeviceCalendarUnavailable: isUnavailable };
+}

@@ -1,0 +1,12 @@
+import { getPlanningWindow, listEstimatedTasksDue, type Task } from '@weeklane/domain';
+import { useSession } from '../../context/SessionContext';
+import { useAccountTime, useNow } from '../../context/TimeContext';
+import { useData } from '../data/useData';
+
+/** The tasks that can miss an upcoming deadline. No other task is planned before them, so none affects their risks. */
+export function useRiskCandidates(): Task[] {
+  const { userId } = useSession();
+  const { timeZone } = useAccountTime();
+  const planningWindow = getPlanningWindow(useNow(), timeZone);
+  return useData((data) => listEstimatedTasksDue(data, userId, planningWindow));
+}
