@@ -81,6 +81,17 @@ test('the log holds no password, token or address', async () => {
   expect([email, token, TEST_PASSWORD].filter((secret) => serverProcess.readOutput().includes(secret))).toEqual([]);
 });
 
+test('the log holds no feed secret', async () => {
+  const { token } = await signUp(api, createTestEmail(), TEST_PASSWORD);
+  const feed = await api.put<{ url: string }>('/me/feed', {}, { headers: { Authorization: `Bearer ${token}` } });
+  const feedPath = new URL(feed.data.url).pathname;
+
+  await api.get(feedPath);
+  await waitUntil(() => serverProcess.readOutput().includes('"/feeds/:secret/deadlines.ics"'));
+
+  expect(serverProcess.readOutput()).not.toContain(feedPath.split('/')[2]);
+});
+
 test('it exits with one line when it has neither a certificate nor a TLS proxy', async () => {
   const plainProcess = deployment.startProcess({ TRUST_PROXY: '' });
 

@@ -13,7 +13,7 @@ async function loadEvent(
   await transaction.loadRows({ events: sql`id = ${eventId}` });
 }
 
-async function countEvents({ database }: SyncTransaction, ownerId: string): Promise<number> {
+export async function countEvents({ database }: SyncTransaction, ownerId: string): Promise<number> {
   const { eventCount } = await database
     .selectFrom('events')
     .select(database.fn.countAll<number>().as('eventCount'))

@@ -5,6 +5,7 @@ import { buildJpegHeader } from '@weeklane/dev/testing/buildJpegHeader';
 import { createTestInvite } from '@weeklane/dev/testing/invites';
 import { waitForEmailCode } from '@weeklane/dev/testing/mailbox';
 import { TestUser } from '@weeklane/dev/testing/TestUser';
+import { buildTrelloExport } from '@weeklane/dev/testing/trelloExports';
 import { startServerForFile } from '@weeklane/dev/testing/vitestFixtures';
 import { generateInviteCode } from '@weeklane/domain';
 import type { FastifyInstance } from 'fastify';
@@ -32,6 +33,7 @@ const ANY_USER_NO_CONTENT = allowSignedInUsers(204);
 
 const PUBLIC_ROUTES = [
   'GET /health',
+  'GET /feeds/:secret/deadlines.ics',
   'GET /join/:code',
   'GET /avatars/:avatarId',
   'POST /auth/signup',
@@ -48,6 +50,21 @@ const SESSION_ROUTE_CASES: Record<string, RouteCase> = {
 
   'DELETE /me': [ANY_USER_NO_CONTENT, ({ api }) => api.delete('/me')],
   'DELETE /me/deletion-request': [ANY_USER_NO_CONTENT, ({ api }) => api.delete('/me/deletion-request')],
+  'GET /me/feed': [ANY_USER, ({ api }) => api.get('/me/feed')],
+  'PUT /me/feed': [ANY_USER, ({ api }) => api.put('/me/feed', {})],
+  'DELETE /me/feed': [ANY_USER_NO_CONTENT, ({ api }) => api.delete('/me/feed')],
+  'POST /imports/ics': [
+    ANY_USER,
+    ({ api }) => api.post('/imports/ics', buildFileForm('BEGIN:VCALENDAR\r\nEND:VCALENDAR\r\n')),
+  ],
+  'POST /imports/trello/preview': [
+    ANY_USER,
+    ({ api }) => api.post('/imports/trello/preview', buildFileForm(String(buildTrelloExport()))),
+  ],
+  'POST /imports/trello': [
+    ANY_USER,
+    ({ api }) => api.post(`/imports/trello?boardId=${randomUUID()}`, buildFileForm(String(buildTrelloExport()))),
+  ],
   'GET /me/export': [ANY_USER, ({ api }) => api.get('/me/export')],
   'GET /me/storage': [ANY_USER, ({ api }) => api.get('/me/storage')],
   'GET /me/plan': [ANY_USER, ({ api }) => api.get('/me/plan')],
@@ -103,6 +120,12 @@ function recordRoutes(message: unknown): void {
 }
 
 subscribe('fastify.initialization', recordRoutes);
+function buildFileForm(content: string): FormData {
+  const form = new FormData();
+  form.append('file', new Blob([content]), 'export');
+  return form;
+}
+
 const server = await startServerForFile();
 unsubscribe('fastify.initialization', recordRoutes);
 
