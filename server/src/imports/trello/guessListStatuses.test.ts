@@ -5,6 +5,7 @@ test.each([
   ['DONE! 🙌', 'done'],
   ['Not done', 'todo'],
   ['Zu erledigen', 'todo'],
+  ['Ready for development', 'todo'],
   ['Ready for QA', 'review'],
   ['Work in progress', 'in_progress'],
   ['Terminé', 'done'],

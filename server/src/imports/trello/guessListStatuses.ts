@@ -12,7 +12,13 @@ function createNamePattern(words: string[], substrings: string): RegExp {
 const NAME_RULES: { status: TaskStatus; pattern: RegExp }[] = [
   {
     status: 'todo',
-    pattern: createNamePattern(['(?:not|not yet|to be|to get) (?:done|started|completed?|finished)'], '未完|未着手'),
+    pattern: createNamePattern(
+      [
+        '(?:not|not yet|to be|to get) (?:done|started|completed?|finished)',
+        'ready (?:for|to) (?:work|start|dev|development)|pick.?up',
+      ],
+      '未完|未着手',
+    ),
   },
   {
     status: 'done',

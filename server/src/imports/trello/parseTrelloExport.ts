@@ -25,10 +25,10 @@ function createRecordListSchema<Output>(recordName: string, recordSchema: z.ZodT
 const textSchema = z.string().overwrite(sanitizeText);
 const optionalTextSchema = textSchema.nullish().transform((text) => text ?? '');
 const flagSchema = z.boolean().nullish();
-const positionSchema = z.coerce.number().catch(0);
+const numberSchema = z.coerce.number().catch(0);
 const optionalInstantSchema = instantSchema.nullable().catch(null);
 
-const listSchema = z.object({ id: textSchema, name: optionalTextSchema, closed: flagSchema, pos: positionSchema });
+const listSchema = z.object({ id: textSchema, name: optionalTextSchema, closed: flagSchema, pos: numberSchema });
 
 const labelSchema = z.object({ name: optionalTextSchema, color: optionalTextSchema });
 const attachmentSchema = z.object({ name: optionalTextSchema, url: optionalTextSchema, isUpload: flagSchema });
@@ -44,15 +44,15 @@ const cardSchema = listSchema.extend({
   attachments: createRecordListSchema('attachment', attachmentSchema),
   idMembers: z.array(z.unknown()).nullish(),
   customFieldItems: z.array(z.unknown()).nullish(),
-  badges: z.object({ comments: z.number().nullish() }).nullish(),
+  badges: z.object({ comments: numberSchema }).nullish(),
 });
 
-const checkItemSchema = z.object({ name: textSchema, state: optionalTextSchema, pos: positionSchema });
+const checkItemSchema = z.object({ name: textSchema, state: optionalTextSchema, pos: numberSchema });
 
 const checklistSchema = z.object({
   idCard: optionalTextSchema,
   name: optionalTextSchema,
-  pos: positionSchema,
+  pos: numberSchema,
   checkItems: createRecordListSchema('checklist item', checkItemSchema),
 });
 
