@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useAccountTime } from '../../context/TimeContext';
 import { getTimeZoneCity } from '../../services/formatting/timeZoneOptions';
+import { DeviceCalendarsRow } from '../deviceCalendars/DeviceCalendarsRow';
 import { Section } from '../layout/Section';
 import { WorkingHoursRow } from '../planner/WorkingHoursRow';
 import { ListRow } from '../rows/ListRow';
@@ -20,6 +21,7 @@ export function CalendarSection(): ReactElement {
           onPress={() => navigation.navigate('TimeZone')}
         />
         <WorkingHoursRow />
+        <DeviceCalendarsRow />
         <ListRow
           icon="calendar-sync-outline"
           label="Calendar feed"
