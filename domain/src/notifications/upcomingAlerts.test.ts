@@ -62,3 +62,9 @@ test.each<[string, RowSet]>([
 ])('there is no due-soon alert when %s', (_condition, rows) => {
   expect(listAlerts(rows)).toEqual([]);
 });
+
+test('a time block has no reminder while its task is done', () => {
+  const block = buildEvent({ taskId: OWN_TASK.id, reminderMin: 15 });
+
+  expect(listAlerts({ events: [block], tasks: [{ ...OWN_TASK, status: 'done' }] })).toEqual([]);
+});

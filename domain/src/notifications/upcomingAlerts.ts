@@ -1,4 +1,5 @@
 import { listDeadlinesInRange, type Deadline } from '../agenda/rangeQueries';
+import { resolveTimeBlocks } from '../agenda/timeBlocks';
 import { memoizeByReference } from '../common/memoizeByReference';
 import { compareStrings } from '../common/text';
 import { listEventOccurrences, type EventOccurrence } from '../events/eventOccurrences';
@@ -31,9 +32,10 @@ const filterEventsWithReminder = memoizeByReference((events: readonly CalendarEv
   events.filter((event) => event.reminderMin !== null),
 );
 
-function listReminders(data: Dataset, dateRange: DateRange, timeZone: string): AlertSource[] {
+function listReminders(data: Dataset, dateRange: DateRange, { timeZone, now }: AlertQuery): AlertSource[] {
   const events = filterEventsWithReminder(data.events.listAll());
-  return listEventOccurrences(events, toInstantRange(dateRange, timeZone), timeZone).flatMap((occurrence) => {
+  const occurrences = listEventOccurrences(events, toInstantRange(dateRange, timeZone), timeZone);
+  return resolveTimeBlocks(data, occurrences, timeZone, now).flatMap((occurrence) => {
     const { allDay, start, reminderMin } = occurrence;
     if (reminderMin === null) {
       return [];
@@ -61,7 +63,7 @@ export function listUpcomingAlerts(data: Dataset, query: AlertQuery): UpcomingAl
   const prefs = data.notificationPrefs.get(userId);
   const today = toLocalDate(now, timeZone);
   const dateRange = { firstDate: today, lastDate: addDaysToDate(today, LOOKAHEAD_DAYS) };
-  const reminders = prefs?.eventReminder ? listReminders(data, dateRange, timeZone) : [];
+  const reminders = prefs?.eventReminder ? listReminders(data, dateRange, query) : [];
   const dueSoonAlerts = prefs?.dueSoon ? listDueSoonAlerts(data, dateRange, query) : [];
 
   return [...reminders, ...dueSoonAlerts]
