@@ -1,6 +1,7 @@
 export * from './applyMutation';
 export * from './collections';
 export * from './Dataset';
+export * from './mergeFields';
 export * from './mutationSchemas';
 export * from './RowTable';
 export * from './rules';
