@@ -22,10 +22,41 @@ export function isValidRequiredText(text: string, maxLength: number): boolean {
   return characterCount > 0 && characterCount <= maxLength;
 }
 
-/** Removes case and accents, for matching. */
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+
+/**
+ * Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and variation selectors. Marks that are
+ * required for spelling, such as Devanagari and Thai vowel signs, are not included.
+ */
+const OPTIONAL_MARK_PATTERN = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670\ufe00-\ufe0f]/g;
+
+/** Lower-case characters that Unicode normalization does not decompose. */
+const CHARACTER_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  đ: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ł: 'l',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+};
+const REPLACED_CHARACTER_PATTERN = new RegExp(`[${Object.keys(CHARACTER_REPLACEMENTS).join('')}]`, 'g');
+
+/** Removes case and accents, for matching. The result can differ in length from `text`. */
 export function foldText(text: string): string {
+  // `normalize` calls into the platform on Hermes, and ASCII text does not need it.
+  if (!NON_ASCII_PATTERN.test(text)) {
+    return text.toLowerCase();
+  }
   return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+    .normalize('NFKD')
+    .replace(OPTIONAL_MARK_PATTERN, '')
+    .toLowerCase()
+    .replace(REPLACED_CHARACTER_PATTERN, (character) => CHARACTER_REPLACEMENTS[character] ?? character);
 }
