@@ -1,3 +1,4 @@
+export * from './assignedTasks';
 export * from './boardColumns';
 export * from './boardSchemas';
 export * from './boardSummaries';

@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { listTeamMembers, type TeamMember } from '@weeklane/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../context/SessionContext';
 import { useTheme } from '../../context/ThemeContext';
@@ -13,7 +14,6 @@ import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { ListRow } from '../rows/ListRow';
 import { RowGroup } from '../rows/RowGroup';
-import { TeamMemberSheet } from './TeamMemberSheet';
 
 function TeamMemberButton({ member, onPress }: { member: TeamMember; onPress: () => void }): ReactElement {
   const label = `${member.displayName}, ${formatCount(member.sharedBoardCount, 'board')} in common`;
@@ -34,40 +34,44 @@ function TeamMemberButton({ member, onPress }: { member: TeamMember; onPress: ()
 }
 
 export function TeamSection(): ReactElement {
+  const navigation = useNavigation();
   const { card } = useTheme();
   const { userId } = useSession();
   const members = useData((data) => listTeamMembers(data, userId));
-  const [selectedMember, setSelectedMember] = useState<TeamMember | null>(null);
+
+  if (members.length === 0) {
+    return (
+      <Section label="Team">
+        <RowGroup>
+          <ListRow
+            icon="account-multiple-outline"
+            label="Just you so far"
+            detail="Invite someone to a board and they’ll appear here."
+          />
+        </RowGroup>
+      </Section>
+    );
+  }
 
   return (
-    <>
-      {members.length > 0 ? (
-        <Section label="Team" trailingLabel={formatCount(members.length, 'person', 'people')}>
-          <View style={card}>
-            <FlashList
-              horizontal
-              showsHorizontalScrollIndicator={false}
-              maintainVisibleContentPosition={{ disabled: true }}
-              data={members}
-              contentContainerStyle={styles.list}
-              keyExtractor={(member) => member.userId}
-              renderItem={({ item }) => <TeamMemberButton member={item} onPress={() => setSelectedMember(item)} />}
+    <Section label="Team" trailingLabel={formatCount(members.length, 'person', 'people')}>
+      <View style={card}>
+        <FlashList
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          maintainVisibleContentPosition={{ disabled: true }}
+          data={members}
+          contentContainerStyle={styles.list}
+          keyExtractor={(member) => member.userId}
+          renderItem={({ item }) => (
+            <TeamMemberButton
+              member={item}
+              onPress={() => navigation.navigate('MemberTasks', { userId: item.userId })}
             />
-          </View>
-        </Section>
-      ) : (
-        <Section label="Team">
-          <RowGroup>
-            <ListRow
-              icon="account-multiple-outline"
-              label="Just you so far"
-              detail="Invite someone to a board and they’ll appear here."
-            />
-          </RowGroup>
-        </Section>
-      )}
-      {selectedMember && <TeamMemberSheet member={selectedMember} onClose={() => setSelectedMember(null)} />}
-    </>
+          )}
+        />
+      </View>
+    </Section>
   );
 }
 

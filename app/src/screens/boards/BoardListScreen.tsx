@@ -8,12 +8,21 @@ import { ButtonPair } from '../../components/controls/ButtonPair';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
+import { MyTasksCard } from '../../components/myTasks/MyTasksCard';
 import { InboxButton } from '../../components/notifications/InboxButton';
+import { SearchButton } from '../../components/search/SearchButton';
 import { useBoardSummaries } from '../../hooks/boards/useBoardSummaries';
 import { useNewBoardSheet } from '../../hooks/boards/useNewBoardSheet';
 import { useData } from '../../hooks/data/useData';
 import type { TabScreenProps } from '../../navigation/routes';
 import { formatCount } from '../../services/formatting/formatCount';
+
+const headerActions = (
+  <>
+    <SearchButton />
+    <InboxButton />
+  </>
+);
 
 function describeBoards(summaries: BoardSummary[]): string {
   if (summaries.length === 0) {
@@ -34,12 +43,18 @@ export function BoardListScreen({ navigation }: TabScreenProps<'Boards'>): React
     variant: 'secondary',
     onPress: () => navigation.navigate('JoinBoard'),
   };
+  const listHeader = (
+    <>
+      <MyTasksCard />
+      <ButtonPair first={createAction} second={joinAction} />
+    </>
+  );
 
   return (
-    <Screen header={<TabHeader title="Boards" subtitle={describeBoards(summaries)} actions={<InboxButton />} />}>
+    <Screen header={<TabHeader title="Boards" subtitle={describeBoards(summaries)} actions={headerActions} />}>
       <BoardCardList
         summaries={summaries}
-        header={summaries.length > 0 ? <ButtonPair first={createAction} second={joinAction} /> : null}
+        header={summaries.length > 0 ? listHeader : null}
         footer={archivedBoardCount > 0 ? <ArchivedBoardsRow boardCount={archivedBoardCount} /> : null}
         emptyState={
           <EmptyState
@@ -49,6 +64,12 @@ export function BoardListScreen({ navigation }: TabScreenProps<'Boards'>): React
           >
             <Button isCompact {...createAction} />
             <Button {...joinAction} variant="link" />
+            <Button
+              label="Import from Trello"
+              icon="import"
+              variant="link"
+              onPress={() => navigation.navigate('TrelloImport')}
+            />
           </EmptyState>
         }
       />

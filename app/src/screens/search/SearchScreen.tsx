@@ -1,15 +1,18 @@
-import type { ReactElement } from 'react';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollContent } from '../../components/layout/ScrollContent';
-import { StackHeader } from '../../components/layout/StackHeader';
+import { RecentSearches } from '../../components/search/RecentSearches';
+import { SearchHeader } from '../../components/search/SearchHeader';
+import { SearchResults } from '../../components/search/SearchResults';
+import { usePreloadSearchIndex } from '../../hooks/search/usePreloadSearchIndex';
 
 export function SearchScreen(): ReactElement {
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query.trim());
+  usePreloadSearchIndex();
+
   return (
-    <Screen header={<StackHeader title="Search" />}>
-      <ScrollContent>
-        <EmptyState icon="magnify" title="Find anything" message="Tasks, checklists, comments, events and boards." />
-      </ScrollContent>
+    <Screen header={<SearchHeader query={query} onChangeQuery={setQuery} />}>
+      {deferredQuery === '' ? <RecentSearches onSelectQuery={setQuery} /> : <SearchResults query={deferredQuery} />}
     </Screen>
   );
 }

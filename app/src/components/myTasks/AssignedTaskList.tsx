@@ -1,0 +1,64 @@
+import { FlashList } from '@shopify/flash-list';
+import { buildAgendaTask, type Task } from '@weeklane/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAccountTime } from '../../context/TimeContext';
+import { useData } from '../../hooks/data/useData';
+import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus';
+import { useBottomInset } from '../../hooks/device/useBottomInset';
+import type { AssignedTaskRow } from '../../hooks/myTasks/useAssignedTaskRows';
+import { spacing } from '../../styles/tokens';
+import { AgendaTaskRow } from '../agenda/AgendaTaskRow';
+import { FLOATING_BUTTON_CLEARANCE } from '../controls/FloatingAddButton';
+import { Skeleton } from '../feedback/Skeleton';
+import { DuePeriodHeader } from './DuePeriodHeader';
+
+interface AssignedTaskListProps {
+  rows: AssignedTaskRow[];
+  emptyState: ReactElement;
+  header?: ReactElement;
+}
+
+/** Builds its own AgendaTask, so that only visible rows pay for the time zone conversion. */
+function TaskRow({ task }: { task: Task }): ReactElement | null {
+  const { timeZone } = useAccountTime();
+  const agendaTask = useData((data) => {
+    const board = data.boards.get(task.boardId);
+    return board ? buildAgendaTask(data, task, board, timeZone) : null;
+  });
+  return agendaTask && <AgendaTaskRow agendaTask={agendaTask} isDateShown />;
+}
+
+function renderRow({ item: row }: { item: AssignedTaskRow }): ReactElement {
+  return row.kind === 'task' ? (
+    <TaskRow task={row.task} />
+  ) : (
+    <DuePeriodHeader period={row.period} taskCount={row.taskCount} />
+  );
+}
+
+export function AssignedTaskList({ rows, emptyState, header }: AssignedTaskListProps): ReactElement {
+  const hasCompleteCopy = useSyncStatus((status) => status.hasCompleteCopy);
+  const pullToRefresh = usePullToRefresh();
+  const paddingBottom = FLOATING_BUTTON_CLEARANCE + useBottomInset();
+
+  return (
+    <FlashList
+      {...pullToRefresh}
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.kind}
+      renderItem={renderRow}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={[styles.list, { paddingBottom }]}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<View style={styles.emptyState}>{hasCompleteCopy ? emptyState : <Skeleton />}</View>}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+  emptyState: { paddingTop: spacing.md },
+});

@@ -1,0 +1,89 @@
+import { memoizeByReference } from '../common/memoizeByReference';
+import { compareStrings } from '../common/text';
+import type { Dataset } from '../sync/Dataset';
+import { TASK_PRIORITIES, type Task } from '../tasks/taskSchemas';
+import { getWeekRange } from '../time/localDates';
+import { toInstantRange, toLocalDate } from '../time/timeZones';
+import { listActiveBoards } from './boardSummaries';
+
+const DUE_PERIODS = ['overdue', 'today', 'thisWeek', 'later', 'noDate'] as const;
+export type DuePeriod = (typeof DUE_PERIODS)[number];
+
+export interface DuePeriodGroup {
+  period: DuePeriod;
+  tasks: Task[];
+}
+
+/** The exclusive end of each bounded period, as an ISO instant. */
+type PeriodEnds = Record<'overdue' | 'today' | 'thisWeek', string>;
+
+const indexOpenTasksByAssignee = memoizeByReference((tasks: readonly Task[]) => {
+  const tasksByAssigneeId = new Map<string | null, Task[]>();
+  for (const task of tasks.filter(({ status }) => status !== 'done')) {
+    const assignedTasks = tasksByAssigneeId.get(task.assigneeId) ?? [];
+    assignedTasks.push(task);
+    tasksByAssigneeId.set(task.assigneeId, assignedTasks);
+  }
+  return tasksByAssigneeId;
+});
+
+/** Lists the open tasks of `assigneeId` on all active boards, unordered. */
+export function listAssignedTasks(data: Dataset, assigneeId: string): Task[] {
+  return listActiveBoards(data).flatMap(
+    (board) => indexOpenTasksByAssignee(data.tasks.listBy('boardId', board.id)).get(assigneeId) ?? [],
+  );
+}
+
+function getPeriodEnds(now: string, timeZone: string): PeriodEnds {
+  const today = toLocalDate(now, timeZone);
+  return {
+    overdue: now,
+    today: toInstantRange({ firstDate: today, lastDate: today }, timeZone).end,
+    thisWeek: toInstantRange(getWeekRange(today), timeZone).end,
+  };
+}
+
+function getDuePeriod({ dueAt }: Task, periodEnds: PeriodEnds): DuePeriod {
+  if (dueAt === null) {
+    return 'noDate';
+  }
+  if (dueAt < periodEnds.overdue) {
+    return 'overdue';
+  }
+  if (dueAt < periodEnds.today) {
+    return 'today';
+  }
+  return dueAt < periodEnds.thisWeek ? 'thisWeek' : 'later';
+}
+
+function compareByUrgency(left: Task, right: Task): number {
+  return (
+    compareStrings(left.dueAt ?? '', right.dueAt ?? '') ||
+    TASK_PRIORITIES.indexOf(right.priority) - TASK_PRIORITIES.indexOf(left.priority) ||
+    compareStrings(left.boardId, right.boardId) ||
+    left.position - right.position ||
+    compareStrings(left.id, right.id)
+  );
+}
+
+export function countTasksByDuePeriod(
+  openTasks: readonly Task[],
+  now: string,
+  timeZone: string,
+): Record<DuePeriod, number> {
+  const periodEnds = getPeriodEnds(now, timeZone);
+  const taskCounts = { overdue: 0, today: 0, thisWeek: 0, later: 0, noDate: 0 };
+  for (const task of openTasks) {
+    taskCounts[getDuePeriod(task, periodEnds)] += 1;
+  }
+  return taskCounts;
+}
+
+/** Omits empty groups. Each group is sorted by `dueAt`, then by descending priority. A week ends on Sunday. */
+export function groupTasksByDuePeriod(openTasks: readonly Task[], now: string, timeZone: string): DuePeriodGroup[] {
+  const periodEnds = getPeriodEnds(now, timeZone);
+  return DUE_PERIODS.map((period) => ({
+    period,
+    tasks: openTasks.filter((task) => getDuePeriod(task, periodEnds) === period).sort(compareByUrgency),
+  })).filter(({ tasks }) => tasks.length > 0);
+}
