@@ -26,6 +26,8 @@ function createProject(platform, testPattern) {
     rootDir: import.meta.dirname,
     testMatch: [`<rootDir>/test/${testPattern}`],
     resolver: 'react-native-worklets/jest/resolver.js',
+    // Jest does not resolve the wildcard `exports` of this package.
+    moduleNameMapper: { '^chrono-node/en$': require.resolve('chrono-node/en') },
     transform: { '\\.[jt]sx?$': ['babel-jest', { caller, presets: [require.resolve('babel-preset-expo')] }] },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],

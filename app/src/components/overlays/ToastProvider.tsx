@@ -13,8 +13,8 @@ import { Touchable } from '../primitives/Touchable';
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 
-/** Clears the tab bar and a footer button. */
-const BOTTOM_CLEARANCE = 72;
+/** Clears the tab bar, a footer button and the floating button of a stack screen. */
+const BOTTOM_CLEARANCE = 84;
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useThemedStyles(createStyles);
