@@ -1,5 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { addDaysToDate, MINUTE_MS, toInstant, toLocalDate, type LocalDate, type MutationInput } from '@weeklane/domain';
+import {
+  addDaysToDate,
+  DEFAULT_WORKING_HOURS,
+  getIsoWeekday,
+  MINUTE_MS,
+  MINUTES_PER_HOUR,
+  toInstant,
+  toLocalDate,
+  toLocalDateTime,
+  type LocalDate,
+  type MutationInput,
+} from '@weeklane/domain';
 import { savePasswordHash } from '@weeklane/server/auth/passwords';
 import { hashSecret } from '@weeklane/server/auth/secrets';
 import { addMember } from '@weeklane/server/boards/addMember';
@@ -10,6 +21,22 @@ import { createAccount, lockUser } from '@weeklane/server/users/accounts';
 import type { SeedTime } from './seedTypes';
 import { TEST_LOGINS, TEST_PASSWORD, type LoginName } from './testLogins';
 
+function isWorkday(date: LocalDate): boolean {
+  return DEFAULT_WORKING_HOURS.weekdays.includes(getIsoWeekday(date));
+}
+
+function addWorkdaysToDate(startDate: LocalDate, workdayCount: number): LocalDate {
+  let date = startDate;
+  let remainingCount = Math.abs(workdayCount);
+  while (remainingCount > 0) {
+    date = addDaysToDate(date, Math.sign(workdayCount));
+    if (isWorkday(date)) {
+      remainingCount -= 1;
+    }
+  }
+  return date;
+}
+
 /** Acts as the test users, through the server's own account, membership and mutation code. */
 export class Seeder {
   private readonly userIds = new Map<LoginName, string>();
@@ -19,13 +46,23 @@ export class Seeder {
     readonly timeZone: string,
   ) {}
 
-  getDate(dayOffset: number): LocalDate {
-    return addDaysToDate(toLocalDate(new Date().toISOString(), this.timeZone), dayOffset);
+  getDate([dayOffset, , unit]: SeedTime): LocalDate {
+    const today = toLocalDate(new Date().toISOString(), this.timeZone);
+    return unit === 'workdays' ? addWorkdaysToDate(today, dayOffset) : addDaysToDate(today, dayOffset);
   }
 
-  getInstant([dayOffset, time]: SeedTime): string {
+  /** Returns the default working time that is left today, rounded up to whole hours. */
+  countRemainingWorkingMinutes(): number {
+    const { date, minuteOfDay } = toLocalDateTime(new Date().toISOString(), this.timeZone);
+    const { startMinute, endMinute } = DEFAULT_WORKING_HOURS;
+    const minuteCount = isWorkday(date) ? Math.max(0, endMinute - Math.max(startMinute, minuteOfDay)) : 0;
+    return Math.ceil(minuteCount / MINUTES_PER_HOUR) * MINUTES_PER_HOUR;
+  }
+
+  getInstant(seedTime: SeedTime): string {
+    const [, time] = seedTime;
     return toInstant(
-      { date: this.getDate(dayOffset), minuteOfDay: Date.parse(`1970-01-01T${time}Z`) / MINUTE_MS },
+      { date: this.getDate(seedTime), minuteOfDay: Date.parse(`1970-01-01T${time}Z`) / MINUTE_MS },
       this.timeZone,
     );
   }
