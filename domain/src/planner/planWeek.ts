@@ -2,10 +2,21 @@ import { compareStrings } from '../common/text';
 import type { CalendarEvent } from '../events/eventSchemas';
 import { TASK_PRIORITIES, type Task } from '../tasks/taskSchemas';
 import { toInstantRange, toLocalDate, type InstantRange } from '../time/timeZones';
-import { allocateIntervals } from './allocateIntervals';
-import { getPlanningRange, listDayAvailabilities, type DayAvailability, type PlanningCalendar } from './availability';
-import { limitToDeadline } from './freeSlots';
-import { roundUpToGrid, serializeInterval, subtractIntervals, sumIntervalMinutes, type Interval } from './intervals';
+import { allocateIntervals } from './freeTime/allocateIntervals';
+import {
+  getPlanningRange,
+  listDayAvailabilities,
+  type DayAvailability,
+  type PlanningCalendar,
+} from './freeTime/availability';
+import { limitToDeadline } from './freeTime/freeSlots';
+import {
+  roundUpToGrid,
+  serializeInterval,
+  subtractIntervals,
+  sumIntervalMinutes,
+  type Interval,
+} from './freeTime/intervals';
 import { countRemainingMinutes, isBlockAfterDeadline, listTaskBlocks } from './taskBlocks';
 
 export interface TaskPlan {

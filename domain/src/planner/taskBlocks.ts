@@ -5,7 +5,7 @@ import { MAX_EVENT_TITLE_LENGTH, type CalendarEvent } from '../events/eventSchem
 import type { MutationArgs } from '../sync/mutationSchemas';
 import type { Task } from '../tasks/taskSchemas';
 import type { InstantRange } from '../time/timeZones';
-import { parseInterval, sumIntervalMinutes, truncateIntervals } from './intervals';
+import { parseInterval, sumIntervalMinutes, truncateIntervals } from './freeTime/intervals';
 
 const groupBlocksByTaskId = memoizeByReference((events: readonly CalendarEvent[]) => {
   const blocksByTaskId = new Map<string | null, CalendarEvent[]>();

@@ -1,4 +1,5 @@
 import { buildBlockFields, type InstantRange, type MutationInput, type Task } from '@weeklane/domain';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import { useShowToast } from '../../context/ToastContext';
@@ -38,6 +39,7 @@ export function useAddBlocks(): (requests: BlockRequest[]) => void {
     const inverseMutations = requests.flatMap(addBlock);
     const blockCount = inverseMutations.filter(({ type }) => type === 'deleteEvent').length;
     if (blockCount > 0) {
+      void notificationAsync(NotificationFeedbackType.Success);
       showToast({
         message: `${formatCount(blockCount, 'block')} added to your calendar`,
         action: { label: 'Undo', onPress: () => inverseMutations.forEach((mutation) => mutate(mutation)) },

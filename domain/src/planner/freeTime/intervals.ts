@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '../time/durations';
-import type { InstantRange } from '../time/timeZones';
+import { MINUTE_MS } from '../../time/durations';
+import type { InstantRange } from '../../time/timeZones';
 
 /** Epoch milliseconds; `endMs` is exclusive. */
 export interface Interval {

@@ -1,5 +1,5 @@
-import { MINUTE_MS, MINUTES_PER_HOUR } from '../time/durations';
-import type { InstantRange } from '../time/timeZones';
+import { MINUTE_MS, MINUTES_PER_HOUR } from '../../time/durations';
+import type { InstantRange } from '../../time/timeZones';
 import {
   countIntervalMinutes,
   roundUpToGrid,

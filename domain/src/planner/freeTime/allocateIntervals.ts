@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../time/durations';
+import { MINUTE_MS } from '../../time/durations';
 import { countIntervalMinutes, type Interval } from './intervals';
 
 function getLongerInterval(left: Interval, right: Interval): Interval {

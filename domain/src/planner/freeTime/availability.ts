@@ -1,8 +1,8 @@
-import type { CalendarEvent } from '../events/eventSchemas';
-import { DAYS_PER_WEEK } from '../time/durations';
-import { addDaysToDate, getIsoWeekday, listDates, type DateRange, type LocalDate } from '../time/localDates';
-import { toLocalDate } from '../time/timeZones';
-import type { WorkingHours } from '../users/workingHours';
+import type { CalendarEvent } from '../../events/eventSchemas';
+import { DAYS_PER_WEEK } from '../../time/durations';
+import { addDaysToDate, getIsoWeekday, listDates, type DateRange, type LocalDate } from '../../time/localDates';
+import { toLocalDate } from '../../time/timeZones';
+import type { WorkingHours } from '../../users/workingHours';
 import { parseInterval, shrinkToGrid, subtractIntervals, sumIntervalMinutes, type Interval } from './intervals';
 import { listWorkingIntervals } from './workingIntervals';
 

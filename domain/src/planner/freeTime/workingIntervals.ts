@@ -1,7 +1,7 @@
-import { MINUTE_MS } from '../time/durations';
-import type { LocalDate } from '../time/localDates';
-import { toInstantRange, toWallClockMs } from '../time/timeZones';
-import type { WorkingHours } from '../users/workingHours';
+import { MINUTE_MS } from '../../time/durations';
+import type { LocalDate } from '../../time/localDates';
+import { toInstantRange, toWallClockMs } from '../../time/timeZones';
+import type { WorkingHours } from '../../users/workingHours';
 import { GRID_MINUTES, parseInterval, subtractIntervals, type Interval } from './intervals';
 
 /**
