@@ -6,6 +6,7 @@ import type { ServerContext } from '../ServerContext';
 import { getStoragePath } from '../storage/getStoragePath';
 import type { ZipEntry } from './createZipStream';
 import { selectBoardRows, selectReadableBoards, selectUserRows } from './exportQueries';
+import { serializeEvents } from './serializeEvents';
 import { toPathSegment } from './toPathSegment';
 
 const INTERNAL_FIELDS = ['writeTimes', 'storageKey'];
@@ -14,9 +15,12 @@ function omitInternalField(fieldName: string, value: unknown): unknown {
   return INTERNAL_FIELDS.includes(fieldName) ? undefined : value;
 }
 
+function buildTextEntry(path: string, text: string): ZipEntry {
+  return { path, content: Readable.from(Buffer.from(text)), isCompressible: true };
+}
+
 function buildJsonEntry(path: string, rows: RowSet): ZipEntry {
-  const content = Buffer.from(JSON.stringify(rows, omitInternalField, 2));
-  return { path, content: Readable.from(content), isCompressible: true };
+  return buildTextEntry(path, JSON.stringify(rows, omitInternalField, 2));
 }
 
 /** Returns null for a missing file, whose attachment can have been removed since its row was read. */
@@ -45,7 +49,11 @@ async function* generateFileEntries(context: ServerContext, attachments: Attachm
 /** Reads only synced columns, so the export holds no secret and nothing that the user's devices cannot read. */
 export async function* generateExportEntries(context: ServerContext, userId: string): AsyncGenerator<ZipEntry> {
   const { database } = context;
-  yield buildJsonEntry('account.json', await selectUserRows(database, userId));
+  const userRows = await selectUserRows(database, userId);
+  yield buildJsonEntry('account.json', userRows);
+  if (userRows.events?.length) {
+    yield buildTextEntry('calendar.ics', serializeEvents(userRows.events));
+  }
 
   const avatar = await database.selectFrom('avatars').select('content').where('userId', '=', userId).executeTakeFirst();
   if (avatar) {

@@ -1,4 +1,4 @@
-import { DomainError } from '@weeklane/domain';
+import { calendarFeedSchema, DomainError } from '@weeklane/domain';
 import { z } from 'zod';
 import { recordAttempt, type AttemptLimit } from '../auth/attemptLimits';
 import type { ServerConfig } from '../config';
@@ -7,8 +7,6 @@ import { NO_CONTENT_RESPONSE } from '../http/responseSchemas';
 import type { ServerContext } from '../ServerContext';
 import { deleteFeed, findFeedSecret, findFeedUserId, replaceFeedSecret, selectFeedDeadlines } from './feedQueries';
 import { serializeDeadlines } from './serializeDeadlines';
-
-const calendarFeedSchema = z.object({ url: z.string().nullable() });
 
 const FEED_READ_LIMIT: AttemptLimit = { name: 'feedReadsPerUser', maxCount: 60, windowMinutes: 1 };
 
