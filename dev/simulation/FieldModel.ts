@@ -12,6 +12,8 @@ interface ModelField {
 interface ModelRow {
   collection: Collection;
   id: string;
+  /** Set when the fields are those of one exception of the event. */
+  occurrenceKey: string | null;
   boardId: unknown;
   parentTaskId: unknown;
   isDeleted: boolean;
@@ -24,13 +26,33 @@ interface ModelRow {
 const TARGETS: [Collection, string | null, MutationType[]][] = [
   ['users', null, ['updateUser']],
   ['notificationPrefs', null, ['updateNotificationPrefs']],
-  ['events', 'eventId', ['createEvent', 'updateEvent', 'deleteEvent', 'restoreEvent']],
+  ['events', 'eventId', ['createEvent', 'updateEvent', 'updateEventOccurrence', 'deleteEvent', 'restoreEvent']],
   ['boards', 'boardId', ['createBoard', 'updateBoard', 'deleteBoard']],
   ['tasks', 'taskId', ['createTask', 'updateTask', 'moveTask', 'deleteTask', 'restoreTask']],
   ['checklistItems', 'itemId', ['createChecklistItem', 'updateChecklistItem', 'deleteChecklistItem']],
   ['attachments', 'attachmentId', ['deleteAttachment']],
   ['comments', 'commentId', ['createComment', 'updateComment', 'deleteComment']],
 ];
+
+/** The value of a field that an exception does not override. */
+const INHERITED_VALUE = '(inherited)';
+
+function listWrittenFields(mutation: Mutation): [string, unknown][] {
+  const fields = Object.entries<unknown>(mutation.args).filter(([field]) => field === 'assigneeId' || !field.endsWith('Id'));
+  if (mutation.type !== 'updateEventOccurrence') {
+    return fields;
+  }
+  return [
+    ...(mutation.args.inheritedFields ?? []).map((field): [string, unknown] => [field, INHERITED_VALUE]),
+    ...fields.filter(([field]) => field !== 'occurrenceKey' && field !== 'inheritedFields'),
+  ];
+}
+
+function listFieldViolations({ collection, id, fields }: ModelRow, serverFields: Record<string, unknown>): string[] {
+  return [...fields]
+    .filter(([field, { value }]) => value !== undefined && !isDeepStrictEqual(field in serverFields ? serverFields[field] : INHERITED_VALUE, value))
+    .map(([field, { value }]) => `${collection} id=${id} has ${field}=${JSON.stringify(serverFields[field])}, expected ${JSON.stringify(value)}`);
+}
 
 /** Predicts each field from the accepted mutations in commit order. It shares no code with the rules in `domain`. */
 export class FieldModel {
@@ -49,10 +71,8 @@ export class FieldModel {
       return;
     }
     row.isDeleted = mutation.type.startsWith('delete');
-    for (const [field, value] of Object.entries<unknown>(mutation.args)) {
-      if (field === 'assigneeId' || !field.endsWith('Id')) {
-        this.writeField(row, field, value, mutation, logEntry);
-      }
+    for (const [field, value] of listWrittenFields(mutation)) {
+      this.writeField(row, field, value, mutation, logEntry);
     }
   }
 
@@ -71,16 +91,19 @@ export class FieldModel {
     }
     const args: Record<string, unknown> = mutation.args;
     const id = idArgument ? String(args[idArgument]) : userId;
-    const row = this.rowsByKey.get(`${collection}:${id}`) ?? {
+    const occurrenceKey = mutation.type === 'updateEventOccurrence' ? mutation.args.occurrenceKey : null;
+    const rowKey = occurrenceKey ? `${collection}:${id}:${occurrenceKey}` : `${collection}:${id}`;
+    const row = this.rowsByKey.get(rowKey) ?? {
       collection,
       id,
+      occurrenceKey,
       boardId: args.boardId,
       parentTaskId: args.boardId && args.taskId,
       isDeleted: false,
       statusChangeCount: mutation.type === 'createTask' ? 0 : null,
       fields: new Map<string, ModelField>(),
     };
-    this.rowsByKey.set(`${collection}:${id}`, row);
+    this.rowsByKey.set(rowKey, row);
     return row;
   }
 
@@ -119,6 +142,10 @@ export class FieldModel {
   }
 
   private compareRow(row: ModelRow, serverData: Dataset): string[] {
+    if (row.occurrenceKey !== null) {
+      const event = serverData.events.get(row.id);
+      return event ? listFieldViolations(row, event.exceptions[row.occurrenceKey] ?? {}) : [];
+    }
     const name = `${row.collection} id=${row.id}`;
     const ancestors = [`boards:${String(row.boardId)}`, `tasks:${String(row.parentTaskId)}`];
     const shouldExist = !row.isDeleted && !ancestors.some((key) => this.rowsByKey.get(key)?.isDeleted);
@@ -127,12 +154,7 @@ export class FieldModel {
       return Boolean(serverRow) === shouldExist ? [] : [`${name} should have exists=${shouldExist}`];
     }
 
-    const violations = [...row.fields]
-      .filter(([field, { value }]) => value !== undefined && !isDeepStrictEqual(serverRow[field], value))
-      .map(
-        ([field, { value }]) =>
-          `${name} has ${field}=${JSON.stringify(serverRow[field])}, expected ${JSON.stringify(value)}`,
-      );
+    const violations = listFieldViolations(row, serverRow);
     const statusActivityCount = serverData.activities
       .listBy('taskId', row.id)
       .filter(({ kind }) => kind === 'status').length;

@@ -19,7 +19,7 @@ export const EVENT_ERROR_MESSAGES = {
     required: 'Give the event a title.',
     invalid: `Use up to ${MAX_EVENT_TITLE_LENGTH} characters of plain text.`,
   },
-  end: { beforeStart: getErrorMessage('end_before_start') },
+  end: { beforeStart: getErrorMessage('end_before_start'), tooLongToRecur: 'A repeating event can last up to a year.' },
   notes: { invalid: `Use up to ${MAX_EVENT_NOTES_LENGTH} characters of plain text.` },
 };
 
@@ -30,4 +30,11 @@ export const FREQUENCY_LABELS: Record<RecurrenceFrequency, string> = {
   weekly: 'Weekly',
   monthly: 'Monthly',
   yearly: 'Yearly',
+};
+
+export const FREQUENCY_UNITS: Record<RecurrenceFrequency, string> = {
+  daily: 'day',
+  weekly: 'week',
+  monthly: 'month',
+  yearly: 'year',
 };

@@ -33,6 +33,7 @@ export const taskGenerators: MutationGenerators<keyof typeof taskArgsSchemas> = 
     const changes = pickOne([
       { title: text },
       { title: text, description: text },
+      { recurrence: pickOne([null, { frequency: 'monthly' as const, timeZone: 'Europe/Berlin' }]) },
       { priority: pickOne(TASK_PRIORITIES) },
       { assigneeId: pickOne(data.members.listAll())?.userId },
       { dueAt: pickOne([null, '2099-01-12T16:00:00.000Z', '2099-01-30T16:00:00.000Z']) },

@@ -33,7 +33,9 @@ export function listEventOccurrences(
 
 /** Returns undefined if the occurrence is cancelled or no longer part of the series. Defaults to the first one. */
 export function findEventOccurrence(event: CalendarEvent, originalStart?: string | null): EventOccurrence | undefined {
-  return isEventSeries(event)
-    ? getSeriesExpansion(event).findOccurrence(originalStart ?? event.start)
-    : toSingleOccurrence(event);
+  if (!isEventSeries(event)) {
+    return toSingleOccurrence(event);
+  }
+  const expansion = getSeriesExpansion(event);
+  return originalStart ? expansion.findOccurrence(originalStart) : expansion.findFirstOccurrence();
 }

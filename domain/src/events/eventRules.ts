@@ -4,6 +4,7 @@ import type { MutationArgs } from '../sync/mutationSchemas';
 import type { RuleContext, RuleResult } from '../sync/rules';
 import { assertValidEvent, buildNewEvent } from './eventRows';
 import type { CalendarEvent } from './eventSchemas';
+import { mergeException } from './series/mergeException';
 
 function requireOwnEvent(event: CalendarEvent | undefined, eventId: string, actorId: string): CalendarEvent {
   if (event?.ownerId !== actorId) {
@@ -29,6 +30,17 @@ export function updateEvent(
 ): RuleResult {
   const event = requireOwnEvent(data.events.get(eventId), eventId, actorId);
   const { row, supersededFields } = mergeFields(event, changes, writeTime);
+  assertValidEvent(row);
+  return { writes: [{ operation: 'update', collection: 'events', row }], supersededFields };
+}
+
+/** Edits, moves or cancels one occurrence. It is stored even if another device has just removed that occurrence. */
+export function updateEventOccurrence(
+  { data, actorId, writeTime }: RuleContext,
+  { eventId, occurrenceKey, inheritedFields = [], ...values }: MutationArgs['updateEventOccurrence'],
+): RuleResult {
+  const event = requireOwnEvent(data.events.get(eventId), eventId, actorId);
+  const { row, supersededFields } = mergeException(event, { occurrenceKey, values, inheritedFields }, writeTime);
   assertValidEvent(row);
   return { writes: [{ operation: 'update', collection: 'events', row }], supersededFields };
 }

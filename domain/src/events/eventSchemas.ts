@@ -55,6 +55,9 @@ export const eventFieldsSchema = z.object({
 const eventExceptionSchema = eventFieldsSchema.extend({ isCancelled: z.boolean() }).partial();
 export type EventException = z.output<typeof eventExceptionSchema>;
 
+export const EVENT_EXCEPTION_FIELDS = eventFieldsSchema.keyof().options;
+export type EventExceptionField = (typeof EVENT_EXCEPTION_FIELDS)[number];
+
 export const eventSchema = z.object({
   id: z.string(),
   ownerId: z.string(),
@@ -90,6 +93,12 @@ export const eventArgsSchemas = {
     exceptions: z.record(occurrenceKeySchema, eventExceptionSchema).optional(),
   }),
   updateEvent: eventReferenceSchema.extend(seriesFieldsSchema.partial().shape),
+  updateEventOccurrence: eventReferenceSchema.extend({
+    ...eventExceptionSchema.shape,
+    occurrenceKey: occurrenceKeySchema,
+    /** Fields that return to the value of the series, unless this mutation also sets them. */
+    inheritedFields: z.array(z.enum(EVENT_EXCEPTION_FIELDS)).max(EVENT_EXCEPTION_FIELDS.length).optional(),
+  }),
   deleteEvent: eventReferenceSchema,
   restoreEvent: eventReferenceSchema,
 };

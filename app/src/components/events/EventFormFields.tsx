@@ -7,11 +7,18 @@ import { typography } from '../../styles/tokens';
 import { TextField } from '../forms/TextField';
 import { Section } from '../layout/Section';
 import { ColorPicker } from '../pickers/ColorPicker';
+import { RecurrenceField } from '../recurrence/RecurrenceField';
 import { EventTimeFields } from './EventTimeFields';
 import { EventTitleField } from './EventTitleField';
 import { ReminderField } from './ReminderField';
 
-export function EventFormFields({ form: { values, errors, setValues } }: { form: EventForm }): ReactElement {
+interface EventFormFieldsProps {
+  form: EventForm;
+  canRecur?: boolean;
+}
+
+export function EventFormFields({ form, canRecur = true }: EventFormFieldsProps): ReactElement {
+  const { values, errors, recurrenceForm, setValues } = form;
   return (
     <>
       <EventTitleField
@@ -23,6 +30,7 @@ export function EventFormFields({ form: { values, errors, setValues } }: { form:
         style={styles.titleInput}
       />
       <EventTimeFields times={values.times} endError={errors.end} onChange={(times) => setValues({ times })} />
+      {canRecur && <RecurrenceField form={recurrenceForm} />}
       <ReminderField
         value={values.reminderMin}
         isAllDay={values.times.allDay}

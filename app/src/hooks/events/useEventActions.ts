@@ -1,4 +1,4 @@
-import type { CalendarEvent, EventFields } from '@weeklane/domain';
+import type { EventFields, UndoableMutations } from '@weeklane/domain';
 import { useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useShowToast } from '../../context/ToastContext';
@@ -9,8 +9,8 @@ interface EventActions {
   /** Uses one id for the lifetime of the component, so a double tap creates one event. */
   createEvent: (fields: EventFields) => boolean;
   updateEvent: (eventId: string, changedFields: Partial<EventFields>) => boolean;
-  /** Offers Undo. */
-  deleteEvent: (event: CalendarEvent) => boolean;
+  /** Stops at the first rejected mutation. Otherwise it shows `message` in a toast that offers Undo. */
+  applyWithUndo: (change: UndoableMutations, message: string) => boolean;
 }
 
 export function useEventActions(): EventActions {
@@ -29,16 +29,13 @@ export function useEventActions(): EventActions {
     return mutate({ type: 'updateEvent', args: { eventId, ...changedFields } });
   }
 
-  function deleteEvent({ id: eventId, title }: CalendarEvent): boolean {
-    if (!mutate({ type: 'deleteEvent', args: { eventId } })) {
+  function applyWithUndo({ mutations, undoMutations }: UndoableMutations, message: string): boolean {
+    if (!mutations.every(mutate)) {
       return false;
     }
-    showToast({
-      message: `“${title}” deleted`,
-      action: { label: 'Undo', onPress: () => mutate({ type: 'restoreEvent', args: { eventId } }) },
-    });
+    showToast({ message, action: { label: 'Undo', onPress: () => undoMutations.every(mutate) } });
     return true;
   }
 
-  return { createEvent, updateEvent, deleteEvent };
+  return { createEvent, updateEvent, applyWithUndo };
 }

@@ -1,37 +1,19 @@
-import type { CalendarEvent } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/controls/IconButton';
 import { EventEditorLayout } from '../../components/events/EventEditorLayout';
 import { EventFormFields } from '../../components/events/EventFormFields';
 import { Banner } from '../../components/feedback/Banner';
 import { MissingContentScreen } from '../../components/feedback/MissingContentScreen';
-import { useEditorExit } from '../../hooks/events/useEditorExit';
-import { useEventActions } from '../../hooks/events/useEventActions';
-import { useEventForm } from '../../hooks/events/useEventForm';
-import { useLastKnownEvent } from '../../hooks/events/useLastKnownEvent';
+import { SeriesScopeDialog } from '../../components/recurrence/SeriesScopeDialog';
+import { useEventEditor } from '../../hooks/events/useEventEditor';
+import { useLastKnownOccurrence, type EditedOccurrence } from '../../hooks/events/useLastKnownOccurrence';
 import type { StackScreenProps } from '../../navigation/routes';
 
-function EventEditor({ event, isDeleted }: { event: CalendarEvent; isDeleted: boolean }): ReactElement {
-  const form = useEventForm(event);
-  const { isClosing, closeEditor, discardPrompt } = useEditorExit(form.hasChanges);
-  const actions = useEventActions();
+function EventEditor({ target, isDeleted }: { target: EditedOccurrence; isDeleted: boolean }): ReactElement {
+  const { form, isClosing, discardPrompt, scopePrompt, saveEvent, deleteEvent } = useEventEditor(target, isDeleted);
   const isDeletedRemotely = isDeleted && !isClosing;
-
-  function saveEvent(): void {
-    if (!form.validateFields()) {
-      return;
-    }
-    const isSaved = isDeleted ? actions.createEvent(form.fields) : actions.updateEvent(event.id, form.changedFields);
-    if (isSaved) {
-      closeEditor();
-    }
-  }
-
-  function deleteEvent(): void {
-    if (actions.deleteEvent(event)) {
-      closeEditor();
-    }
-  }
+  const isTimeBlock = target.event.taskId !== null;
+  const isSavedAsSingleEvent = isDeletedRemotely && !form.recurrenceForm.isEdited;
 
   if (isDeletedRemotely && !form.isTouched) {
     return <MissingContentScreen kind="Event" />;
@@ -54,12 +36,13 @@ function EventEditor({ event, isDeleted }: { event: CalendarEvent; isDeleted: bo
           message="Your changes are still here. Save them as a new event to keep them."
         />
       )}
-      <EventFormFields form={form} />
+      <EventFormFields form={form} canRecur={!isTimeBlock && !isSavedAsSingleEvent} />
+      {scopePrompt && <SeriesScopeDialog {...scopePrompt} />}
     </EventEditorLayout>
   );
 }
 
 export function EventEditorScreen({ route }: StackScreenProps<'EventEditor'>): ReactElement {
-  const { event, isDeleted } = useLastKnownEvent(route.params.eventId);
-  return event ? <EventEditor event={event} isDeleted={isDeleted} /> : <MissingContentScreen kind="Event" />;
+  const { target, isDeleted } = useLastKnownOccurrence(route.params.eventId, route.params.originalStart);
+  return target ? <EventEditor target={target} isDeleted={isDeleted} /> : <MissingContentScreen kind="Event" />;
 }

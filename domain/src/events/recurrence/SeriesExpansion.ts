@@ -10,6 +10,8 @@ export interface EventSeries extends CalendarEvent {
   recurrence: EventRecurrence;
 }
 
+const MAX_SEARCHED_MONTHS = 120;
+
 export function isEventSeries(event: CalendarEvent): event is EventSeries {
   return event.recurrence !== null;
 }
@@ -40,7 +42,7 @@ class SeriesExpansion {
   }
 
   /** Lists the occurrences whose original start is in the month, wherever they were moved. */
-  listMonthOccurrences(monthIndex: number): EventOccurrence[] {
+  private listMonthOccurrences(monthIndex: number): EventOccurrence[] {
     let occurrences = this.occurrencesByMonthIndex.get(monthIndex);
     if (!occurrences) {
       occurrences = this.schedule
@@ -50,6 +52,14 @@ class SeriesExpansion {
       this.occurrencesByMonthIndex.set(monthIndex, occurrences);
     }
     return occurrences;
+  }
+
+  findFirstOccurrence(): EventOccurrence | undefined {
+    const firstMonthIndex = getMonthIndex(this.schedule.firstStartMs);
+    const monthIndex = listMonthIndexes(firstMonthIndex, firstMonthIndex + MAX_SEARCHED_MONTHS).find(
+      (index) => this.listMonthOccurrences(index).length > 0,
+    );
+    return this.listMonthOccurrences(monthIndex ?? firstMonthIndex)[0];
   }
 
   findOccurrence(originalStart: string): EventOccurrence | undefined {

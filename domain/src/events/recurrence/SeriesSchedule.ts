@@ -1,8 +1,8 @@
-import { DAY_MS } from '../../time/durations';
 import { toUtcDate } from '../../time/localDates';
 import { toEpochMs } from '../../time/timeZones';
 import type { EventRecurrence } from '../eventSchemas';
 import { isLocalDate, type EventTimes } from '../eventTimes';
+import { getUntilMs } from './recurrenceEnd';
 import { parseRecurrenceRule, type RecurrenceRule } from './recurrenceRule';
 import { listRuleMatches } from './ruleMatches';
 import {
@@ -19,14 +19,6 @@ import {
 const MAX_COUNTED_MONTHS = 150 * MONTHS_PER_YEAR;
 
 const SINGLE_START_RULE = 'FREQ=DAILY;COUNT=1';
-
-/** Returns the last wall-clock time at which an occurrence may start. */
-export function getUntilMs(until: string, timeZone: string): number {
-  if (isLocalDate(until)) {
-    return Date.parse(until) + DAY_MS - 1;
-  }
-  return until.endsWith('Z') ? parseWallClockMs(until, timeZone) : Date.parse(`${until}Z`);
-}
 
 /** The starts of a series before its exceptions apply. Every number is a wall-clock time in the series' zone. */
 export class SeriesSchedule {
@@ -47,7 +39,7 @@ export class SeriesSchedule {
       this.rule.parts = { ...this.rule.parts, BYHOUR: undefined, BYMINUTE: undefined };
     }
     this.firstStartMs = parseWallClockMs(start, timeZone);
-    this.untilMs = this.rule.until === null ? Infinity : getUntilMs(this.rule.until, timeZone);
+    this.untilMs = getUntilMs(this.rule, timeZone);
     this.extraStarts = extraStarts.map((extraStart) => this.parseOccurrenceKey(extraStart));
   }
 

@@ -45,6 +45,16 @@ export function hasOrdinalWeekday({ BYDAY = [] }: RuleParts): boolean {
   return BYDAY.some((weekday) => !WEEKDAY_CODES.includes(weekday));
 }
 
+/** True when the rule sets the times of day itself. */
+export function hasTimeParts({ parts }: RecurrenceRule): boolean {
+  return Boolean(parts.BYHOUR ?? parts.BYMINUTE);
+}
+
+/** True when, without BYMONTH, the rule applies only to the month of the series' start. */
+export function isAnniversaryRule({ freq, parts }: RecurrenceRule): boolean {
+  return freq === 'YEARLY' && !parts.BYDAY && !parts.BYYEARDAY && !parts.BYWEEKNO;
+}
+
 /** False for a date that no year has, such as 30 February. */
 function hasExistingDate({ BYMONTH, BYMONTHDAY = [1] }: RuleParts): boolean {
   const monthLengths = MAX_MONTH_LENGTHS.filter((_, monthIndex) => BYMONTH?.includes(monthIndex + 1) ?? true);
@@ -52,16 +62,17 @@ function hasExistingDate({ BYMONTH, BYMONTHDAY = [1] }: RuleParts): boolean {
 }
 
 /** These combinations can match no day at all, and ical.js then throws or searches for decades. */
-function hasConflictingParts(parts: RuleParts): boolean {
+function hasConflictingParts({ freq, parts }: RecurrenceRule): boolean {
   if (parts.BYYEARDAY) {
     return Boolean(parts.BYDAY ?? parts.BYMONTHDAY);
   }
-  return parts.BYMONTHDAY !== undefined && hasOrdinalWeekday(parts);
+  return hasOrdinalWeekday(parts) && (parts.BYMONTHDAY !== undefined || freq === 'DAILY' || freq === 'WEEKLY');
 }
 
-function isExpandable({ parts }: RecurrenceRule): boolean {
+function isExpandable(rule: RecurrenceRule): boolean {
+  const { parts } = rule;
   const startsPerDay = (parts.BYHOUR?.length ?? 1) * (parts.BYMINUTE?.length ?? 1);
-  return startsPerDay <= MAX_STARTS_PER_DAY && hasExistingDate(parts) && !hasConflictingParts(parts);
+  return startsPerDay <= MAX_STARTS_PER_DAY && hasExistingDate(parts) && !hasConflictingParts(rule);
 }
 
 /** `ruleText` must satisfy `isValidRecurrenceRule`. */

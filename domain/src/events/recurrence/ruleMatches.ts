@@ -2,7 +2,7 @@ import ICAL from 'ical.js';
 import { DAY_MS, DAYS_PER_WEEK, HOUR_MS, MINUTE_MS } from '../../time/durations';
 import { getIsoWeekday, toUtcDate } from '../../time/localDates';
 import { getDayPattern, listPatternDays } from './dayPatterns';
-import { WEEKDAY_CODES, type RecurrenceRule } from './recurrenceRule';
+import { isAnniversaryRule, WEEKDAY_CODES, type RecurrenceRule } from './recurrenceRule';
 import { getMonthIndex, getMonthStartMs, getTimeOfDayMs, listMonthIndexes, MONTHS_PER_YEAR } from './wallClock';
 
 /** The weekday of 1970-01-01. */
@@ -25,13 +25,12 @@ export function getPeriodIndex({ freq, wkst }: RecurrenceRule, wallClockMs: numb
   }
 }
 
-function isMonthIncluded({ freq, parts }: RecurrenceRule, anchorMs: number, monthIndex: number): boolean {
+function isMonthIncluded(rule: RecurrenceRule, anchorMs: number, monthIndex: number): boolean {
   const month = new Date(getMonthStartMs(monthIndex)).getUTCMonth();
-  if (parts.BYMONTH) {
-    return parts.BYMONTH.includes(month + 1);
+  if (rule.parts.BYMONTH) {
+    return rule.parts.BYMONTH.includes(month + 1);
   }
-  const isAnniversary = freq === 'YEARLY' && !parts.BYDAY && !parts.BYYEARDAY && !parts.BYWEEKNO;
-  return !isAnniversary || month === new Date(anchorMs).getUTCMonth();
+  return !isAnniversaryRule(rule) || month === new Date(anchorMs).getUTCMonth();
 }
 
 /** Applies the BY parts that `getDayPattern` leaves out. */
