@@ -38,7 +38,9 @@ const TARGETS: [Collection, string | null, MutationType[]][] = [
 const INHERITED_VALUE = '(inherited)';
 
 function listWrittenFields(mutation: Mutation): [string, unknown][] {
-  const fields = Object.entries<unknown>(mutation.args).filter(([field]) => field === 'assigneeId' || !field.endsWith('Id'));
+  const fields = Object.entries<unknown>(mutation.args).filter(
+    ([field]) => field === 'assigneeId' || !field.endsWith('Id'),
+  );
   if (mutation.type !== 'updateEventOccurrence') {
     return fields;
   }
@@ -50,8 +52,14 @@ function listWrittenFields(mutation: Mutation): [string, unknown][] {
 
 function listFieldViolations({ collection, id, fields }: ModelRow, serverFields: Record<string, unknown>): string[] {
   return [...fields]
-    .filter(([field, { value }]) => value !== undefined && !isDeepStrictEqual(field in serverFields ? serverFields[field] : INHERITED_VALUE, value))
-    .map(([field, { value }]) => `${collection} id=${id} has ${field}=${JSON.stringify(serverFields[field])}, expected ${JSON.stringify(value)}`);
+    .filter(
+      ([field, { value }]) =>
+        value !== undefined && !isDeepStrictEqual(field in serverFields ? serverFields[field] : INHERITED_VALUE, value),
+    )
+    .map(
+      ([field, { value }]) =>
+        `${collection} id=${id} has ${field}=${JSON.stringify(serverFields[field])}, expected ${JSON.stringify(value)}`,
+    );
 }
 
 /** Predicts each field from the accepted mutations in commit order. It shares no code with the rules in `domain`. */

@@ -17,18 +17,36 @@ function pickEvent({ data, pickOne }: GeneratorContext): { eventId: string } | u
 }
 
 export const eventGenerators: MutationGenerators<keyof typeof eventArgsSchemas> = {
-  createEvent: ({ text, pickOne }) => ({ eventId: randomUUID(), title: text, color: 'green', ...MORNING, recurrence: pickOne(RECURRENCES) }),
+  createEvent: ({ text, pickOne }) => ({
+    eventId: randomUUID(),
+    title: text,
+    color: 'green',
+    ...MORNING,
+    recurrence: pickOne(RECURRENCES),
+  }),
   updateEvent: (context) => {
     const { text, pickOne } = context;
     const event = pickEvent(context);
-    const changes = pickOne([{ title: text }, { notes: text }, MORNING, TWO_DAYS, { recurrence: pickOne(RECURRENCES) }]);
+    const changes = pickOne([
+      { title: text },
+      { notes: text },
+      MORNING,
+      TWO_DAYS,
+      { recurrence: pickOne(RECURRENCES) },
+    ]);
     return event && { ...event, ...changes };
   },
   updateEventOccurrence: (context) => {
     const { text, pickOne } = context;
     const event = pickEvent(context);
     const occurrenceKey = pickOne(OCCURRENCE_KEYS);
-    const changes = pickOne([{ title: text }, { inheritedFields: ['title' as const] }, { isCancelled: pickOne([true, false]) }, MORNING, TWO_DAYS]);
+    const changes = pickOne([
+      { title: text },
+      { inheritedFields: ['title' as const] },
+      { isCancelled: pickOne([true, false]) },
+      MORNING,
+      TWO_DAYS,
+    ]);
     return event && occurrenceKey ? { ...event, occurrenceKey, ...changes } : undefined;
   },
   deleteEvent: pickEvent,

@@ -3,7 +3,10 @@ import { eventFieldsSchema, type CalendarEvent } from './eventSchemas';
 import { toEventTimes, toLocalEventTimes, type LocalEventTimes } from './localEventTimes';
 
 /** The fields of an event that its owner edits. */
-export type EventFields = Pick<CalendarEvent, 'title' | 'start' | 'end' | 'allDay' | 'notes' | 'reminderMin' | 'color' | 'recurrence'>;
+export type EventFields = Pick<
+  CalendarEvent,
+  'title' | 'start' | 'end' | 'allDay' | 'notes' | 'reminderMin' | 'color' | 'recurrence'
+>;
 
 export interface EventFormValues extends Pick<EventFields, 'title' | 'reminderMin' | 'color'> {
   times: LocalEventTimes;
@@ -16,7 +19,12 @@ export interface EventFieldErrors {
   notes?: 'invalid';
 }
 
-export const NEW_EVENT_DEFAULTS = { notes: null, reminderMin: null, color: 'green', recurrence: null } satisfies Partial<EventFields>;
+export const NEW_EVENT_DEFAULTS = {
+  notes: null,
+  reminderMin: null,
+  color: 'green',
+  recurrence: null,
+} satisfies Partial<EventFields>;
 
 export function pickEventFields(event: EventFields): EventFields {
   const { title, start, end, allDay, notes, reminderMin, color, recurrence } = event;
@@ -31,7 +39,14 @@ export function toEventFormValues(fields: EventFields, timeZone: string): EventF
 /** Returns a single event; `resolveRecurrenceDraft` supplies the recurrence of a form. */
 export function toEventFields(values: EventFormValues, timeZone: string): EventFields {
   const { title, times, notes, reminderMin, color } = values;
-  return { title: title.trim(), ...toEventTimes(times, timeZone), notes: notes.trim() || null, reminderMin, color, recurrence: null };
+  return {
+    title: title.trim(),
+    ...toEventTimes(times, timeZone),
+    notes: notes.trim() || null,
+    reminderMin,
+    color,
+    recurrence: null,
+  };
 }
 
 /** `start`, `end` and `allDay` merge as one field, so the result has all three or none of them. */

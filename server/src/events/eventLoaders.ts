@@ -1,4 +1,4 @@
-import { assertRowLimit } from '@weeklane/domain';
+import { assertRowLimit, type eventArgsSchemas } from '@weeklane/domain';
 import { sql } from 'kysely';
 import type { MutationLoaders } from '../sync/MutationLoaders';
 import { isRestorable } from '../sync/restorePeriod';
@@ -23,8 +23,9 @@ export async function countEvents({ database }: SyncTransaction, ownerId: string
   return eventCount;
 }
 
-export const eventLoaders: MutationLoaders<'createEvent' | 'updateEvent' | 'deleteEvent' | 'restoreEvent'> = {
+export const eventLoaders: MutationLoaders<keyof typeof eventArgsSchemas> = {
   updateEvent: loadEvent,
+  updateEventOccurrence: loadEvent,
   deleteEvent: loadEvent,
 
   async createEvent(transaction, actorId) {

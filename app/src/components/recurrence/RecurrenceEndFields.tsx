@@ -33,12 +33,22 @@ export function RecurrenceEndFields({ options, startDate, onChange }: Recurrence
 
   return (
     <Section label="Ends">
-      <SegmentedControl label="Ends" options={END_KIND_OPTIONS} value={end.kind} onChange={(kind) => setEnd(kind === end.kind ? end : defaultEnds[kind])} />
+      <SegmentedControl
+        label="Ends"
+        options={END_KIND_OPTIONS}
+        value={end.kind}
+        onChange={(kind) => setEnd(kind === end.kind ? end : defaultEnds[kind])}
+      />
       {end.kind === 'date' && (
         <>
           <RowGroup>
             <RowLayout label="Last day">
-              <DateTimeChip label="Last day" mode="date" value={{ date: end.date, minuteOfDay: 0 }} onChange={({ date }) => setEnd({ kind: 'date', date })} />
+              <DateTimeChip
+                label="Last day"
+                mode="date"
+                value={{ date: end.date, minuteOfDay: 0 }}
+                onChange={({ date }) => setEnd({ kind: 'date', date })}
+              />
             </RowLayout>
           </RowGroup>
           <FieldError message={end.date < startDate ? 'That is before the event starts, so it won’t repeat.' : null} />

@@ -15,7 +15,8 @@ function useRecurrenceSummary({ recurrence, anchor }: RecurrenceForm): string | 
     return undefined;
   }
   const description = describeRecurrence(recurrence, anchor, formatter);
-  const isInOtherZone = !isLocalDate(anchor.start) && getCurrentTimeZoneName(anchor.timeZone) !== getCurrentTimeZoneName(timeZone);
+  const isInOtherZone =
+    !isLocalDate(anchor.start) && getCurrentTimeZoneName(anchor.timeZone) !== getCurrentTimeZoneName(timeZone);
   return isInOtherZone ? `${description} (${getTimeZoneCity(anchor.timeZone)} time)` : description;
 }
 

@@ -28,11 +28,18 @@ function PresetChips({ form }: { form: RecurrenceForm }): ReactElement {
             role="radio"
             label={PRESET_LABELS[preset]}
             isSelected={preset === selectedPreset}
-            onPress={() => form.setOptions(preset === selectedPreset ? form.options : buildPresetOptions(preset, form.options))}
+            onPress={() =>
+              form.setOptions(preset === selectedPreset ? form.options : buildPresetOptions(preset, form.options))
+            }
           />
         ))}
         {form.hasCustomRule && (
-          <Chip role="radio" label={PRESET_LABELS.custom} isSelected={selectedPreset === 'custom'} onPress={form.restoreSavedRule} />
+          <Chip
+            role="radio"
+            label={PRESET_LABELS.custom}
+            isSelected={selectedPreset === 'custom'}
+            onPress={form.restoreSavedRule}
+          />
         )}
       </ChipRow>
     </View>

@@ -29,7 +29,12 @@ export function SeriesScopeDialog({ action, scopes, onSelect, onClose }: ScopePr
     >
       <View role="radiogroup" aria-label="Apply to">
         {scopes.map((scope) => (
-          <OptionRow key={scope} {...SCOPE_ROWS[scope]} isSelected={scope === selectedScope} onPress={() => setSelectedScope(scope)} />
+          <OptionRow
+            key={scope}
+            {...SCOPE_ROWS[scope]}
+            isSelected={scope === selectedScope}
+            onPress={() => setSelectedScope(scope)}
+          />
         ))}
       </View>
     </Dialog>

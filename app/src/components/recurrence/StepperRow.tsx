@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_TARGET, spacing } from '../../styles/tokens';
 import { IconButton } from '../controls/IconButton';
 import { FieldError } from '../forms/FieldError';
 import { TextField } from '../forms/TextField';
 import { RowLayout } from '../rows/RowLayout';
-import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_TARGET, spacing } from '../../styles/tokens';
 
 interface StepperRowProps {
   label: string;
@@ -41,7 +41,12 @@ export function StepperRow({ label, pluralNoun, value, maxValue, onChange }: Ste
     <View style={styles.row}>
       <RowLayout label={label}>
         <View style={styles.stepper}>
-          <IconButton icon="minus" label={`Fewer ${pluralNoun}`} isDisabled={value <= MIN_VALUE} onPress={() => stepValue(-1)} />
+          <IconButton
+            icon="minus"
+            label={`Fewer ${pluralNoun}`}
+            isDisabled={value <= MIN_VALUE}
+            onPress={() => stepValue(-1)}
+          />
           <View style={styles.field}>
             <TextField
               label={`Number of ${pluralNoun}`}
@@ -56,10 +61,17 @@ export function StepperRow({ label, pluralNoun, value, maxValue, onChange }: Ste
               style={styles.input}
             />
           </View>
-          <IconButton icon="plus" label={`More ${pluralNoun}`} isDisabled={value >= maxValue} onPress={() => stepValue(1)} />
+          <IconButton
+            icon="plus"
+            label={`More ${pluralNoun}`}
+            isDisabled={value >= maxValue}
+            onPress={() => stepValue(1)}
+          />
         </View>
       </RowLayout>
-      <FieldError message={typedText && !isValidText(typedText) ? `Enter a number from ${MIN_VALUE} to ${maxValue}.` : null} />
+      <FieldError
+        message={typedText && !isValidText(typedText) ? `Enter a number from ${MIN_VALUE} to ${maxValue}.` : null}
+      />
     </View>
   );
 }
@@ -68,5 +80,11 @@ const styles = StyleSheet.create({
   row: { paddingVertical: spacing.xs },
   stepper: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
   field: { width: 64 },
-  input: { minHeight: MIN_TOUCH_TARGET, paddingHorizontal: 0, paddingVertical: 0, textAlign: 'center', fontWeight: '600' },
+  input: {
+    minHeight: MIN_TOUCH_TARGET,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+    textAlign: 'center',
+    fontWeight: '600',
+  },
 });

@@ -43,8 +43,8 @@ export function TaskRecurrenceRow({ task, isReadOnly }: { task: Task; isReadOnly
   const isEditable = !isReadOnly && task.nextTaskId === null;
 
   function saveFrequency(frequency: RecurrenceFrequency | null): void {
-      const recurrence = frequency && { frequency, timeZone };
-      mutate({ type: 'updateTask', args: { boardId: task.boardId, taskId: task.id, recurrence } });
+    const recurrence = frequency && { frequency, timeZone };
+    mutate({ type: 'updateTask', args: { boardId: task.boardId, taskId: task.id, recurrence } });
   }
 
   return (

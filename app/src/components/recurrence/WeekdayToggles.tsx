@@ -30,7 +30,11 @@ export function WeekdayToggles({ options, startDate, onChange }: RecurrenceOptio
           >
             <View style={styles.circle}>
               {isSelected && <GradientFill style={StyleSheet.absoluteFill} />}
-              <Text variant="detailStrong" color={isSelected ? 'onGradient' : 'onSurfaceVariant'} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+              <Text
+                variant="detailStrong"
+                color={isSelected ? 'onGradient' : 'onSurfaceVariant'}
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              >
                 {name.slice(0, 2)}
               </Text>
             </View>

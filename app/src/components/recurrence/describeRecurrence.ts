@@ -119,7 +119,11 @@ function describeRule(ruleText: string, anchor: RecurrenceAnchor, formatter: Dat
 }
 
 /** "Every 2 weeks on Monday and Thursday, until 30 Jun". Also covers rules that the picker cannot express. */
-export function describeRecurrence({ rule, extraStarts }: EventRecurrence, anchor: RecurrenceAnchor, formatter: DateFormatter): string {
+export function describeRecurrence(
+  { rule, extraStarts }: EventRecurrence,
+  anchor: RecurrenceAnchor,
+  formatter: DateFormatter,
+): string {
   if (rule === null) {
     return 'On selected dates';
   }

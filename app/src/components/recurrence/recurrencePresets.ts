@@ -4,7 +4,12 @@ import { FREQUENCY_LABELS, NO_RECURRENCE_LABEL } from '../../config/eventLabels'
 export const RECURRENCE_PRESETS = ['never', 'daily', 'weekdays', 'weekly', 'monthly', 'yearly'] as const;
 type RecurrencePreset = (typeof RECURRENCE_PRESETS)[number];
 
-export const PRESET_LABELS = { ...FREQUENCY_LABELS, never: NO_RECURRENCE_LABEL, weekdays: 'Weekdays', custom: 'Custom' };
+export const PRESET_LABELS = {
+  ...FREQUENCY_LABELS,
+  never: NO_RECURRENCE_LABEL,
+  weekdays: 'Weekdays',
+  custom: 'Custom',
+};
 
 const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 
@@ -17,10 +22,15 @@ export function getSelectedPreset({ recurrence, options }: RecurrenceDraft): Rec
 }
 
 /** Keeps only the end of `previousOptions`. */
-export function buildPresetOptions(preset: RecurrencePreset, previousOptions: RecurrenceOptions | null): RecurrenceOptions | null {
+export function buildPresetOptions(
+  preset: RecurrencePreset,
+  previousOptions: RecurrenceOptions | null,
+): RecurrenceOptions | null {
   if (preset === 'never') {
     return null;
   }
   const options = { ...DEFAULT_RECURRENCE_OPTIONS, end: (previousOptions ?? DEFAULT_RECURRENCE_OPTIONS).end };
-  return preset === 'weekdays' ? { ...options, frequency: 'weekly', weekdays: MONDAY_TO_FRIDAY } : { ...options, frequency: preset };
+  return preset === 'weekdays'
+    ? { ...options, frequency: 'weekly', weekdays: MONDAY_TO_FRIDAY }
+    : { ...options, frequency: preset };
 }

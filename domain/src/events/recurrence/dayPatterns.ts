@@ -5,7 +5,7 @@ import { getMonthStartMs } from './wallClock';
 
 const MAX_CACHED_MONTHS = 10_000;
 
-const daysByPatternMonth = new Map<string, number[]>();
+const dayOffsetsByCacheKey = new Map<string, number[]>();
 
 /**
  * Returns the part of `rule` that ical.js expands. It has at most one BY part, so it always has a next match and
@@ -28,9 +28,7 @@ export function getDayPattern({ freq, parts }: RecurrenceRule, firstDate: LocalD
   return freq === 'DAILY' ? 'FREQ=DAILY' : `FREQ=MONTHLY;BYMONTHDAY=${getDayOfMonth(firstDate)}`;
 }
 
-function expandPattern(pattern: string, monthIndex: number): number[] {
-  const monthStartMs = getMonthStartMs(monthIndex);
-  const monthEndMs = getMonthStartMs(monthIndex + 1);
+function expandPattern(pattern: string, monthStartMs: number, monthEndMs: number): number[] {
   // The iterator can return its start although that does not match, so it starts one day before the month.
   const iteratorStart = ICAL.Time.fromJSDate(new Date(monthStartMs), true).adjust(-1, 0, 0, 0);
   const iterator = ICAL.Recur.fromString(pattern).iterator(iteratorStart);
@@ -47,16 +45,25 @@ function expandPattern(pattern: string, monthIndex: number): number[] {
   return days;
 }
 
+/** Months with the same first weekday and length have the same matches, unless the pattern counts through a year. */
+function getCacheKey(pattern: string, monthStartMs: number, monthEndMs: number): string {
+  return pattern.startsWith('FREQ=YEARLY')
+    ? `${pattern}:${monthStartMs}`
+    : `${pattern}:${new Date(monthStartMs).getUTCDay()}:${monthEndMs - monthStartMs}`;
+}
+
 /** Returns the wall-clock midnight of each day of the month that matches. Series with one pattern share the result. */
-export function listPatternDays(pattern: string, monthIndex: number): readonly number[] {
-  const cacheKey = `${monthIndex}:${pattern}`;
-  let days = daysByPatternMonth.get(cacheKey);
-  if (!days) {
-    if (daysByPatternMonth.size >= MAX_CACHED_MONTHS) {
-      daysByPatternMonth.clear();
+export function listPatternDays(pattern: string, monthIndex: number): number[] {
+  const monthStartMs = getMonthStartMs(monthIndex);
+  const monthEndMs = getMonthStartMs(monthIndex + 1);
+  const cacheKey = getCacheKey(pattern, monthStartMs, monthEndMs);
+  let dayOffsets = dayOffsetsByCacheKey.get(cacheKey);
+  if (!dayOffsets) {
+    if (dayOffsetsByCacheKey.size >= MAX_CACHED_MONTHS) {
+      dayOffsetsByCacheKey.clear();
     }
-    days = expandPattern(pattern, monthIndex);
-    daysByPatternMonth.set(cacheKey, days);
+    dayOffsets = expandPattern(pattern, monthStartMs, monthEndMs).map((dayMs) => dayMs - monthStartMs);
+    dayOffsetsByCacheKey.set(cacheKey, dayOffsets);
   }
-  return days;
+  return dayOffsets.map((offsetMs) => monthStartMs + offsetMs);
 }

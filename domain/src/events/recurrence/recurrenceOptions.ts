@@ -1,7 +1,14 @@
 import type { RecurrenceFrequency } from '../../tasks/taskSchemas';
 import { DAY_MS, DAYS_PER_WEEK } from '../../time/durations';
 import { countDaysBetween, getDayOfMonth, getIsoWeekday, getMonthRange, type LocalDate } from '../../time/localDates';
-import { getAnchorDate, getRecurrenceEnd, setRuleCount, setRuleUntil, type RecurrenceAnchor, type RecurrenceEnd } from './recurrenceEnd';
+import {
+  getAnchorDate,
+  getRecurrenceEnd,
+  setRuleCount,
+  setRuleUntil,
+  type RecurrenceAnchor,
+  type RecurrenceEnd,
+} from './recurrenceEnd';
 import { parseRecurrenceRule, WEEKDAY_CODES, type RecurrenceRule } from './recurrenceRule';
 
 export type MonthlyMode = 'date' | 'lastDate' | 'weekday' | 'lastWeekday';
@@ -69,9 +76,15 @@ function normalizeWeekdays(weekdays: number[], date: LocalDate): number[] {
 }
 
 /** Removing the last weekday selects the weekday of `date`. */
-export function toggleRecurrenceWeekday(options: RecurrenceOptions, weekday: number, date: LocalDate): RecurrenceOptions {
+export function toggleRecurrenceWeekday(
+  options: RecurrenceOptions,
+  weekday: number,
+  date: LocalDate,
+): RecurrenceOptions {
   const weekdays = resolveWeekdays(options, date);
-  const toggledWeekdays = weekdays.includes(weekday) ? weekdays.filter((other) => other !== weekday) : [...weekdays, weekday];
+  const toggledWeekdays = weekdays.includes(weekday)
+    ? weekdays.filter((other) => other !== weekday)
+    : [...weekdays, weekday];
   return { ...options, weekdays: normalizeWeekdays(toggledWeekdays, date) };
 }
 
@@ -120,7 +133,10 @@ export function buildRecurrenceRule(options: RecurrenceOptions, anchor: Recurren
 }
 
 /** Returns null when the picker cannot express the BY parts of the rule. */
-function readDayOptions({ freq, parts, interval, wkst }: RecurrenceRule, date: LocalDate): Partial<RecurrenceOptions> | null {
+function readDayOptions(
+  { freq, parts, interval, wkst }: RecurrenceRule,
+  date: LocalDate,
+): Partial<RecurrenceOptions> | null {
   const partTexts = Object.entries(parts).map(([name, values]) => `${name}=${values.join()}`);
   if (partTexts.length === 0) {
     return {};
@@ -129,7 +145,8 @@ function readDayOptions({ freq, parts, interval, wkst }: RecurrenceRule, date: L
     const weekdays = parts.BYDAY.map((code) => WEEKDAY_CODES.indexOf(code) + 1);
     // The picker's weeks start on Monday. Another WKST matters only if it separates two of the weekdays.
     const firstWeekday = wkst - 1 || DAYS_PER_WEEK;
-    const dependsOnWeekStart = interval > 1 && Math.min(...weekdays) < firstWeekday && firstWeekday <= Math.max(...weekdays);
+    const dependsOnWeekStart =
+      interval > 1 && Math.min(...weekdays) < firstWeekday && firstWeekday <= Math.max(...weekdays);
     return dependsOnWeekStart ? null : { weekdays: normalizeWeekdays(weekdays, date) };
   }
   if (freq === 'MONTHLY') {
@@ -148,5 +165,11 @@ export function readRecurrenceOptions(ruleText: string, anchor: RecurrenceAnchor
     return null;
   }
   const frequency = FREQUENCIES_BY_CODE[rule.freq];
-  return { ...DEFAULT_RECURRENCE_OPTIONS, ...dayOptions, frequency, interval: rule.interval, end: getRecurrenceEnd(rule, anchor) };
+  return {
+    ...DEFAULT_RECURRENCE_OPTIONS,
+    ...dayOptions,
+    frequency,
+    interval: rule.interval,
+    end: getRecurrenceEnd(rule, anchor),
+  };
 }

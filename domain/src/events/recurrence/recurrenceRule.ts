@@ -23,7 +23,11 @@ const ruleSchema = z.object({
   interval: z.int().min(1).max(MAX_RECURRENCE_INTERVAL),
   count: z.int().min(1).max(MAX_RECURRENCE_COUNT).nullable(),
   /** ISO 8601: a date, a wall-clock time, or an instant that ends in Z. */
-  until: z.instanceof(ICAL.Time).transform(String).nullable(),
+  until: z
+    .instanceof(ICAL.Time)
+    .transform(String)
+    .pipe(z.union([z.iso.date(), z.iso.datetime({ local: true })]))
+    .nullable(),
   /** The first day of the week; Sunday is 1. */
   wkst: z.int(),
   parts: z.object({

@@ -39,7 +39,9 @@ export function mergeException(
     ...omitExceptionFields(event.exceptions[occurrenceKey] ?? {}, removedFields),
     ...omitExceptionFields(values, supersededFields),
   };
-  const nextWriteTimes = Object.entries(row.writeTimes ?? {}).map(([field, time]) => [keyPrefix + field, time] as const);
+  const nextWriteTimes = Object.entries(row.writeTimes ?? {}).map(
+    ([field, time]) => [keyPrefix + field, time] as const,
+  );
   return {
     row: {
       ...event,

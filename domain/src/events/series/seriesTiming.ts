@@ -5,7 +5,14 @@ import { moveRecurrence } from '../recurrence/recurrenceDraft';
 import { setRuleCount } from '../recurrence/recurrenceEnd';
 import { parseRecurrenceRule } from '../recurrence/recurrenceRule';
 import { getPeriodIndex, listRuleMatches } from '../recurrence/ruleMatches';
-import { getDayStartMs, getMonthIndex, getTimeOfDayMs, MONTHS_PER_YEAR, moveTimesTo, parseWallClockMs } from '../recurrence/wallClock';
+import {
+  getDayStartMs,
+  getMonthIndex,
+  getTimeOfDayMs,
+  MONTHS_PER_YEAR,
+  moveTimesTo,
+  parseWallClockMs,
+} from '../recurrence/wallClock';
 import type { SeriesPosition } from './SeriesPosition';
 
 type SeriesTiming = EventTimes & { recurrence: EventRecurrence };
@@ -18,7 +25,9 @@ function getChangedTiming({ series, originalTimes }: SeriesPosition, changes: Pa
 }
 
 export function isMovedToAnotherDay({ series, startMs }: SeriesPosition, { start }: Partial<EventFields>): boolean {
-  return start !== undefined && getDayStartMs(parseWallClockMs(start, series.recurrence.timeZone)) !== getDayStartMs(startMs);
+  return (
+    start !== undefined && getDayStartMs(parseWallClockMs(start, series.recurrence.timeZone)) !== getDayStartMs(startMs)
+  );
 }
 
 /** An unchanged COUNT is reduced by the occurrences that stay in the earlier series. */

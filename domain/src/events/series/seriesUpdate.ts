@@ -1,5 +1,10 @@
 import { getChangedEventFields, pickEventFields, type EventFields } from '../eventForm';
-import { EVENT_EXCEPTION_FIELDS, type CalendarEvent, type EventException, type EventExceptionField } from '../eventSchemas';
+import {
+  EVENT_EXCEPTION_FIELDS,
+  type CalendarEvent,
+  type EventException,
+  type EventExceptionField,
+} from '../eventSchemas';
 import { findRecurrenceOptions } from '../recurrence/recurrenceDraft';
 import { hasTimeParts } from '../recurrence/recurrenceRule';
 import { omitExceptionFields } from './mergeException';
@@ -46,11 +51,17 @@ function buildExceptionUpdate(
   };
 }
 
-function getSingleEventFields({ series, originalTimes, exception }: SeriesPosition, changes: EventChanges): EventFields {
+function getSingleEventFields(
+  { series, originalTimes, exception }: SeriesPosition,
+  changes: EventChanges,
+): EventFields {
   return pickEventFields({ ...series, ...originalTimes, ...exception, ...changes });
 }
 
-function getFollowingFields(position: SeriesPosition, changes: EventChanges): EventFields & Pick<CalendarEvent, 'exceptions'> {
+function getFollowingFields(
+  position: SeriesPosition,
+  changes: EventChanges,
+): EventFields & Pick<CalendarEvent, 'exceptions'> {
   const { series, schedule, startMs } = position;
   const timing = getFollowingTiming(position, changes);
   const exceptions = Object.fromEntries(
@@ -61,7 +72,8 @@ function getFollowingFields(position: SeriesPosition, changes: EventChanges): Ev
 }
 
 function buildSeriesSplit(position: SeriesPosition, changes: EventChanges, eventId: string): UndoableMutations {
-  const fields = changes.recurrence === null ? getSingleEventFields(position, changes) : getFollowingFields(position, changes);
+  const fields =
+    changes.recurrence === null ? getSingleEventFields(position, changes) : getFollowingFields(position, changes);
   const truncation = buildSeriesTruncation(position);
   return {
     mutations: [{ type: 'createEvent', args: { eventId, ...fields } }, ...truncation.mutations],
@@ -83,11 +95,16 @@ function buildWholeSeriesUpdate(position: SeriesPosition, changes: EventChanges)
   const fields = getWholeSeriesFields(position, changes);
   const overriddenFields = listChangedFields(changes).filter((field) => field in exception);
   const { mutations, undoMutations } =
-    overriddenFields.length > 0 ? buildExceptionUpdate(position, overriddenFields, {}) : { mutations: [], undoMutations: [] };
+    overriddenFields.length > 0
+      ? buildExceptionUpdate(position, overriddenFields, {})
+      : { mutations: [], undoMutations: [] };
   const eventId = series.id;
   return {
     mutations: [{ type: 'updateEvent', args: { eventId, ...getChangedEventFields(series, fields) } }, ...mutations],
-    undoMutations: [{ type: 'updateEvent', args: { eventId, ...getChangedEventFields(fields, series) } }, ...undoMutations],
+    undoMutations: [
+      { type: 'updateEvent', args: { eventId, ...getChangedEventFields(fields, series) } },
+      ...undoMutations,
+    ],
   };
 }
 
