@@ -27,6 +27,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   comment_not_found: 'The comment was deleted.',
   author_required: 'Only the person who wrote a comment can change it.',
   event_not_found: 'The event was deleted.',
+  exception_limit: 'This repeating event has too many one-off changes. Choose “This and following” instead.',
   end_before_start: 'The end can’t be before the start.',
   id_conflict: 'It has already been added.',
 

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { buildBoard, buildDataset, buildEvent, buildTask, MEMBER_ID, NOW, OWNER_ID } from '../../test/builders';
+import { buildSeries } from '../../test/seriesBuilders';
 import type { RowSet } from '../sync/collections';
 import { addMinutesToInstant, MINUTES_PER_DAY } from '../time/durations';
 import { listUpcomingAlerts } from './upcomingAlerts';
@@ -67,4 +68,22 @@ test('a time block has no reminder while its task is done', () => {
   const block = buildEvent({ taskId: OWN_TASK.id, reminderMin: 15 });
 
   expect(listAlerts({ events: [block], tasks: [{ ...OWN_TASK, status: 'done' }] })).toEqual([]);
+});
+
+test('each occurrence of a series has a reminder unless it is cancelled', () => {
+  const series = buildSeries('FREQ=DAILY;COUNT=3', {
+    reminderMin: 60,
+    exceptions: { '2027-03-02': { isCancelled: true } },
+  });
+
+  expect(listAlerts({ events: [series] }).map(({ triggerAt }) => triggerAt)).toEqual([
+    '2027-03-01T07:00:00.000Z',
+    '2027-03-03T07:00:00.000Z',
+  ]);
+});
+
+test('an occurrence can have a reminder although its series has none', () => {
+  const series = buildSeries('FREQ=DAILY', { exceptions: { '2027-03-02': { reminderMin: 60 } } });
+
+  expect(listAlerts({ events: [series] })).toMatchObject([{ triggerAt: '2027-03-02T07:00:00.000Z' }]);
 });

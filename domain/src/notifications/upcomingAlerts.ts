@@ -3,7 +3,7 @@ import { resolveTimeBlocks } from '../agenda/timeBlocks';
 import { memoizeByReference } from '../common/memoizeByReference';
 import { compareStrings } from '../common/text';
 import { listEventOccurrences, type EventOccurrence } from '../events/eventOccurrences';
-import type { CalendarEvent } from '../events/eventSchemas';
+import { REMINDER_MINUTES, type CalendarEvent } from '../events/eventSchemas';
 import type { Dataset } from '../sync/Dataset';
 import { addMinutesToInstant, MINUTES_PER_HOUR } from '../time/durations';
 import { addDaysToDate, type DateRange } from '../time/localDates';
@@ -13,6 +13,8 @@ import { getDueSoonId, getDueSoonTime, hasOpenDeadline } from './dueSoon';
 /** iOS keeps at most this many pending local notifications. */
 const MAX_SCHEDULED_ALERTS = 64;
 const LOOKAHEAD_DAYS = 366;
+/** Tried first, so that a few daily series are not expanded for a whole year. */
+const SHORT_LOOKAHEAD_DAYS = [7, 70];
 const ALL_DAY_REMINDER_MINUTE = 9 * MINUTES_PER_HOUR;
 
 type AlertSource =
@@ -29,7 +31,9 @@ interface AlertQuery {
 }
 
 const filterEventsWithReminder = memoizeByReference((events: readonly CalendarEvent[]) =>
-  events.filter((event) => event.reminderMin !== null),
+  events.filter(
+    (event) => event.reminderMin !== null || Object.values(event.exceptions).some(({ reminderMin }) => reminderMin),
+  ),
 );
 
 function listReminders(data: Dataset, dateRange: DateRange, { timeZone, now }: AlertQuery): AlertSource[] {
@@ -43,6 +47,25 @@ function listReminders(data: Dataset, dateRange: DateRange, { timeZone, now }: A
     const startInstant = allDay ? toInstant({ date: start, minuteOfDay: ALL_DAY_REMINDER_MINUTE }, timeZone) : start;
     return [{ kind: 'reminder', triggerAt: addMinutesToInstant(startInstant, -reminderMin), occurrence }];
   });
+}
+
+/** Returns at least the earliest MAX_SCHEDULED_ALERTS reminders of `dateRange`. */
+function listEarliestReminders(data: Dataset, dateRange: DateRange, query: AlertQuery): AlertSource[] {
+  for (const dayCount of SHORT_LOOKAHEAD_DAYS) {
+    const shortRange = { ...dateRange, lastDate: addDaysToDate(dateRange.firstDate, dayCount) };
+    // An occurrence after shortRange can trigger this early.
+    const completeUntil = addMinutesToInstant(
+      toInstantRange(shortRange, query.timeZone).end,
+      -Math.max(...REMINDER_MINUTES),
+    );
+    const reminders = listReminders(data, shortRange, query).filter(
+      ({ triggerAt }) => triggerAt > query.now && triggerAt < completeUntil,
+    );
+    if (reminders.length >= MAX_SCHEDULED_ALERTS) {
+      return reminders;
+    }
+  }
+  return listReminders(data, dateRange, query);
 }
 
 function listDueSoonAlerts(data: Dataset, dateRange: DateRange, { userId, timeZone }: AlertQuery): AlertSource[] {
@@ -63,7 +86,7 @@ export function listUpcomingAlerts(data: Dataset, query: AlertQuery): UpcomingAl
   const prefs = data.notificationPrefs.get(userId);
   const today = toLocalDate(now, timeZone);
   const dateRange = { firstDate: today, lastDate: addDaysToDate(today, LOOKAHEAD_DAYS) };
-  const reminders = prefs?.eventReminder ? listReminders(data, dateRange, query) : [];
+  const reminders = prefs?.eventReminder ? listEarliestReminders(data, dateRange, query) : [];
   const dueSoonAlerts = prefs?.dueSoon ? listDueSoonAlerts(data, dateRange, query) : [];
 
   return [...reminders, ...dueSoonAlerts]

@@ -34,6 +34,7 @@ const MUTATION_CASES: MutationCases = {
 
   createEvent: [ANY_USER, () => ({ ...EVENT_FIELDS, eventId: randomUUID() })],
   updateEvent: [CREATOR_ONLY, ({ eventId }) => ({ eventId, title: 'Renamed' })],
+  updateEventOccurrence: [CREATOR_ONLY, ({ eventId }) => ({ eventId, occurrenceKey: '2027-01-12', isCancelled: true })],
   deleteEvent: [CREATOR_ONLY, ({ eventId }) => ({ eventId })],
   restoreEvent: [CREATOR_ONLY, ({ deletedEventId }) => ({ eventId: deletedEventId })],
 

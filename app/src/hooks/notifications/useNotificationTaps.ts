@@ -16,7 +16,7 @@ export function useNotificationTaps(): void {
     // A sheet renders above the navigator, so an open one would cover the target's screen.
     sheets.dismissAll();
     if (target.kind === 'event') {
-      navigation.navigate('EventEditor', { eventId: target.eventId });
+      navigation.navigate('EventEditor', { eventId: target.eventId, originalStart: target.originalStart });
     } else {
       mutate({ type: 'markNotificationsRead', args: { notificationIds: [id] } });
       navigation.navigate('TaskDetail', { boardId: target.boardId, taskId: target.taskId });

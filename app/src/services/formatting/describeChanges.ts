@@ -8,6 +8,7 @@ const MUTATION_LABELS: Partial<Record<MutationType, string>> = {
   markNotificationsRead: 'Notifications marked as read',
   createEvent: 'New event',
   updateEvent: 'Event edited',
+  updateEventOccurrence: 'Repeating event changed',
   deleteEvent: 'Event deleted',
   restoreEvent: 'Event restored',
   createBoard: 'New board',

@@ -11,7 +11,7 @@ export const localNotificationSchema = z.object({
   triggerAt: z.string(),
   /** What a tap opens. */
   target: z.discriminatedUnion('kind', [
-    z.object({ kind: z.literal('event'), eventId: z.string() }),
+    z.object({ kind: z.literal('event'), eventId: z.string(), originalStart: z.string().optional() }),
     z.object({ kind: z.literal('task'), boardId: z.string(), taskId: z.string() }),
   ]),
 });

@@ -27,7 +27,8 @@ export function buildAlertNotification(alert: UpcomingAlert, options: FormatOpti
   }
   const { occurrence } = alert;
   const body = describeOccurrence(occurrence, textContext);
-  return { id, triggerAt, title: occurrence.title, body, target: { kind: 'event', eventId: occurrence.id } };
+  const { id: eventId, title, originalStart } = occurrence;
+  return { id, triggerAt, title, body, target: { kind: 'event', eventId, ...(originalStart && { originalStart }) } };
 }
 
 export function buildInboxNotification(entry: InboxEntry, options: FormatOptions, now: string): LocalNotification {
