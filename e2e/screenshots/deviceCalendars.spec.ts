@@ -10,7 +10,12 @@ async function signUpWithBlocks(): Promise<TestUser> {
   const draft = await user.createTask(await user.createBoard(), { assigneeId: user.id });
   const boardId = await user.createBoard({ name: 'Harbour Café rebrand, website and autumn menu', color: 'teal' });
   const title = 'Photograph the whole autumn menu, the terrace and the new signs for the website';
-  const photos = await user.createTask(boardId, { title, assigneeId: user.id, dueAt: '2027-08-10T17:00:00+02:00' });
+  const photos = await user.createTask(boardId, {
+    title,
+    assigneeId: user.id,
+    dueAt: '2027-08-10T17:00:00+02:00',
+    recurrence: { frequency: 'yearly', timeZone: 'Europe/Berlin' },
+  });
   await user.createEvent({
     taskId: draft.taskId,
     start: '2027-08-10T10:00:00+02:00',
@@ -21,6 +26,12 @@ async function signUpWithBlocks(): Promise<TestUser> {
     reminderMin: 5,
     start: '2027-08-10T13:00:00+02:00',
     end: '2027-08-10T15:00:00+02:00',
+  });
+  await user.createEvent({
+    title: 'Stand-up',
+    start: '2027-08-10T09:00:00+02:00',
+    end: '2027-08-10T09:15:00+02:00',
+    recurrence: { rule: 'FREQ=DAILY', timeZone: 'Europe/Berlin', extraStarts: [] },
   });
   return user;
 }
@@ -52,6 +63,10 @@ test('device events and time blocks', async ({ page }) => {
   await getButton(page, 'August 2027').click();
   await expect(getButton(page, /^Sprint review/)).toBeVisible();
   await captureScreen(page, 'device-calendars-home');
+
+  await getButton(page, 'Move or remove time block for Send draft').click();
+  await captureScreen(page, 'time-block-editor');
+  await getButton(page, 'Close').click();
 
   await openTab(page, 'Schedule');
   await captureScreen(page, 'device-calendars-schedule');

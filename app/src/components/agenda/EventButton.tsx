@@ -46,7 +46,7 @@ function AccountEventButton(props: OccurrenceContentProps<AgendaEventItem>): Rea
   return (
     <OccurrenceButton
       {...props}
-      source={{ icon: 'timer-sand', label: `Time block · ${board.name}` }}
+      source={{ icon: 'view-column-outline', label: `Time block · ${board.name}` }}
       accessibilityHint="Opens the task"
       onPress={() => navigation.navigate('TaskDetail', { boardId: board.id, taskId: task.id })}
     />

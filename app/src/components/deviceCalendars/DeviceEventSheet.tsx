@@ -2,6 +2,7 @@ import type { DeviceEvent } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAccountTime } from '../../context/TimeContext';
+import { stripHtml } from '../../services/deviceCalendars/stripHtml';
 import { formatEventTimes } from '../../services/formatting/agendaText';
 import { IconButton } from '../controls/IconButton';
 import { Section } from '../layout/Section';
@@ -32,7 +33,7 @@ export function DeviceEventSheet({ event, onClose }: { event: DeviceEvent; onClo
       </View>
       {event.notes !== null && (
         <Section label="Notes">
-          <LinkedText text={event.notes} selectable />
+          <LinkedText text={stripHtml(event.notes)} selectable />
         </Section>
       )}
     </Sheet>

@@ -5,13 +5,14 @@ import { useDeviceEvents } from '../deviceCalendars/useDeviceEvents';
 
 interface Agenda {
   days: AgendaDay[];
+  areDeviceEventsLoaded: boolean;
   areDeviceEventsUnavailable: boolean;
 }
 
 export function useAgendaDays(dateRange: DateRange): Agenda {
   const { timeZone } = useAccountTime();
   const now = useNow();
-  const { events: deviceEvents, isUnavailable } = useDeviceEvents(dateRange);
+  const { events: deviceEvents, isLoaded, isUnavailable } = useDeviceEvents(dateRange);
   const days = useData((data) => listAgendaDays(data, { dateRange, timeZone, now, deviceEvents }));
-  return { days, areDeviceEventsUnavailable: isUnavailable };
+  return { days, areDeviceEventsLoaded: isLoaded, areDeviceEventsUnavailable: isUnavailable };
 }

@@ -19,6 +19,7 @@ type DeadlineFilter = z.output<typeof deadlineFilterSchema>;
 interface WeekSchedule {
   days: AgendaDay[];
   rows: TimelineRow[];
+  areDeviceEventsLoaded: boolean;
   deadlineFilter: DeadlineFilter;
   setDeadlineFilter: (deadlineFilter: DeadlineFilter) => void;
 }
@@ -34,7 +35,7 @@ export function useWeekSchedule(weekRange: DateRange): WeekSchedule {
   const { timeZone } = useAccountTime();
   const now = useNow();
   const [deadlineFilter, setDeadlineFilter] = usePreference(DEADLINE_FILTER_PREFERENCE);
-  const unfilteredDays = useAgendaDays(weekRange).days;
+  const { days: unfilteredDays, areDeviceEventsLoaded } = useAgendaDays(weekRange);
 
   const days = useMemo(
     () => (deadlineFilter === 'own' ? filterAgendaByAssignee(unfilteredDays, userId) : unfilteredDays),
@@ -42,5 +43,5 @@ export function useWeekSchedule(weekRange: DateRange): WeekSchedule {
   );
   const rows = useMemo(() => listTimelineRows(days, now, timeZone), [days, now, timeZone]);
 
-  return { days, rows, deadlineFilter, setDeadlineFilter };
+  return { days, rows, areDeviceEventsLoaded, deadlineFilter, setDeadlineFilter };
 }

@@ -26,9 +26,11 @@ export function ScheduleScreen(): ReactElement {
   const { formatter, today } = useAccountTime();
   const { selectedDate, selectDate, changeWeek } = useSelectedDate();
   const weekRange = getWeekRange(selectedDate);
-  const { days, rows, deadlineFilter, setDeadlineFilter } = useWeekSchedule(weekRange);
+  const { days, rows, areDeviceEventsLoaded, deadlineFilter, setDeadlineFilter } = useWeekSchedule(weekRange);
   const hasCompleteCopy = useSyncStatus((status) => status.hasCompleteCopy);
   const timelineRef = useRef<TimelineHandle>(null);
+  // Timeline computes its initial scroll index once, so the rows before `selectedDate` must be final when it mounts.
+  const areEarlierRowsLoaded = areDeviceEventsLoaded || selectedDate === weekRange.firstDate;
 
   function showDate(date: LocalDate): void {
     selectDate(date);
@@ -59,7 +61,7 @@ export function ScheduleScreen(): ReactElement {
           onChange={setDeadlineFilter}
         />
       </View>
-      {hasCompleteCopy ? (
+      {hasCompleteCopy && areEarlierRowsLoaded ? (
         <Timeline
           key={`${weekRange.firstDate}:${deadlineFilter}`}
           ref={timelineRef}

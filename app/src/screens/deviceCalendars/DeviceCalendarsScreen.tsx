@@ -23,7 +23,7 @@ export function DeviceCalendarsScreen(): ReactElement {
           <EmptyState
             icon="calendar-alert-outline"
             title="Couldn’t read your calendars"
-            message="This phone didn’t hand over its calendars. Your Weeklane events aren’t affected."
+            message="Something went wrong on this phone. Your Weeklane events aren’t affected."
           >
             <Button label="Try again" icon="refresh" onPress={refreshCalendars} />
           </EmptyState>
