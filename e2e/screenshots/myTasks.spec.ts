@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { createTeam } from '../../dev/testing/createTeam';
 import { getTestApiUrl } from '../../dev/testing/spawnTestServer';
-import type { TestUser } from '../../dev/testing/TestUser';
+import { TestUser } from '../../dev/testing/TestUser';
 import { getButton, getField, openApp, openTab, signInSeededUser } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
@@ -36,6 +36,21 @@ test('my tasks without a task', async ({ page, context }) => {
   );
   await getButton(page, 'Add task').click();
   await captureScreen(page, 'my-tasks-added-offline');
+});
+
+test('my tasks with an overdue task on a board with the longest name', async ({ page }) => {
+  const user = await TestUser.signUp(getTestApiUrl());
+  const boardId = await user.createBoard({ name: 'Northwind Traders website, brand refresh and spring campaign' });
+  await user.createTask(boardId, { assigneeId: user.id, dueAt: '2025-12-15T16:00:00.000Z' });
+  await openMyTasks(page, user);
+  await getButton(page, 'New task').click();
+  await getField(page, 'Task title').fill('Check every page. '.repeat(8));
+  await captureScreen(page, 'my-tasks-overdue-too-long');
+
+  await getField(page, 'Task title').fill('Price list');
+  await getButton(page, 'Add task').click();
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'my-tasks-overdue-card');
 });
 
 test('tasks of a member', async ({ page }) => {

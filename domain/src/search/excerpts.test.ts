@@ -33,14 +33,20 @@ test('line breaks become single spaces', () => {
   expect(formatExcerpt('Agenda\n\n  Budget\n', 'budget')).toBe('Agenda [Budget]');
 });
 
-test('the excerpt of a late match starts at a word shortly before it', () => {
-  const text = 'Desktop and phone layouts, with the new headline from the call on Monday';
+test('a short text is not truncated before a match at its end', () => {
+  expect(formatExcerpt('Check the contrast on every page of the shop', 'shop')).toBe(
+    'Check the contrast on every page of the [shop]',
+  );
+});
 
-  expect(formatExcerpt(text, 'monday')).toBe('…new headline from the call on [Monday]');
+test('the excerpt of a late match starts at a word shortly before it', () => {
+  const text = 'Desktop and phone layouts, with the new headline from the call on Monday and the prices from last week';
+
+  expect(formatExcerpt(text, 'monday')).toBe('…new headline from the call on [Monday] and the prices from last week');
 });
 
 test('the excerpt of text without spaces does not split a surrogate pair', () => {
-  expect(formatExcerpt(`${'🎉'.repeat(50)}end`, 'end')).toBe(`…${'🎉'.repeat(32)}[end]`);
+  expect(formatExcerpt(`${'🎉'.repeat(80)}end`, 'end')).toBe(`…${'🎉'.repeat(49)}[end]`);
 });
 
 test('a long text is truncated to 160 graphemes', () => {

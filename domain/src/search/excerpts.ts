@@ -10,6 +10,7 @@ const GRAPHEME_PATTERN = /.(?:\p{M}|[\u{1f3fb}-\u{1f3ff}]|\u200d.)*/gu;
 
 /** Lengths in graphemes. */
 const MAX_LEADING_LENGTH = 32;
+const MIN_EXCERPT_LENGTH = 52;
 const MAX_EXCERPT_LENGTH = 160;
 
 const ELLIPSIS: ExcerptSegment = { text: '…', isMatch: false };
@@ -50,7 +51,7 @@ function markGraphemes(text: string, terms: readonly string[]): ExcerptSegment[]
 /** Prefers the start of a word. */
 function findExcerptStart(graphemes: readonly ExcerptSegment[]): number {
   const matchIndex = graphemes.findIndex((grapheme) => grapheme.isMatch);
-  const earliestIndex = matchIndex - MAX_LEADING_LENGTH;
+  const earliestIndex = Math.min(matchIndex - MAX_LEADING_LENGTH, graphemes.length - MIN_EXCERPT_LENGTH);
   if (earliestIndex <= 0) {
     return 0;
   }

@@ -40,7 +40,7 @@ export function ResultCard({
       <View style={styles.lines}>
         <HighlightedText text={title} terms={terms} variant={titleVariant} numberOfLines={2} />
         {body && bodyTerms.length > 0 ? (
-          <HighlightedText text={body} terms={bodyTerms} variant="detail" numberOfLines={2} />
+          <HighlightedText text={body} terms={bodyTerms} variant="detail" color="onSurfaceVariant" numberOfLines={2} />
         ) : null}
         <Text variant="detail" color="onSurfaceVariant" numberOfLines={2}>
           {detailParts.join(' · ')}

@@ -19,7 +19,11 @@ export function MyTasksScreen({ navigation }: StackScreenProps<'MyTasks'>): Reac
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const emptyState = targetBoard ? (
-    <EmptyState icon="check-all" title="Nothing to do" message="Tasks assigned to you on any board appear here.">
+    <EmptyState
+      icon="check-all"
+      title="Nothing to do"
+      message="Open tasks that are assigned to you appear here, from all your boards."
+    >
       <Button label="Add a task" variant="link" onPress={() => setIsSheetOpen(true)} />
     </EmptyState>
   ) : (
