@@ -14,6 +14,10 @@ function pickMember({ data, pickOne }: GeneratorContext): { boardId: string; use
 
 export const boardGenerators: MutationGenerators<keyof typeof boardArgsSchemas> = {
   createBoard: ({ text }) => ({ boardId: randomUUID(), name: text, color: 'blue' }),
+  duplicateBoard: (context) => {
+    const sourceBoard = pickBoard(context);
+    return sourceBoard && { boardId: randomUUID(), sourceBoardId: sourceBoard.boardId, name: context.text };
+  },
   updateBoard: (context) => {
     const board = pickBoard(context);
     const { pickOne, text } = context;

@@ -17,6 +17,7 @@ export const mutationGenerators: MutationGenerators<MutationType> = {
 /** Relative to DEFAULT_WEIGHT. Mutations that take a board away are rare, so that boards live long enough to conflict. */
 export const MUTATION_WEIGHTS: Partial<Record<MutationType, number>> = {
   createBoard: 2,
+  duplicateBoard: 2,
   updateBoard: 4,
   deleteBoard: 1,
   leaveBoard: 2,

@@ -4,8 +4,9 @@ import { mergeFields } from '../sync/mergeFields';
 import type { MutationArgs } from '../sync/mutationSchemas';
 import type { RuleContext, RuleResult } from '../sync/rules';
 import type { Board } from './boardSchemas';
+import { buildTaskCopyWrites } from './buildTaskCopyWrites';
 import { buildMember } from './members';
-import { assertNotArchived, requireOwnedBoard } from './permissions';
+import { assertNotArchived, requireOwnedBoard, requireReadableBoard } from './permissions';
 
 export function createBoard(
   { data, actorId, writeTime, now }: RuleContext,
@@ -31,6 +32,16 @@ export function createBoard(
       { operation: 'insert', collection: 'members', row: buildMember(boardId, owner, 'owner', writeTime) },
     ],
   };
+}
+
+/** Any member may duplicate a board, also an archived one. The actor is the copy's owner and only member. */
+export function duplicateBoard(
+  context: RuleContext,
+  { boardId, sourceBoardId, name }: MutationArgs['duplicateBoard'],
+): RuleResult {
+  const { color } = requireReadableBoard(context.data, sourceBoardId, context.actorId);
+  const boardWrites = createBoard(context, { boardId, name, color }).writes;
+  return { writes: [...boardWrites, ...buildTaskCopyWrites(context, sourceBoardId, boardId)] };
 }
 
 export function updateBoard(

@@ -35,6 +35,8 @@ const memberReferenceSchema = boardReferenceSchema.extend({ userId: idSchema });
 
 export const boardArgsSchemas = {
   createBoard: boardReferenceSchema.extend({ name: boardNameSchema, color: colorSchema }),
+  /** `boardId` is the id of the new board. */
+  duplicateBoard: boardReferenceSchema.extend({ sourceBoardId: idSchema, name: boardNameSchema }),
   updateBoard: boardReferenceSchema.extend({
     name: boardNameSchema.optional(),
     color: colorSchema.optional(),

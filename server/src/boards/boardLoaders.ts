@@ -22,6 +22,17 @@ export const boardLoaders: MutationLoaders<keyof typeof boardArgsSchemas> = {
   leaveBoard: (transaction, actorId, { boardId }) => loadMembership(transaction, boardId, actorId),
   removeMember: (transaction, _actorId, { boardId, userId }) => loadMembership(transaction, boardId, userId),
 
+  async duplicateBoard(transaction, actorId, { sourceBoardId }) {
+    await lockBoardOwner(transaction, actorId);
+    // The source board is not written, and one statement reads it from one snapshot, so it needs no lock.
+    await transaction.loadRows({
+      boards: sql`id = ${sourceBoardId}`,
+      members: sql`"boardId" = ${sourceBoardId} and "userId" = ${actorId}`,
+      tasks: sql`"boardId" = ${sourceBoardId}`,
+      checklistItems: sql`"boardId" = ${sourceBoardId}`,
+    });
+  },
+
   async updateBoard(transaction, actorId, { boardId }) {
     await lockBoardOwner(transaction, actorId);
     await transaction.lockBoards([boardId]);

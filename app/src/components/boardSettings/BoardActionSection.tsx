@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import type { BoardAccess } from '../../hooks/boards/useBoardAccess';
+import { useNewBoardSheet } from '../../hooks/boards/useNewBoardSheet';
 import { useBoardActions } from '../../hooks/boardSettings/useBoardActions';
 import { Section } from '../layout/Section';
 import { Dialog } from '../overlays/Dialog';
 import { ListRow } from '../rows/ListRow';
 import { RowGroup } from '../rows/RowGroup';
 import { DeleteBoardDialog } from './DeleteBoardDialog';
+import { DuplicateBoardSheet } from './DuplicateBoardSheet';
 import { OwnerLeaveSheet } from './OwnerLeaveSheet';
 import { TransferOwnershipSheet } from './TransferOwnershipSheet';
 
@@ -14,6 +16,7 @@ export function BoardActionSection({ access }: { access: BoardAccess }): ReactEl
   const { board, members, isOwner } = access;
   const navigation = useNavigation();
   const actions = useBoardActions(board);
+  const duplicateSheet = useNewBoardSheet();
   const [overlay, setOverlay] = useState<'transfer' | 'leave' | 'delete' | null>(null);
   const closeOverlay = () => setOverlay(null);
   const hasOtherMembers = members.length > 1;
@@ -26,6 +29,7 @@ export function BoardActionSection({ access }: { access: BoardAccess }): ReactEl
           label="Recently deleted"
           onPress={() => navigation.navigate('RecentlyDeleted', { boardId: board.id })}
         />
+        <ListRow icon="content-copy" label="Duplicate board" onPress={duplicateSheet.openSheet} />
         {isOwner && hasOtherMembers && (
           <ListRow icon="crown-outline" label="Transfer ownership" onPress={() => setOverlay('transfer')} />
         )}
@@ -43,6 +47,7 @@ export function BoardActionSection({ access }: { access: BoardAccess }): ReactEl
         )}
       </RowGroup>
 
+      {duplicateSheet.isOpen && <DuplicateBoardSheet board={board} onClose={duplicateSheet.closeSheet} />}
       {overlay === 'transfer' && <TransferOwnershipSheet boardId={board.id} onClose={closeOverlay} />}
       {overlay === 'delete' && (
         <DeleteBoardDialog boardName={board.name} onDelete={actions.deleteBoard} onClose={closeOverlay} />
