@@ -1,8 +1,10 @@
-import { addMinutesToInstant, MINUTES_PER_HOUR } from '../time/durations';
-import { toLocalDate, toLocalDateTime, type LocalDateTime } from '../time/timeZones';
+import { addMinutesToInstant, DAYS_PER_WEEK, MINUTES_PER_HOUR } from '../time/durations';
+import { addDaysToDate, type LocalDate } from '../time/localDates';
+import { toLocalDateTime, type LocalDateTime } from '../time/timeZones';
+import { findDayPeriodToken, findImpliedTodayToken, listDayPeriodSpans } from './dayPeriods';
 import type { EntryContext } from './EntryContext';
-import { findDateToken } from './findDateToken';
-import { getEndIndex, maskSpans, TOKEN_MASK, type TextSpan, type Token } from './textSpans';
+import { findDateToken, type DateToken } from './findDateToken';
+import { maskSpans, type TextSpan, type Token } from './textSpans';
 import { findClockTimeToken, findTimeOffsetToken } from './timeTokens';
 
 /** Has only the parts that the text states. */
@@ -10,35 +12,43 @@ export interface EntrySchedule extends Partial<LocalDateTime> {
   durationMinutes?: number;
 }
 
-const DAY_PERIOD_HOURS: Record<string, number> = { morning: 9, afternoon: 14, evening: 18, night: 20, tonight: 20 };
-const DAY_PERIOD_PATTERN = /\b(morning|afternoon|evening|night)\b(?!\s+(?!at|in|with|for|to)[a-z])/gi;
+const NIGHT_END_MINUTE = 5 * MINUTES_PER_HOUR;
 
-/** A period of the day counts only as a part of the date: "tonight" or "Friday evening", not "Film night". */
-function findDayPeriodToken(text: string, dateSpan: TextSpan): Token<number> | undefined {
-  const match = [...text.matchAll(DAY_PERIOD_PATTERN)].find(({ index }) => index === getEndIndex(dateSpan) + 1);
-  const spans = match ? [{ index: match.index, text: match[0] }] : [];
-  const periodName = match?.[0] ?? dateSpan.text.split(' ').at(-1) ?? '';
-  const hour = DAY_PERIOD_HOURS[periodName.toLowerCase()];
-  return hour === undefined ? undefined : { value: hour * MINUTES_PER_HOUR, spans };
+/** "Friday at midnight" and "tonight at 1am" are on the next day. Today's weekday at a past time is a week later. */
+function adjustDate(date: DateToken, minuteOfDay: number, spans: TextSpan[], localNow: LocalDateTime): LocalDate {
+  if (minuteOfDay < NIGHT_END_MINUTE && spans.some((span) => /night$/i.test(span.text))) {
+    return addDaysToDate(date.value, 1);
+  }
+  const hasPassed = date.value === localNow.date && minuteOfDay < localNow.minuteOfDay;
+  return date.isBareWeekday && hasPassed ? addDaysToDate(date.value, DAYS_PER_WEEK) : date.value;
 }
 
-/** Finds a date, a time or both, as wall-clock values in `timeZone`. They need not be adjacent. */
+/**
+ * Finds a date, a time or both, as wall-clock values in `timeZone`. They need not be adjacent.
+ * `defaultMinuteOfDay` decides whether today's weekday has passed when `text` states no time.
+ */
 export function findScheduleToken(
   text: string,
   { now, timeZone, isDayBeforeMonth }: EntryContext,
+  defaultMinuteOfDay?: number,
 ): Token<EntrySchedule> | undefined {
+  const localNow = toLocalDateTime(now, timeZone);
+  // The time is masked so that its digits cannot become a day of the month, as in "Call May 3 pm".
   const timeSpans = findClockTimeToken(text)?.spans ?? [];
-  const dateText = maskSpans(text, timeSpans).replace(DAY_PERIOD_PATTERN, (name) => TOKEN_MASK.repeat(name.length));
-  const date = findDateToken(dateText, toLocalDate(now, timeZone), isDayBeforeMonth);
+  const dateText = maskSpans(text, [...timeSpans, ...listDayPeriodSpans(text)]);
+  const date = findDateToken(dateText, localNow.date, isDayBeforeMonth) ?? findImpliedTodayToken(text, localNow.date);
   if (!date && timeSpans.length === 0) {
     const offset = findTimeOffsetToken(text);
     return offset && { ...offset, value: toLocalDateTime(addMinutesToInstant(now, offset.value), timeZone) };
   }
 
-  const dayPeriod = date?.spans[0] && findDayPeriodToken(text, date.spans[0]);
+  const dayPeriod = findDayPeriodToken(text, date);
   const time = findClockTimeToken(text, dayPeriod?.value);
-  return {
-    value: { date: date?.value, minuteOfDay: dayPeriod?.value, ...time?.value },
-    spans: [date, dayPeriod, time].flatMap((token) => token?.spans ?? []),
-  };
+  const spans = [date, dayPeriod, time].flatMap((token) => token?.spans ?? []);
+  const schedule: EntrySchedule = { date: date?.value, minuteOfDay: dayPeriod?.value, ...time?.value };
+  const minuteOfDay = schedule.minuteOfDay ?? defaultMinuteOfDay;
+  if (date && minuteOfDay !== undefined) {
+    schedule.date = adjustDate(date, minuteOfDay, spans, localNow);
+  }
+  return { value: schedule, spans };
 }

@@ -3,7 +3,7 @@ import type { TaskPriority } from '../tasks/taskSchemas';
 import { addDaysToDate } from '../time/localDates';
 import { toInstant, toLocalDateTime } from '../time/timeZones';
 import type { EntryContext } from './EntryContext';
-import { findScheduleToken, type EntrySchedule } from './findScheduleToken';
+import { findScheduleToken } from './findScheduleToken';
 import { findAssigneeToken, findPriorityToken, type Assignee } from './taskTokens';
 import { maskIgnoredPhrases, maskSpans, removeSpans, type Token } from './textSpans';
 
@@ -22,11 +22,17 @@ export interface ParsedTaskEntry {
 }
 
 /** A date without a time takes the default due time. A time without a date is its next occurrence. */
-function resolveDueAt(schedule: EntrySchedule, { now, timeZone }: EntryContext): string {
+function findDueAtToken(text: string, context: EntryContext): Token<string> | undefined {
+  const { now, timeZone } = context;
   const localNow = toLocalDateTime(now, timeZone);
-  const minuteOfDay = schedule.minuteOfDay ?? getInitialDueDateTime(null, localNow.date, timeZone).minuteOfDay;
-  const date = schedule.date ?? addDaysToDate(localNow.date, minuteOfDay > localNow.minuteOfDay ? 0 : 1);
-  return toInstant({ date, minuteOfDay }, timeZone);
+  const defaultMinuteOfDay = getInitialDueDateTime(null, localNow.date, timeZone).minuteOfDay;
+  const schedule = findScheduleToken(text, context, defaultMinuteOfDay);
+  if (!schedule) {
+    return undefined;
+  }
+  const minuteOfDay = schedule.value.minuteOfDay ?? defaultMinuteOfDay;
+  const date = schedule.value.date ?? addDaysToDate(localNow.date, minuteOfDay > localNow.minuteOfDay ? 0 : 1);
+  return { value: toInstant({ date, minuteOfDay }, timeZone), spans: schedule.spans };
 }
 
 /** Parses "Send draft fri @mira !high". If no title would remain, the whole of `text` is the title. */
@@ -35,16 +41,8 @@ export function parseTaskEntry(text: string, context: TaskEntryContext): ParsedT
   const assignee = findAssigneeToken(activeText, context.members, context.userId);
   const priority = findPriorityToken(maskSpans(activeText, assignee?.spans ?? []));
   const prefixedSpans = [assignee, priority].flatMap((token) => token?.spans ?? []);
-  const schedule = findScheduleToken(maskSpans(activeText, prefixedSpans), context);
+  const dueAt = findDueAtToken(maskSpans(activeText, prefixedSpans), context);
 
-  const title = removeSpans(text, [...prefixedSpans, ...(schedule?.spans ?? [])]);
-  if (title === '') {
-    return { title: text.trim() };
-  }
-  return {
-    title,
-    assignee,
-    priority,
-    dueAt: schedule && { ...schedule, value: resolveDueAt(schedule.value, context) },
-  };
+  const title = removeSpans(text, [...prefixedSpans, ...(dueAt?.spans ?? [])]);
+  return title === '' ? { title: text.trim() } : { title, dueAt, assignee, priority };
 }

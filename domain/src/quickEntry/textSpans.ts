@@ -9,9 +9,8 @@ export interface Token<Value> {
   spans: TextSpan[];
 }
 
-/** Masks keep the length of the text, so that every index stays valid. */
+/** Replaces each character that must not be parsed, so that every index stays valid. */
 export const TOKEN_MASK = '\uFFFC';
-const IGNORED_PHRASE_MASK = '_';
 
 export function getEndIndex(span: TextSpan): number {
   return span.index + span.text.length;
@@ -38,7 +37,7 @@ export function maskIgnoredPhrases(text: string, ignoredPhrases: readonly string
   return ignoredPhrases.reduce(
     (maskedText, phrase) =>
       maskedText.replaceAll(phrase, (_match, index: number) =>
-        hasWordBoundaries(text, { index, text: phrase }) ? IGNORED_PHRASE_MASK.repeat(phrase.length) : phrase,
+        hasWordBoundaries(text, { index, text: phrase }) ? TOKEN_MASK.repeat(phrase.length) : phrase,
       ),
     text,
   );

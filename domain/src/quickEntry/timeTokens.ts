@@ -1,6 +1,6 @@
 import type { ParsedResult } from 'chrono-node/en';
 import { parseISO } from 'date-fns/parseISO';
-import { MINUTE_MS, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../time/durations';
+import { DAYS_PER_WEEK, MINUTE_MS, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../time/durations';
 import { listChronoMatches, type ChronoMatch } from './chronoMatches';
 import { getEndIndex, type Token } from './textSpans';
 
@@ -13,6 +13,7 @@ export interface ClockTime {
 /** No time zone has a daylight saving transition within weeks of this local time. */
 const REFERENCE_LOCAL_TIME = '2023-07-01T12:00';
 
+const MAX_TIME_OFFSET_MINUTES = DAYS_PER_WEEK * MINUTES_PER_DAY;
 const NOON_MINUTE = 12 * MINUTES_PER_HOUR;
 /** Without am or pm, a time from 1:00 to this one is after noon. */
 const LAST_ASSUMED_PM_MINUTE = 7 * MINUTES_PER_HOUR;
@@ -77,7 +78,7 @@ export function findTimeOffsetToken(text: string): Token<number> | undefined {
   return listTimeMatches(text)
     .filter(({ phrase, isAtClauseEnd }) => isAtClauseEnd && TIME_OFFSET_PATTERN.test(phrase))
     .map(toMinuteCountToken)
-    .find(({ value }) => value > 0 && value <= 7 * MINUTES_PER_DAY);
+    .find(({ value }) => value > 0 && value <= MAX_TIME_OFFSET_MINUTES);
 }
 
 /** Finds a phrase such as "for 2 hours" or "45 min". The value is in minutes, and at most one day. */

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import type { LocalDate, QuickEventDuration } from '@weeklane/domain';
+import type { LocalDate } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useEventActions } from '../../hooks/events/useEventActions';
 import { useQuickEventForm, useQuickEventTitle } from '../../hooks/events/useQuickEventForm';
 import { Button } from '../controls/Button';
-import { Chip } from '../controls/Chip';
 import { ChipRow } from '../controls/ChipRow';
 import { Sheet } from '../overlays/Sheet';
 import { DateTimeChip } from '../pickers/DateTimeChip';
+import { DurationChips } from '../quickEntry/DurationChips';
+import { EventEntryChip } from '../quickEntry/EventEntryChip';
 import { EventTitleField, type EventTitleFieldProps } from './EventTitleField';
 import { TimeZoneNote } from './TimeZoneNote';
 
@@ -19,17 +20,19 @@ interface QuickEventSheetProps {
   onClose: () => void;
 }
 
-const DURATION_OPTIONS: { duration: QuickEventDuration; label: string }[] = [
-  { duration: 30, label: '30 min' },
-  { duration: 60, label: '1 h' },
-  { duration: 'allDay', label: 'All day' },
-];
-
 /** Subscribes to the draft itself, because props reach the children of a Sheet one commit late. */
-function DraftTitleField(props: Pick<EventTitleFieldProps, 'error' | 'onSubmitEditing'>): ReactElement {
+function DraftTitleField(props: Pick<EventTitleFieldProps, 'error' | 'lengthLimit' | 'onSubmitEditing'>): ReactElement {
   const [title, setTitle] = useQuickEventTitle();
   return (
-    <EventTitleField {...props} value={title} onChangeText={setTitle} submitBehavior="submit" isLabelHidden autoFocus />
+    <EventTitleField
+      {...props}
+      placeholder="e.g. Dentist tomorrow 3pm"
+      value={title}
+      onChangeText={setTitle}
+      submitBehavior="submit"
+      isLabelHidden
+      autoFocus
+    />
   );
 }
 
@@ -57,27 +60,16 @@ export function QuickEventSheet({ initialDate, onSubmit, onClose }: QuickEventSh
 
   return (
     <Sheet title="New event" action={<Button label="More" variant="link" onPress={openEditor} />} onClose={onClose}>
-      <DraftTitleField error={form.errors.title} onSubmitEditing={saveEvent} />
+      <DraftTitleField error={form.errors.title} lengthLimit={form.lengthLimit} onSubmitEditing={saveEvent} />
       <View>
+        <EventEntryChip spans={form.entry.spans} onDismiss={form.ignoreEntry} />
         <ChipRow>
-          <DateTimeChip label="Date" mode="date" value={form.start} onChange={form.setStart} />
+          <DateTimeChip label="Date" mode="date" value={form.start} onChange={form.setDate} />
           {form.duration !== 'allDay' && (
-            <DateTimeChip label="Start time" mode="time" value={form.start} onChange={form.setStart} />
+            <DateTimeChip label="Start time" mode="time" value={form.start} onChange={form.setTime} />
           )}
         </ChipRow>
-        <View role="radiogroup" aria-label="Duration">
-          <ChipRow>
-            {DURATION_OPTIONS.map(({ duration, label }) => (
-              <Chip
-                key={duration}
-                label={label}
-                role="radio"
-                isSelected={duration === form.duration}
-                onPress={() => form.setDuration(duration)}
-              />
-            ))}
-          </ChipRow>
-        </View>
+        <DurationChips value={form.duration} parsedDuration={form.entry.duration} onChange={form.setDuration} />
       </View>
       {form.duration !== 'allDay' && <TimeZoneNote />}
       <Button label="Save" onPress={saveEvent} />

@@ -14,27 +14,30 @@ import { useNow } from '../../context/TimeContext';
 import { useData } from '../data/useData';
 import { useDraft } from '../data/useDraft';
 import { useMutate } from '../data/useMutate';
+import { useTaskEntry, type TaskEntry } from '../quickEntry/useTaskEntry';
 
 interface TaskComposerForm {
-  title: string;
+  text: string;
+  entry: TaskEntry;
   isValid: boolean;
   /** True while the filter excludes the task that was added last. */
   isLastTaskHidden: boolean;
-  setTitle: (title: string) => void;
+  setText: (text: string) => void;
   addTask: () => void;
 }
 
-/** Under "Mine" or a single priority, a new task takes that value and so stays visible. */
+/** Under "Mine" or a single priority, a new task takes that value unless its text states another. */
 export function useTaskComposer(boardId: string, status: TaskStatus, filter: TaskFilter): TaskComposerForm {
   const { createId } = useServices();
   const { userId } = useSession();
   const now = useNow();
   const mutate = useMutate();
-  const [title, setTitle] = useDraft(`newTask:${boardId}:${status}`);
+  const [text, setText] = useDraft(`newTask:${boardId}:${status}`);
+  const entry = useTaskEntry(text, boardId);
   const [lastTaskId, setLastTaskId] = useState<string | null>(null);
   const lastTask = useData((data) => (lastTaskId === null ? undefined : data.tasks.get(lastTaskId)));
   const defaultAssigneeId = useData((data) => getDefaultAssigneeId(data, boardId));
-  const isValid = isValidRequiredText(title, MAX_TASK_TITLE_LENGTH);
+  const isValid = isValidRequiredText(entry.fields.title, MAX_TASK_TITLE_LENGTH);
 
   function addTask(): void {
     if (!isValid) {
@@ -43,13 +46,13 @@ export function useTaskComposer(boardId: string, status: TaskStatus, filter: Tas
     const taskId = createId();
     const assigneeId = filter.isMine ? userId : defaultAssigneeId;
     const priority = filter.priorities.length === 1 ? filter.priorities[0] : undefined;
-    if (mutate({ type: 'createTask', args: { boardId, taskId, title, status, assigneeId, priority } })) {
-      setTitle('');
+    if (mutate({ type: 'createTask', args: { boardId, taskId, status, assigneeId, priority, ...entry.fields } })) {
+      setText('');
       setLastTaskId(taskId);
       AccessibilityInfo.announceForAccessibility('Task added');
     }
   }
 
   const isLastTaskHidden = lastTask !== undefined && !matchesFilter(lastTask, filter, { userId, now });
-  return { title, isValid, isLastTaskHidden, setTitle, addTask };
+  return { text, entry, isValid, isLastTaskHidden, setText, addTask };
 }

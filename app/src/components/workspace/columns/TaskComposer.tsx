@@ -1,4 +1,4 @@
-import { MAX_TASK_TITLE_LENGTH, type TaskFilter, type TaskStatus } from '@weeklane/domain';
+import { getEntryLengthLimit, MAX_TASK_TITLE_LENGTH, type TaskFilter, type TaskStatus } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTaskComposer } from '../../../hooks/workspace/useTaskComposer';
@@ -6,6 +6,7 @@ import { spacing } from '../../../styles/tokens';
 import { IconButton } from '../../controls/IconButton';
 import { Banner } from '../../feedback/Banner';
 import { TextField } from '../../forms/TextField';
+import { TaskEntryChips } from '../../quickEntry/TaskEntryChips';
 
 interface TaskComposerProps {
   boardId: string;
@@ -28,13 +29,14 @@ export function TaskComposer({ boardId, status, filter, onClearFilter }: TaskCom
           actions={[{ label: 'Show', accessibilityLabel: 'Show the new task', onPress: onClearFilter }]}
         />
       )}
+      <TaskEntryChips entry={form.entry} />
       <TextField
         label="New task title"
         isLabelHidden
-        placeholder="What needs doing?"
-        value={form.title}
-        onChangeText={form.setTitle}
-        lengthLimit={MAX_TASK_TITLE_LENGTH}
+        placeholder="e.g. Send draft fri @me !high"
+        value={form.text}
+        onChangeText={form.setText}
+        lengthLimit={getEntryLengthLimit(form.text, form.entry.fields.title, MAX_TASK_TITLE_LENGTH)}
         autoFocus
         returnKeyType="next"
         submitBehavior="submit"
