@@ -7,7 +7,7 @@ import { test } from '../support/fixtures';
 
 test('event with a typed date', async ({ page }) => {
   await openApp(page, await signInSeededUser('mira'));
-  await getButton(page, 'Add event').click();
+  await getButton(page, 'New event').click();
 
   await getField(page, 'Title').fill('Dentist tomorrow 3pm');
   await captureScreen(page, 'entry-event');

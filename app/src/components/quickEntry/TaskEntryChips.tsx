@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 import { PRIORITY_BADGES } from '../../config/taskLabels';
 import { useAccountTime } from '../../context/TimeContext';
 import type { TaskEntry } from '../../hooks/quickEntry/useTaskEntry';
-import { ChipRow } from '../controls/ChipRow';
+import { spacing } from '../../styles/tokens';
 import { TokenChip } from './TokenChip';
 
-/** Renders nothing while the text is only a title. */
+/** Stays on one line, so that the field fits above the keyboard. Renders nothing while the text is only a title. */
 export function TaskEntryChips({ entry }: { entry: TaskEntry }): ReactElement | null {
   const { formatter } = useAccountTime();
   const { dueAt, assignee, priority } = entry.tokens;
@@ -14,7 +16,13 @@ export function TaskEntryChips({ entry }: { entry: TaskEntry }): ReactElement | 
   }
 
   return (
-    <ChipRow>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      style={styles.scrollView}
+      contentContainerStyle={styles.row}
+    >
       {dueAt && (
         <TokenChip
           fieldName="Due"
@@ -39,6 +47,11 @@ export function TaskEntryChips({ entry }: { entry: TaskEntry }): ReactElement | 
           onDismiss={() => entry.ignoreSpans(priority.spans)}
         />
       )}
-    </ChipRow>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0 },
+  row: { gap: spacing.xs },
+});
