@@ -27,7 +27,7 @@ const TARGETS: [Collection, string | null, MutationType[]][] = [
   ['users', null, ['updateUser']],
   ['notificationPrefs', null, ['updateNotificationPrefs']],
   ['events', 'eventId', ['createEvent', 'updateEvent', 'updateEventOccurrence', 'deleteEvent', 'restoreEvent']],
-  ['boards', 'boardId', ['createBoard', 'updateBoard', 'deleteBoard']],
+  ['boards', 'boardId', ['createBoard', 'duplicateBoard', 'updateBoard', 'deleteBoard']],
   ['tasks', 'taskId', ['createTask', 'updateTask', 'moveTask', 'deleteTask', 'restoreTask']],
   ['checklistItems', 'itemId', ['createChecklistItem', 'updateChecklistItem', 'deleteChecklistItem']],
   ['attachments', 'attachmentId', ['deleteAttachment']],

@@ -4,7 +4,7 @@ import { toInstant, toLocalDateTime, type LocalDateTime } from '../time/timeZone
 import type { EventTimes } from './eventTimes';
 
 /** A number of minutes, or the whole day. */
-export type QuickEventDuration = 30 | 60 | 'allDay';
+export type QuickEventDuration = number | 'allDay';
 
 const HALF_HOUR_MINUTES = 30;
 const LAST_HALF_HOUR_MINUTE = MINUTES_PER_DAY - HALF_HOUR_MINUTES;

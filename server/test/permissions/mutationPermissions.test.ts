@@ -39,6 +39,7 @@ const MUTATION_CASES: MutationCases = {
   restoreEvent: [CREATOR_ONLY, ({ deletedEventId }) => ({ eventId: deletedEventId })],
 
   createBoard: [ANY_USER, () => ({ boardId: randomUUID(), name: 'Client B', color: 'teal' })],
+  duplicateBoard: [MEMBERS_ONLY, ({ boardId }) => ({ boardId: randomUUID(), sourceBoardId: boardId, name: 'Copy' })],
   updateBoard: [OWNER_ONLY, ({ boardId }) => ({ boardId, name: 'Renamed' })],
   deleteBoard: [OWNER_ONLY, ({ boardId }) => ({ boardId })],
   leaveBoard: [{ ...MEMBERS_ONLY, owner: 409 }, ({ boardId }) => ({ boardId })],

@@ -12,6 +12,7 @@ const MUTATION_LABELS: Partial<Record<MutationType, string>> = {
   deleteEvent: 'Event deleted',
   restoreEvent: 'Event restored',
   createBoard: 'New board',
+  duplicateBoard: 'Board duplicated',
   updateBoard: 'Board edited',
   deleteBoard: 'Board deleted',
   leaveBoard: 'Board left',

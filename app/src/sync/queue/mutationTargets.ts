@@ -13,6 +13,7 @@ const ID_ARGUMENTS: [string, Collection][] = [
   ['commentId', 'comments'],
   ['taskId', 'tasks'],
   ['boardId', 'boards'],
+  ['sourceBoardId', 'boards'],
 ];
 
 /** Lists the row that the mutation targets, then its ancestors. */
@@ -42,13 +43,17 @@ export function getSubjectName(fields: Record<string, unknown>): string | null {
   return typeof subjectName === 'string' ? subjectName : null;
 }
 
+function isCreateMutation(mutation: MutationInput): boolean {
+  return mutation.type.startsWith('create') || mutation.type === 'duplicateBoard';
+}
+
 export function isRestoreMutation(mutation: MutationInput): boolean {
   return mutation.type.startsWith('restore');
 }
 
 /** True when `mutation` targets the row that `earlierMutation` creates or restores, or a descendant of it. */
 export function isDependentOn(mutation: MutationInput, earlierMutation: MutationInput): boolean {
-  const providesRow = earlierMutation.type.startsWith('create') || isRestoreMutation(earlierMutation);
+  const providesRow = isCreateMutation(earlierMutation) || isRestoreMutation(earlierMutation);
   const providedId = getTargetId(earlierMutation);
   return providesRow && listRowReferences(mutation).some((reference) => reference.id === providedId);
 }
