@@ -7,6 +7,10 @@ import { parseEvent, type IcsEvent } from './parseEvent';
 import { readCalendarTexts } from './readCalendarTexts';
 import { splitCalendar } from './splitCalendar';
 
+function countEventComponents(text: string): number {
+  return text.match(/BEGIN:VEVENT/gi)?.length ?? 0;
+}
+
 /** Finds the title of an event that could not be parsed. */
 function findRawSummary(lines: string[]): string {
   return lines.find((line) => /^SUMMARY[;:]/i.test(line))?.replace(/^[^:]*:|\\/g, '') ?? '';
@@ -27,10 +31,12 @@ export async function parseCalendarFile(
   accountTimeZone: string,
   warnings: ImportWarnings,
 ): Promise<IcsEvent[]> {
+  const texts = await readCalendarTexts(content);
+  assertEventCount(texts.reduce((eventCount, text) => eventCount + countEventComponents(text), 0));
+
   const events: IcsEvent[] = [];
-  for (const text of await readCalendarTexts(content)) {
+  for (const text of texts) {
     const sections = splitCalendar(text);
-    assertEventCount(events.length + sections.events.length);
     reportFileProblems(text, warnings);
     const resolveZone = createZoneResolver(sections.timeZones, accountTimeZone);
     const hasHtmlDescriptions = /^PRODID:-\/\/Google Inc/m.test(text);

@@ -1,4 +1,4 @@
-export interface CalendarSections {
+interface CalendarSections {
   /** The content lines of each VEVENT. */
   events: string[][];
   /** The content lines of each VTIMEZONE. */

@@ -23,6 +23,7 @@ const SAMPLE_TIME_OF_DAY_MS = 12 * HOUR_MS;
 /** A zone that is known only from its VTIMEZONE, such as Outlook's "Customized Time Zone". */
 export class DefinedZone implements IcsZone {
   readonly kind = 'known';
+  private readonly epochMsByWallClockMs = new Map<number, number>();
   private readonly matchesByYear = new Map<number, string | undefined>();
   private readonly candidates: string[];
 
@@ -34,11 +35,9 @@ export class DefinedZone implements IcsZone {
   }
 
   toEpochMs(wallClockMs: number): number {
-    const wallClock = ICAL.Time.fromJSDate(new Date(wallClockMs), true);
-    const { onsetMs, previousOffsetSeconds } = this.definition.firstObservance;
-    // ical.js returns an offset of 0 before the first onset.
-    const offsetSeconds = wallClockMs < onsetMs ? previousOffsetSeconds : this.definition.timeZone.utcOffset(wallClock);
-    return wallClockMs - offsetSeconds * SECOND_MS;
+    const epochMs = this.epochMsByWallClockMs.get(wallClockMs) ?? this.calculateEpochMs(wallClockMs);
+    this.epochMsByWallClockMs.set(wallClockMs, epochMs);
+    return epochMs;
   }
 
   matchIanaZone(wallClockMs: number): IanaZoneMatch {
@@ -49,6 +48,14 @@ export class DefinedZone implements IcsZone {
     }
     const exactMatch = this.matchesByYear.get(year);
     return { timeZone: exactMatch ?? this.findZoneForTimes([wallClockMs]) ?? 'UTC', isExact: exactMatch !== undefined };
+  }
+
+  private calculateEpochMs(wallClockMs: number): number {
+    const wallClock = ICAL.Time.fromJSDate(new Date(wallClockMs), true);
+    const { onsetMs, previousOffsetSeconds } = this.definition.firstObservance;
+    // ical.js returns an offset of 0 before the first onset.
+    const offsetSeconds = wallClockMs < onsetMs ? previousOffsetSeconds : this.definition.timeZone.utcOffset(wallClock);
+    return wallClockMs - offsetSeconds * SECOND_MS;
   }
 
   private findZoneForYears(years: number[]): string | undefined {
