@@ -1,4 +1,4 @@
-import { MAX_EVENT_NOTES_LENGTH } from '@weeklane/domain';
+import { MAX_EVENT_NOTES_LENGTH, type LinkedTask } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { EVENT_ERROR_MESSAGES } from '../../config/eventLabels';
@@ -8,6 +8,9 @@ import { TextField } from '../forms/TextField';
 import { Section } from '../layout/Section';
 import { ColorPicker } from '../pickers/ColorPicker';
 import { RecurrenceField } from '../recurrence/RecurrenceField';
+import { IconTile } from '../rows/IconTile';
+import { ListRow } from '../rows/ListRow';
+import { RowGroup } from '../rows/RowGroup';
 import { EventTimeFields } from './EventTimeFields';
 import { EventTitleField } from './EventTitleField';
 import { ReminderField } from './ReminderField';
@@ -15,20 +18,38 @@ import { ReminderField } from './ReminderField';
 interface EventFormFieldsProps {
   form: EventForm;
   canRecur?: boolean;
+  /** Set for a time block. Its task and board replace the title and color fields. */
+  linkedTask?: LinkedTask | null;
 }
 
-export function EventFormFields({ form, canRecur = true }: EventFormFieldsProps): ReactElement {
+function LinkedTaskCard({ task, board }: LinkedTask): ReactElement {
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<IconTile icon="calendar-clock" color={board.color} />}
+        label={task.title}
+        detail={board.name}
+      />
+    </RowGroup>
+  );
+}
+
+export function EventFormFields({ form, canRecur = true, linkedTask }: EventFormFieldsProps): ReactElement {
   const { values, errors, recurrenceForm, setValues } = form;
   return (
     <>
-      <EventTitleField
-        value={values.title}
-        error={errors.title}
-        onChangeText={(title) => setValues({ title: title.replaceAll('\n', ' ') })}
-        multiline
-        submitBehavior="blurAndSubmit"
-        style={styles.titleInput}
-      />
+      {linkedTask ? (
+        <LinkedTaskCard {...linkedTask} />
+      ) : (
+        <EventTitleField
+          value={values.title}
+          error={errors.title}
+          onChangeText={(title) => setValues({ title: title.replaceAll('\n', ' ') })}
+          multiline
+          submitBehavior="blurAndSubmit"
+          style={styles.titleInput}
+        />
+      )}
       <EventTimeFields times={values.times} endError={errors.end} onChange={(times) => setValues({ times })} />
       {canRecur && <RecurrenceField form={recurrenceForm} />}
       <ReminderField
@@ -36,9 +57,11 @@ export function EventFormFields({ form, canRecur = true }: EventFormFieldsProps)
         isAllDay={values.times.allDay}
         onChange={(reminderMin) => setValues({ reminderMin })}
       />
-      <Section label="Colour">
-        <ColorPicker value={values.color} onChange={(color) => setValues({ color })} />
-      </Section>
+      {!linkedTask && (
+        <Section label="Colour">
+          <ColorPicker value={values.color} onChange={(color) => setValues({ color })} />
+        </Section>
+      )}
       <TextField
         label="Notes"
         placeholder="Only you can see this event"

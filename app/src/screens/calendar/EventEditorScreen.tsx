@@ -1,3 +1,4 @@
+import { findLinkedTask } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/controls/IconButton';
 import { EventEditorLayout } from '../../components/events/EventEditorLayout';
@@ -5,6 +6,7 @@ import { EventFormFields } from '../../components/events/EventFormFields';
 import { Banner } from '../../components/feedback/Banner';
 import { MissingContentScreen } from '../../components/feedback/MissingContentScreen';
 import { SeriesScopeDialog } from '../../components/recurrence/SeriesScopeDialog';
+import { useData } from '../../hooks/data/useData';
 import { useEventEditor } from '../../hooks/events/useEventEditor';
 import { useLastKnownOccurrence, type EditedOccurrence } from '../../hooks/events/useLastKnownOccurrence';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -13,6 +15,7 @@ function EventEditor({ target, isDeleted }: { target: EditedOccurrence; isDelete
   const { form, isClosing, discardPrompt, scopePrompt, saveEvent, deleteEvent } = useEventEditor(target, isDeleted);
   const isDeletedRemotely = isDeleted && !isClosing;
   const isTimeBlock = target.event.taskId !== null;
+  const linkedTask = useData((data) => findLinkedTask(data, target.occurrence.taskId));
   const isSavedAsSingleEvent = isDeletedRemotely && !form.recurrenceForm.isEdited;
 
   if (isDeletedRemotely && !form.isTouched) {
@@ -20,7 +23,7 @@ function EventEditor({ target, isDeleted }: { target: EditedOccurrence; isDelete
   }
   return (
     <EventEditorLayout
-      title="Edit event"
+      title={linkedTask ? 'Edit time block' : 'Edit event'}
       headerAction={
         !isDeleted && <IconButton icon="trash-can-outline" label="Delete event" color="danger" onPress={deleteEvent} />
       }
@@ -36,7 +39,7 @@ function EventEditor({ target, isDeleted }: { target: EditedOccurrence; isDelete
           message="Your changes are still here. Save them as a new event to keep them."
         />
       )}
-      <EventFormFields form={form} canRecur={!isTimeBlock && !isSavedAsSingleEvent} />
+      <EventFormFields form={form} linkedTask={linkedTask} canRecur={!isTimeBlock && !isSavedAsSingleEvent} />
       {scopePrompt && <SeriesScopeDialog {...scopePrompt} />}
     </EventEditorLayout>
   );
