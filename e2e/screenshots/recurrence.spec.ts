@@ -36,7 +36,7 @@ test('recurring event', async ({ page }) => {
   await getField(page, 'Number of months').fill('0');
   await captureScreen(page, 'recurrence-monthly-error');
 
-  await getButton(page, 'Done').click();
+  await getButton(page, 'OK').click();
   await getButton(page, 'Save').click();
   await captureScreen(page, 'recurrence-update-scope');
 

@@ -37,7 +37,7 @@ test('the picker saves an interval, weekdays and an end date as one rule', async
   await pressControl('radio', 'On a date');
   await pressButton(/^Last day/);
   await pickDateOrTime('2027-02-28');
-  await pressButton('Done');
+  await pressButton('OK');
   await pressButton('Save');
 
   await expectSyncedEvent(user, { recurrence: { rule: 'FREQ=WEEKLY;INTERVAL=2;BYDAY=TU,TH;UNTIL=20270228T225959Z' } });

@@ -72,7 +72,7 @@ export function getNextTaskSchedule(
 
 /** True only for the first completion of a recurring task. */
 export function shouldCreateNextTask(task: Task, move: TaskMove): task is RecurringTask {
-  return move.status === 'done' && task.status !== 'done' && task.recurrence !== null && task.nextTaskId === null;
+  return move.status === 'done' && task.status !== 'done' && task.recurrence !== null && task.successorId === null;
 }
 
 export function getNextTaskPlacement(task: Task): TaskMove {

@@ -58,8 +58,8 @@ export function moveTask(context: RuleContext, move: MutationArgs['moveTask']): 
   const { position, renumberedSiblings } = assignTaskPosition(context.data, move);
   const completionFields = task.status === move.status ? {} : getCompletionFields(context, move.status);
   const createsNextTask = shouldCreateNextTask(task, move);
-  const nextTaskId = createsNextTask ? getNextTaskPlacement(task).taskId : task.nextTaskId;
-  const movedTask = { ...row, ...completionFields, position, nextTaskId };
+  const successorId = createsNextTask ? getNextTaskPlacement(task).taskId : task.successorId;
+  const movedTask = { ...row, ...completionFields, position, successorId };
   return {
     writes: [
       ...buildTaskUpdateWrites(context, task, movedTask),

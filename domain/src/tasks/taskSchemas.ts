@@ -49,7 +49,7 @@ export const taskSchema = z.object({
   estimateMinutes: z.number().nullable(),
   recurrence: taskRecurrenceSchema.nullable(),
   /** The task that the first completion created. It stays set when that task is deleted or this one is reopened. */
-  nextTaskId: z.string().nullable(),
+  successorId: z.string().nullable(),
   completedAt: z.string().nullable(),
   completedBy: z.string().nullable(),
   createdBy: z.string(),

@@ -42,7 +42,7 @@ export function buildNewTask(
     dueAt: null,
     estimateMinutes: null,
     recurrence: null,
-    nextTaskId: null,
+    successorId: null,
     createdBy: context.actorId,
     updatedAt: context.writeTime,
     ...getCompletionFields(context, fields.status),

@@ -35,9 +35,9 @@ test('the next task has the checklist unchecked', async () => {
   await moveTask(owner, task, 'done');
 
   const data = await owner.downloadData();
-  const nextTaskId = data.tasks.get(task.taskId)?.nextTaskId;
-  assert(nextTaskId);
-  expect(data.checklistItems.listBy('taskId', nextTaskId)).toMatchObject([{ text: 'Proofread', done: false }]);
+  const successorId = data.tasks.get(task.taskId)?.successorId;
+  assert(successorId);
+  expect(data.checklistItems.listBy('taskId', successorId)).toMatchObject([{ text: 'Proofread', done: false }]);
 });
 
 test('two members who complete a task concurrently create one next task', async () => {

@@ -1,7 +1,8 @@
 import { getAnchorDate } from '@weeklane/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { RecurrenceForm } from '../../hooks/events/useEventForm';
+import { spacing } from '../../styles/tokens';
 import { Button } from '../controls/Button';
 import { Chip } from '../controls/Chip';
 import { ChipRow } from '../controls/ChipRow';
@@ -50,16 +51,16 @@ export function RecurrenceSheet({ form, summary, onClose }: RecurrenceSheetProps
   const { options, anchor, setOptions } = form;
   const startDate = getAnchorDate(anchor);
   return (
-    <Sheet title="Repeat" action={<Button label="Done" variant="link" onPress={onClose} />} onClose={onClose}>
+    <Sheet title="Repeat" action={<Button label="OK" variant="link" onPress={onClose} />} onClose={onClose}>
       <Text color="onSurfaceVariant" aria-live="polite">
         {summary ?? 'This event happens once'}
       </Text>
       <PresetChips form={form} />
       {options && (
-        <>
+        <View style={styles.fields}>
           <RecurrencePatternFields options={options} startDate={startDate} onChange={setOptions} />
           <RecurrenceEndFields options={options} startDate={startDate} onChange={setOptions} />
-        </>
+        </View>
       )}
       {getSelectedPreset(form) === 'custom' && (
         <Text variant="detail" color="onSurfaceVariant">
@@ -69,3 +70,7 @@ export function RecurrenceSheet({ form, summary, onClose }: RecurrenceSheetProps
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg },
+});

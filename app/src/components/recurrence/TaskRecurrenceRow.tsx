@@ -21,10 +21,10 @@ const FREQUENCY_OPTIONS = [null, ...RECURRENCE_FREQUENCIES].map((value) => ({
   label: getFrequencyLabel(value),
 }));
 
-function useNextTaskText({ recurrence, nextTaskId, dueAt, status }: Task): string | undefined {
+function useNextTaskText({ recurrence, successorId, dueAt, status }: Task): string | undefined {
   const { timeZone, formatter } = useAccountTime();
   const now = useNow();
-  if (recurrence !== null && nextTaskId !== null) {
+  if (recurrence !== null && successorId !== null) {
     return 'The next one was added';
   }
   if (recurrence === null || status === 'done') {
@@ -40,7 +40,7 @@ export function TaskRecurrenceRow({ task, isReadOnly }: { task: Task; isReadOnly
   const nextTaskText = useNextTaskText(task);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const savedFrequency = task.recurrence?.frequency ?? null;
-  const isEditable = !isReadOnly && task.nextTaskId === null;
+  const isEditable = !isReadOnly && task.successorId === null;
 
   function saveFrequency(frequency: RecurrenceFrequency | null): void {
     const recurrence = frequency && { frequency, timeZone };

@@ -11,7 +11,7 @@ export const TASKS_SCRIPT = `
     "dueAt" timestamptz,
     "estimateMinutes" integer check ("estimateMinutes" between 1 and 60000),
     recurrence jsonb,
-    "nextTaskId" uuid,
+    "successorId" uuid,
     "completedAt" timestamptz check (("completedAt" is not null) = (status = 'done')),
     "completedBy" uuid check (("completedBy" is not null) = (status = 'done')),
     "createdBy" uuid not null,
