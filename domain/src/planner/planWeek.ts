@@ -2,7 +2,7 @@ import { compareStrings } from '../common/text';
 import type { CalendarEvent } from '../events/eventSchemas';
 import { TASK_PRIORITIES, type Task } from '../tasks/taskSchemas';
 import { toInstantRange, toLocalDate, type InstantRange } from '../time/timeZones';
-import { allocateIntervals } from './freeTime/allocateIntervals';
+import { allocateIntervals, removeAllocations } from './freeTime/allocateIntervals';
 import {
   getPlanningRange,
   listDayAvailabilities,
@@ -10,13 +10,7 @@ import {
   type PlanningCalendar,
 } from './freeTime/availability';
 import { limitToDeadline } from './freeTime/freeSlots';
-import {
-  roundUpToGrid,
-  serializeInterval,
-  subtractIntervals,
-  sumIntervalMinutes,
-  type Interval,
-} from './freeTime/intervals';
+import { roundUpToGrid, serializeInterval, sumIntervalMinutes, type Interval } from './freeTime/intervals';
 import { countRemainingMinutes, isBlockAfterDeadline, listTaskBlocks } from './taskBlocks';
 
 export interface TaskPlan {
@@ -86,7 +80,7 @@ function planTasks(
     const allocations = allocateIntervals(limitToDeadline(freeIntervals, task.dueAt), roundUpToGrid(remainingMinutes));
     const missingMinutes = Math.max(0, remainingMinutes - sumIntervalMinutes(allocations));
     taskPlans.push({ task, remainingMinutes, missingMinutes, slots: allocations.map(serializeInterval) });
-    freeIntervals = subtractIntervals(freeIntervals, allocations);
+    freeIntervals = removeAllocations(freeIntervals, allocations);
   }
   return taskPlans;
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { buildBoard, buildDataset, buildTask, MEMBER_ID, NOW, OWNER_ID } from '../../test/builders';
-import { listEstimatedTasksDue, listPlannableTasks } from './plannerQueries';
+import { createDueTaskSelector, listPlannableTasks } from './plannerQueries';
 
 test('listPlannableTasks returns only the open tasks of the user', () => {
   const data = buildDataset({
@@ -21,7 +21,7 @@ test('listPlannableTasks skips archived boards', () => {
   expect(listPlannableTasks(data, OWNER_ID)).toEqual([]);
 });
 
-test('listEstimatedTasksDue requires an estimate and a deadline in the range', () => {
+test('the due task selector requires an estimate and a deadline in the range', () => {
   const fields = { assigneeId: OWNER_ID, estimateMinutes: 60, dueAt: '2027-01-13T16:00:00.000Z' };
   const data = buildDataset({
     tasks: [
@@ -31,8 +31,9 @@ test('listEstimatedTasksDue requires an estimate and a deadline in the range', (
       buildTask({ ...fields, title: 'Later', dueAt: '2027-01-20T16:00:00.000Z' }),
     ],
   });
+  const selectDueTasks = createDueTaskSelector(OWNER_ID, { start: NOW, end: '2027-01-19T00:00:00.000Z' });
 
-  const tasks = listEstimatedTasksDue(data, OWNER_ID, { start: NOW, end: '2027-01-19T00:00:00.000Z' });
+  const tasks = selectDueTasks(data);
 
   expect(tasks.map(({ title }) => title)).toEqual(['Due']);
 });

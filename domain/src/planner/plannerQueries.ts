@@ -7,10 +7,6 @@ const filterOpenTasks = memoizeByReference((tasks: readonly Task[]) =>
   tasks.filter((task) => task.status !== 'done' && task.assigneeId !== null),
 );
 
-const filterEstimatedTasks = memoizeByReference((tasks: readonly Task[]) =>
-  filterOpenTasks(tasks).filter((task) => task.estimateMinutes !== null),
-);
-
 function listTasksByActiveBoard(data: Dataset): (readonly Task[])[] {
   return data.boards
     .listAll()
@@ -25,11 +21,15 @@ export function listPlannableTasks(data: Dataset, userId: string): Task[] {
   );
 }
 
-/** Lists the plannable tasks that have an estimate and a deadline in the range. Rescans only the changed boards. */
-export function listEstimatedTasksDue(data: Dataset, userId: string, { start, end }: InstantRange): Task[] {
-  return listTasksByActiveBoard(data).flatMap((tasks) =>
-    filterEstimatedTasks(tasks).filter(
-      ({ assigneeId, dueAt }) => assigneeId === userId && dueAt !== null && dueAt >= start && dueAt <= end,
-    ),
+/**
+ * Creates a selector of the plannable tasks that have an estimate and a deadline from `start` to `end`, inclusive.
+ * Each call of the selector rescans only the boards whose tasks have changed.
+ */
+export function createDueTaskSelector(userId: string, { start, end }: InstantRange): (data: Dataset) => Task[] {
+  const filterDueTasks = memoizeByReference((tasks: readonly Task[]) =>
+    filterOpenTasks(tasks)
+      .filter((task) => task.assigneeId === userId && task.estimateMinutes !== null)
+      .filter(({ dueAt }) => dueAt !== null && dueAt >= start && dueAt <= end),
   );
+  return (data) => listTasksByActiveBoard(data).flatMap(filterDueTasks);
 }

@@ -1,4 +1,5 @@
-import { getPlanningWindow, listEstimatedTasksDue, type Task } from '@weeklane/domain';
+import { createDueTaskSelector, getPlanningWindow, type Task } from '@weeklane/domain';
+import { useMemo } from 'react';
 import { useSession } from '../../context/SessionContext';
 import { useAccountTime, useNow } from '../../context/TimeContext';
 import { useData } from '../data/useData';
@@ -7,6 +8,10 @@ import { useData } from '../data/useData';
 export function useRiskCandidates(): Task[] {
   const { userId } = useSession();
   const { timeZone } = useAccountTime();
-  const planningWindow = getPlanningWindow(useNow(), timeZone);
-  return useData((data) => listEstimatedTasksDue(data, userId, planningWindow));
+  const now = useNow();
+  const selectDueTasks = useMemo(
+    () => createDueTaskSelector(userId, getPlanningWindow(now, timeZone)),
+    [userId, now, timeZone],
+  );
+  return useData(selectDueTasks);
 }

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../time/durations';
-import { countIntervalMinutes, type Interval } from './intervals';
+import { countIntervalMinutes, subtractIntervals, type Interval } from './intervals';
 
 function getLongerInterval(left: Interval, right: Interval): Interval {
   return countIntervalMinutes(right) > countIntervalMinutes(left) ? right : left;
@@ -23,4 +23,14 @@ export function allocateIntervals(freeIntervals: readonly Interval[], minuteCoun
     candidates = candidates.filter((candidate) => candidate !== interval);
   }
   return allocations.sort((left, right) => left.startMs - right.startMs);
+}
+
+/** `allocations` must come from allocateIntervals, so that each starts where one of `freeIntervals` does. */
+export function removeAllocations(freeIntervals: readonly Interval[], allocations: readonly Interval[]): Interval[] {
+  const remainders = [...freeIntervals];
+  for (const allocation of allocations) {
+    const index = remainders.findIndex((interval) => interval.startMs === allocation.startMs);
+    remainders.splice(index, 1, ...subtractIntervals(remainders.slice(index, index + 1), [allocation]));
+  }
+  return remainders;
 }

@@ -2,9 +2,9 @@ import { MINUTE_MS, MINUTES_PER_HOUR } from '../../time/durations';
 import type { InstantRange } from '../../time/timeZones';
 import {
   countIntervalMinutes,
+  floorToGridMs,
   roundUpToGrid,
   serializeInterval,
-  shrinkToGrid,
   truncateIntervals,
   type Interval,
 } from './intervals';
@@ -12,9 +12,9 @@ import {
 const MAX_SLOT_COUNT = 5;
 const DEFAULT_BLOCK_MINUTES = MINUTES_PER_HOUR;
 
-/** Returns the grid-aligned parts of `freeIntervals` that end by `dueAt`. */
+/** Returns the parts of `freeIntervals` that end by `dueAt`, rounded down to the grid. */
 export function limitToDeadline(freeIntervals: readonly Interval[], dueAt: string | null): readonly Interval[] {
-  return dueAt === null ? freeIntervals : shrinkToGrid(truncateIntervals(freeIntervals, Date.parse(dueAt)));
+  return dueAt === null ? freeIntervals : truncateIntervals(freeIntervals, floorToGridMs(Date.parse(dueAt)));
 }
 
 /** Returns `remainingMinutes`, or the default when it is 0, reduced to the longest of `freeIntervals` if there is one. */

@@ -32,6 +32,10 @@ export function roundUpToGrid(minuteCount: number): number {
   return Math.ceil(minuteCount / GRID_MINUTES) * GRID_MINUTES;
 }
 
+export function floorToGridMs(epochMs: number): number {
+  return Math.floor(epochMs / GRID_MS) * GRID_MS;
+}
+
 function isNonEmpty({ startMs, endMs }: Interval): boolean {
   return startMs < endMs;
 }
@@ -41,14 +45,16 @@ export function shrinkToGrid(intervals: readonly Interval[]): Interval[] {
   return intervals
     .map(({ startMs, endMs }) => ({
       startMs: Math.ceil(startMs / GRID_MS) * GRID_MS,
-      endMs: Math.floor(endMs / GRID_MS) * GRID_MS,
+      endMs: floorToGridMs(endMs),
     }))
     .filter(isNonEmpty);
 }
 
 /** Returns the parts of `intervals` that lie before `limitMs`. */
 export function truncateIntervals(intervals: readonly Interval[], limitMs: number): Interval[] {
-  return intervals.map(({ startMs, endMs }) => ({ startMs, endMs: Math.min(endMs, limitMs) })).filter(isNonEmpty);
+  return intervals
+    .filter((interval) => interval.startMs < limitMs)
+    .map((interval) => (interval.endMs <= limitMs ? interval : { ...interval, endMs: limitMs }));
 }
 
 /** Keeps the order of `intervals`. `removedIntervals` may overlap each other and be in any order. */
