@@ -49,6 +49,11 @@ test('nothing to plan', async ({ page }) => {
   await captureScreen(page, 'planner-working-hours');
 });
 
+test('no estimates', async ({ page }) => {
+  await openPlanner(page, await signInSeededUser('ada'));
+  await captureScreen(page, 'planner-no-estimates');
+});
+
 test('no free time', async ({ page }) => {
   const { owner, boardId } = await createPlannerTeam(getTestApiUrl());
   const longTask = { title: LONG_TITLE, assigneeId: owner.id, estimateMinutes: 135 };
@@ -74,6 +79,7 @@ test('estimate and time blocks of a task', async ({ page }) => {
 
   await page.getByRole('radio', { name: '3 h' }).click();
   await getButton(page, /^Block Today/).click();
+  await page.clock.fastForward('00:30');
   await captureScreen(page, 'planner-task');
 
   await getButton(page, /^Block time/).click();

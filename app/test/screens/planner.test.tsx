@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildSystemEvent } from '@weeklane/dev/app/deviceCalendars/buildSystemEvent';
 import type { FakeServices } from '@weeklane/dev/app/fakes/createFakeServices';
 import { createPlannerTeam, createWednesdayEvent, PLANNER_NOW } from '@weeklane/dev/testing/createPlannerTeam';
 import type { TestTeam } from '@weeklane/dev/testing/createTeam';
@@ -23,6 +24,13 @@ async function openPlanner(services = createDevice(team.owner)): Promise<FakeSer
   await pressButton('Plan my week');
   await screen.findByRole('heading', { name: / free$/ });
   return services;
+}
+
+async function selectDeviceCalendar(name: string): Promise<void> {
+  await openTab('Profile');
+  await pressButton(/^Settings, /);
+  await pressButton(/^Phone calendars/);
+  await pressControl('switch', name);
 }
 
 async function expectStoredEvents(expectedEvents: Partial<CalendarEvent>[]): Promise<void> {
@@ -51,13 +59,15 @@ test('another member never downloads a block', async () => {
 });
 
 test('Undo removes every added block', async () => {
-  await createWednesdayEvent(team);
+  await team.owner.applyMutations({ type: 'updateTask', args: { ...team.task, estimateMinutes: 600 } });
   await openPlanner();
-  await pressButton('Add 1 block to my calendar');
+  await pressButton('Add 2 blocks to my calendar');
 
   await pressButton('Undo');
 
-  expect(screen.getByRole('checkbox', { name: 'Send draft, Today 14:00 – 17:00' })).toBeChecked();
+  expect(
+    screen.getByRole('checkbox', { name: 'Send draft, Today 14:00 – 16:00, Tomorrow 9:00 – 17:00' }),
+  ).toBeChecked();
 });
 
 test('an unchecked suggestion is not added', async () => {
@@ -111,6 +121,22 @@ test('the block of a completed task takes no time', async () => {
   expect(screen.getByText('Everything fits')).toBeOnTheScreen();
 });
 
+test('a device calendar event takes time', async () => {
+  const services = createDevice(team.owner);
+  services.deviceCalendars.permission = 'granted';
+  services.deviceCalendars.calendars = [{ id: 'work', name: 'Work', accountName: 'iCloud', hexColor: null }];
+  services.deviceCalendars.events = [
+    buildSystemEvent({ calendarId: 'work', start: '2027-08-11T07:00:00.000Z', end: '2027-08-11T08:00:00.000Z' }),
+  ];
+  await renderApp(services);
+  await selectDeviceCalendar('Work');
+
+  await screen.unmount();
+  await openPlanner(services);
+
+  expect(screen.getByRole('checkbox', { name: 'Send draft, Tomorrow 10:00 – 14:00' })).toBeChecked();
+});
+
 test('the banner on Home opens the shortfall of a task at risk', async () => {
   await createWednesdayEvent(team);
   await renderApp(createDevice(team.owner));
@@ -118,6 +144,16 @@ test('the banner on Home opens the shortfall of a task at risk', async () => {
   await pressButton('Review 1 task at risk');
 
   expect(await screen.findByText('It needs 4 h and you have 3 h free before Wednesday 17:00.')).toBeOnTheScreen();
+});
+
+test('Home has no banner once no task has an estimate', async () => {
+  await createWednesdayEvent(team);
+  await renderApp(createDevice(team.owner));
+  await screen.findByText('1 task at risk');
+
+  await act(() => team.member.applyMutations({ type: 'updateTask', args: { ...team.task, estimateMinutes: null } }));
+
+  await waitFor(() => expect(screen.queryByText('1 task at risk')).not.toBeOnTheScreen());
 });
 
 test('moving the deadline removes the risk', async () => {

@@ -19,12 +19,11 @@ const RISK_ACTIONS: RiskAction[] = [
   { label: 'Move deadline', sheetName: 'dueDate' },
   { label: 'Reassign', sheetName: 'assignee' },
 ];
-const OVERDUE_ACTIONS: RiskAction[] = [...RISK_ACTIONS, { label: 'Block time', sheetName: 'blockTime' }];
 
 export function RiskCard({ risk, onOpenSheet }: RiskCardProps): ReactElement {
   const isOverdue = isTaskOverdue(risk.task, useNow());
   const { title, message } = describeRisk(risk, isOverdue, useAccountTime());
-  const actions = (isOverdue ? OVERDUE_ACTIONS : RISK_ACTIONS).map(({ label, sheetName }) => ({
+  const actions = RISK_ACTIONS.map(({ label, sheetName }) => ({
     label,
     accessibilityLabel: `${label}, ${risk.task.title}`,
     onPress: () => onOpenSheet(sheetName),

@@ -3,14 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useAccountTime } from '../../context/TimeContext';
 import { useWorkingHoursForm } from '../../hooks/planner/useWorkingHoursForm';
-import { Chip } from '../controls/Chip';
-import { ChipRow } from '../controls/ChipRow';
 import { FieldError } from '../forms/FieldError';
 import { Sheet } from '../overlays/Sheet';
 import { Text } from '../primitives/Text';
 import { ListRow } from '../rows/ListRow';
 import { RowGroup } from '../rows/RowGroup';
-import { WEEKDAYS } from './workingHoursText';
+import { WeekdayToggles } from './WeekdayToggles';
 
 export function WorkingHoursSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { DateTimePicker } = useServices();
@@ -23,19 +21,7 @@ export function WorkingHoursSheet({ onClose }: { onClose: () => void }): ReactEl
     <>
       <Sheet title="Working hours" onClose={onClose}>
         <Text color="onSurfaceVariant">Weeklane suggests time for your tasks only within these hours.</Text>
-        <ChipRow>
-          {WEEKDAYS.map(({ isoWeekday, name, shortName }) => (
-            <Chip
-              key={isoWeekday}
-              role="checkbox"
-              label={shortName}
-              accessibilityLabel={name}
-              isSelected={workingHours.weekdays.includes(isoWeekday)}
-              icon={workingHours.weekdays.includes(isoWeekday) ? 'check' : 'plus'}
-              onPress={() => toggleWeekday(isoWeekday)}
-            />
-          ))}
-        </ChipRow>
+        <WeekdayToggles selectedWeekdays={workingHours.weekdays} onToggle={toggleWeekday} />
         <RowGroup>
           <ListRow
             label="Start"

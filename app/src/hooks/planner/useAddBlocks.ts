@@ -1,5 +1,6 @@
-import { buildBlockFields, type InstantRange, type MutationInput, type Task } from '@weeklane/domain';
+import { buildBlockFields, deriveId, type InstantRange, type MutationInput, type Task } from '@weeklane/domain';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import { useShowToast } from '../../context/ToastContext';
@@ -19,11 +20,13 @@ export function useAddBlocks(): (requests: BlockRequest[]) => void {
   const boards = useData((data) => data.boards.listAll());
   const mutate = useMutate();
   const showToast = useShowToast();
+  // Event ids derive from `batchId`, so a second tap on a sheet that is closing creates no duplicate.
+  const [batchId, setBatchId] = useState(createId);
 
   /** Returns the inverse mutations. An unassigned task is assigned to the user, or its block would be inactive. */
   function addBlock({ task, slot }: BlockRequest): MutationInput[] {
     const board = boards.find(({ id }) => id === task.boardId);
-    const eventId = createId();
+    const eventId = deriveId(batchId, slot.start);
     if (!board || !mutate({ type: 'createEvent', args: { eventId, ...buildBlockFields(task, board, slot) } })) {
       return [];
     }
@@ -37,6 +40,7 @@ export function useAddBlocks(): (requests: BlockRequest[]) => void {
 
   return (requests) => {
     const inverseMutations = requests.flatMap(addBlock);
+    setBatchId(createId());
     const blockCount = inverseMutations.filter(({ type }) => type === 'deleteEvent').length;
     if (blockCount > 0) {
       void notificationAsync(NotificationFeedbackType.Success);

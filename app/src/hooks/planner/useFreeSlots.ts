@@ -19,6 +19,8 @@ interface FreeSlotState {
   slots: InstantRange[] | null;
   /** The instant by which every slot ends. Null when the task has no deadline or is overdue. */
   deadline: string | null;
+  /** False when no duration would give a slot. */
+  hasFreeTime: boolean;
   durationMinutes: number;
   durationOptions: number[];
   selectDuration: (durationMinutes: number) => void;
@@ -38,6 +40,7 @@ export function useFreeSlots(task: Task): FreeSlotState {
   return {
     slots: isLoaded ? listFreeSlots(freeIntervals, durationMinutes) : null,
     deadline,
+    hasFreeTime: freeIntervals.length > 0,
     durationMinutes,
     durationOptions: [...durationOptions].sort((left, right) => left - right),
     selectDuration: setSelectedMinutes,

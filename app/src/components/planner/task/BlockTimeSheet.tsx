@@ -40,7 +40,7 @@ function SlotRow({ slot, onPress }: { slot: InstantRange; onPress: () => void })
 export function BlockTimeSheet({ task, onClose }: TaskSheetProps): ReactElement {
   const accountTime = useAccountTime();
   const windowEnd = getPlanningWindow(useNow(), accountTime.timeZone).end;
-  const { slots, deadline, durationMinutes, durationOptions, selectDuration } = useFreeSlots(task);
+  const { slots, deadline, hasFreeTime, durationMinutes, durationOptions, selectDuration } = useFreeSlots(task);
   const addBlocks = useAddBlocks();
   const isLimitedByDeadline = deadline !== null && deadline <= windowEnd;
   const periodText = isLimitedByDeadline ? `before ${formatDeadline(deadline, accountTime)}` : 'in the next seven days';
@@ -55,26 +55,32 @@ export function BlockTimeSheet({ task, onClose }: TaskSheetProps): ReactElement 
       <Text color="onSurfaceVariant">
         Only you see your blocks.{task.assigneeId === null && ' Adding one assigns this task to you.'}
       </Text>
-      <View role="radiogroup" aria-label="Length">
-        <ChipRow>
-          {durationOptions.map((minuteCount) => (
-            <Chip
-              key={minuteCount}
-              role="radio"
-              label={formatDuration(minuteCount)}
-              isSelected={minuteCount === durationMinutes}
-              onPress={() => selectDuration(minuteCount)}
-            />
-          ))}
-        </ChipRow>
-      </View>
+      {hasFreeTime && (
+        <View role="radiogroup" aria-label="Length">
+          <ChipRow>
+            {durationOptions.map((minuteCount) => (
+              <Chip
+                key={minuteCount}
+                role="radio"
+                label={formatDuration(minuteCount)}
+                isSelected={minuteCount === durationMinutes}
+                onPress={() => selectDuration(minuteCount)}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      )}
       {slots === null && <Skeleton />}
       {slots?.length === 0 && (
         <Banner
           tone="warning"
           icon="calendar-remove-outline"
-          title={`No ${formatDuration(durationMinutes)} slot ${periodText}`}
-          message={`Try a shorter block, or ${isLimitedByDeadline ? 'move the deadline' : 'change your working hours'}.`}
+          title={
+            hasFreeTime ? `No ${formatDuration(durationMinutes)} slot ${periodText}` : `No free time ${periodText}`
+          }
+          message={
+            hasFreeTime ? 'Try a shorter block.' : 'Move an event or the deadline, or change your working hours.'
+          }
         />
       )}
       {slots !== null && slots.length > 0 && (

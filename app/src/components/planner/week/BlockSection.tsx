@@ -1,5 +1,6 @@
 import type { TaskBlock } from '@weeklane/domain';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAccountTime } from '../../../context/TimeContext';
 import { useDeleteBlock } from '../../../hooks/planner/useDeleteBlock';
 import { Button } from '../../controls/Button';
@@ -27,7 +28,7 @@ export function BlockSection({ label, actionLabel, toastMessage, taskBlocks }: B
         label={actionLabel}
         accessibilityLabel={`${actionLabel}, ${task.title}, ${slotText}`}
         onPress={() => deleteBlock(block.id)}
-        style={{ flexShrink: 1 }}
+        style={styles.button}
       />
     );
     return <TaskSummary key={block.id} task={task} detail={slotText} trailing={deleteButton} />;
@@ -35,3 +36,7 @@ export function BlockSection({ label, actionLabel, toastMessage, taskBlocks }: B
 
   return <PagedSection label={label} items={taskBlocks} renderRow={renderRow} />;
 }
+
+const styles = StyleSheet.create({
+  button: { flexShrink: 1 },
+});

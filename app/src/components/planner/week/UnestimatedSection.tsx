@@ -7,11 +7,12 @@ import { useTaskActions } from '../../../hooks/tasks/useTaskActions';
 import { formatDuration } from '../../../services/formatting/formatDuration';
 import { spacing } from '../../../styles/tokens';
 import { Chip } from '../../controls/Chip';
+import { formatDeadline } from '../plannerText';
 import { PagedSection } from './PagedSection';
 import { TaskLink } from './TaskLink';
 
 function UnestimatedRow({ task }: { task: Task }): ReactElement {
-  const { formatter } = useAccountTime();
+  const accountTime = useAccountTime();
   const { updateTask } = useTaskActions(task);
   const showToast = useShowToast();
 
@@ -25,10 +26,7 @@ function UnestimatedRow({ task }: { task: Task }): ReactElement {
 
   return (
     <View>
-      <TaskLink
-        task={task}
-        detail={task.dueAt ? `Due ${formatter.formatRelativeDateTime(task.dueAt)}` : 'No deadline'}
-      />
+      <TaskLink task={task} detail={task.dueAt ? `Due ${formatDeadline(task.dueAt, accountTime)}` : 'No deadline'} />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
