@@ -8,7 +8,7 @@ import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { WEEKDAYS } from './workingHoursText';
 
-const TILE_MARGIN = 2;
+const CIRCLE_SIZE = 38;
 
 interface WeekdayTogglesProps {
   selectedWeekdays: number[];
@@ -19,7 +19,7 @@ export function WeekdayToggles({ selectedWeekdays, onToggle }: WeekdayTogglesPro
   const styles = useThemedStyles(createStyles);
   return (
     <View style={styles.row}>
-      {WEEKDAYS.map(({ isoWeekday, name, shortName }) => {
+      {WEEKDAYS.map(({ isoWeekday, name }) => {
         const isSelected = selectedWeekdays.includes(isoWeekday);
         return (
           <Touchable
@@ -30,14 +30,14 @@ export function WeekdayToggles({ selectedWeekdays, onToggle }: WeekdayTogglesPro
             onPress={() => onToggle(isoWeekday)}
             style={styles.touchTarget}
           >
-            <View style={styles.tile}>
+            <View style={styles.circle}>
               {isSelected && <GradientFill style={StyleSheet.absoluteFill} />}
               <Text
-                variant={isSelected ? 'detailStrong' : 'detail'}
+                variant="detailStrong"
                 color={isSelected ? 'onGradient' : 'onSurfaceVariant'}
                 maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               >
-                {shortName}
+                {name.slice(0, 2)}
               </Text>
             </View>
           </Touchable>
@@ -49,14 +49,16 @@ export function WeekdayToggles({ selectedWeekdays, onToggle }: WeekdayTogglesPro
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
-    row: { flexDirection: 'row', marginHorizontal: -TILE_MARGIN, marginVertical: spacing.xs },
-    touchTarget: { flex: 1, paddingHorizontal: TILE_MARGIN },
-    tile: {
-      minHeight: MIN_TOUCH_TARGET,
+    // The negative margin keeps seven touch targets at MIN_TOUCH_TARGET on a 360-point screen.
+    row: { flexDirection: 'row', marginHorizontal: -spacing.xs, paddingVertical: spacing.sm },
+    touchTarget: { flex: 1, minHeight: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+    circle: {
+      width: CIRCLE_SIZE,
+      height: CIRCLE_SIZE,
       alignItems: 'center',
       justifyContent: 'center',
       overflow: 'hidden',
-      borderRadius: radius.medium,
+      borderRadius: radius.full,
       backgroundColor: colors.surfaceVariant,
     },
   });
