@@ -28,8 +28,12 @@ const GUIDES: HelpGuide[] = [
     ],
   },
   {
-    appName: 'Thunderbird',
-    steps: ['Right-click a calendar in the list.', 'Choose Export Calendar and save it as iCalendar.', CHOOSE_ICS_STEP],
+    appName: 'Other',
+    steps: [
+      'Look for Export in your calendar app. In Thunderbird, right-click the calendar.',
+      'Save it in the iCalendar format.',
+      CHOOSE_ICS_STEP,
+    ],
   },
 ];
 

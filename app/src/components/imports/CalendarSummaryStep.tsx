@@ -14,19 +14,22 @@ interface CalendarSummaryStepProps {
 
 export function CalendarSummaryStep({ result, onImportAnother }: CalendarSummaryStepProps): ReactElement {
   const navigation = useNavigation();
+  const hasEvents = result.importedCount > 0;
   return (
     <ScrollContent
       footer={
         <>
-          <Button
-            label="Open calendar"
-            onPress={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
-          />
-          <Button label="Import another file" variant="link" onPress={onImportAnother} />
+          {hasEvents && (
+            <Button
+              label="Open calendar"
+              onPress={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
+            />
+          )}
+          <Button label="Import another file" variant={hasEvents ? 'link' : 'primary'} onPress={onImportAnother} />
         </>
       }
     >
-      {result.importedCount > 0 ? (
+      {hasEvents ? (
         <ScreenIntro
           icon="check-bold"
           title={`${formatCount(result.importedCount, 'event')} imported`}
@@ -40,7 +43,7 @@ export function CalendarSummaryStep({ result, onImportAnother }: CalendarSummary
           message="The file has no events that could come in. Check that you exported the right calendar."
         />
       )}
-      {(result.importedCount > 0 || result.warnings.length > 0) && <ImportWarnings warnings={result.warnings} />}
+      {(hasEvents || result.warnings.length > 0) && <ImportWarnings warnings={result.warnings} />}
     </ScrollContent>
   );
 }

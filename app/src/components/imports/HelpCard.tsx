@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../context/ThemeContext';
 import type { Theme } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
-import { Chip } from '../controls/Chip';
+import { SegmentedControl } from '../controls/SegmentedControl';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 
@@ -15,7 +15,8 @@ export interface HelpGuide {
 /** Numbered steps to follow in another app. With several guides, the user picks the app. */
 export function HelpCard({ title, guides }: { title: string; guides: HelpGuide[] }): ReactElement {
   const styles = useThemedStyles(createStyles);
-  const [selectedGuide, setSelectedGuide] = useState(guides[0]);
+  const [selectedAppName, setSelectedAppName] = useState(guides[0]?.appName ?? '');
+  const selectedGuide = guides.find((guide) => guide.appName === selectedAppName);
 
   return (
     <View style={styles.card}>
@@ -26,17 +27,12 @@ export function HelpCard({ title, guides }: { title: string; guides: HelpGuide[]
         </Text>
       </View>
       {guides.length > 1 && (
-        <View role="radiogroup" style={styles.chips}>
-          {guides.map((guide) => (
-            <Chip
-              key={guide.appName}
-              role="radio"
-              label={guide.appName}
-              isSelected={guide === selectedGuide}
-              onPress={() => setSelectedGuide(guide)}
-            />
-          ))}
-        </View>
+        <SegmentedControl
+          label="App"
+          options={guides.map(({ appName }) => ({ value: appName, label: appName }))}
+          value={selectedAppName}
+          onChange={setSelectedAppName}
+        />
       )}
       {selectedGuide?.steps.map((step, index) => (
         <View key={step} accessible style={styles.step}>
@@ -56,7 +52,6 @@ function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     card: { gap: spacing.md, padding: spacing.lg, borderRadius: radius.large, backgroundColor: colors.infoContainer },
     heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginVertical: -spacing.xs },
     step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
     stepNumber: { minWidth: 22, padding: 3, borderRadius: radius.full, backgroundColor: colors.surface },
     text: { flex: 1 },
