@@ -23,8 +23,8 @@ function emitForegroundEvent() {
   return act(() => addAppStateListener.mock.calls.forEach(([, listener]) => listener('active')));
 }
 
-async function createDeviceWithCalendars() {
-  const device = createDevice(await TestUser.signUp(API_URL));
+function createDeviceWithCalendars(user: TestUser) {
+  const device = createDevice(user);
   device.deviceCalendars.calendars = SAMPLE_CALENDARS;
   device.deviceCalendars.events = listSampleEvents('2027-01-12', 'Europe/Berlin');
   return device;
@@ -38,14 +38,11 @@ async function openPicker(device: FakeServices) {
 }
 
 async function renderHomeWithWorkCalendar() {
-  const device = await createDeviceWithCalendars();
-  await openPicker(device);
-  await pressButton('Choose calendars');
-  await pressControl('switch', 'Work');
-  await pressButton('Back');
-  await screen.findByRole('button', { name: 'Phone calendars, 1 shown' });
-  await pressButton('Back');
-  await openTab('Home');
+  const user = await TestUser.signUp(API_URL);
+  const device = createDeviceWithCalendars(user);
+  device.deviceCalendars.permission = 'granted';
+  device.storage.values.set(`user:${user.id}:preference:selectedDeviceCalendarIds`, '["work"]');
+  await renderApp(device);
   await screen.findByRole('button', { name: DEVICE_EVENT_LABEL });
   return device;
 }
@@ -88,8 +85,13 @@ describe('device calendars', () => {
     expect(await screen.findByRole('button', { name: 'Interview, 13:00 – 14:00, Work' })).toBeVisible();
   });
 
-  test('the selection survives a restart', async () => {
-    const device = await renderHomeWithWorkCalendar();
+  test('a calendar that was selected in the picker shows on Home after a restart', async () => {
+    const device = createDeviceWithCalendars(await TestUser.signUp(API_URL));
+    await openPicker(device);
+    await pressButton('Choose calendars');
+    await pressControl('switch', 'Work');
+    await pressButton('Back');
+    await screen.findByRole('button', { name: 'Phone calendars, 1 shown' });
 
     await screen.unmount();
     await renderApp(device);
@@ -114,7 +116,7 @@ describe('device calendars', () => {
   });
 
   test('the picker lists calendars once a denied permission is granted in system settings', async () => {
-    const device = await createDeviceWithCalendars();
+    const device = createDeviceWithCalendars(await TestUser.signUp(API_URL));
     device.deviceCalendars.promptResult = 'denied';
     await openPicker(device);
     await pressButton('Choose calendars');
@@ -127,7 +129,7 @@ describe('device calendars', () => {
   });
 
   test('Try again repeats a failed read', async () => {
-    const device = await createDeviceWithCalendars();
+    const device = createDeviceWithCalendars(await TestUser.signUp(API_URL));
     device.deviceCalendars.permission = 'granted';
     device.deviceCalendars.isFailing = true;
     await openPicker(device);
