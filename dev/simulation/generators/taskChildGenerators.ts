@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { attachmentArgsSchemas, checklistArgsSchemas, commentArgsSchemas, MutationArgs } from '@weeklane/domain';
+import {
+  toMentionToken,
+  type attachmentArgsSchemas,
+  type checklistArgsSchemas,
+  type commentArgsSchemas,
+  type MutationArgs,
+} from '@weeklane/domain';
 import type { GeneratorContext, MutationGenerators } from './MutationGenerators';
 import { pickTask } from './taskGenerators';
 
@@ -11,6 +17,12 @@ function pickItem({ data, pickOne }: GeneratorContext): MutationArgs['deleteChec
 function pickComment({ data, pickOne }: GeneratorContext): MutationArgs['deleteComment'] | undefined {
   const comment = pickOne(data.comments.listAll());
   return comment && { boardId: comment.boardId, taskId: comment.taskId, commentId: comment.id };
+}
+
+/** The mentioned user can be on another board, or a former member. */
+function buildCommentText({ data, pickOne, text }: GeneratorContext): string {
+  const member = pickOne(data.members.listAll());
+  return member ? `${toMentionToken(member.userId)} ${text}` : text;
 }
 
 export const taskChildGenerators: MutationGenerators<
@@ -35,11 +47,11 @@ export const taskChildGenerators: MutationGenerators<
   },
   createComment: (context) => {
     const task = pickTask(context);
-    return task && { ...task, commentId: randomUUID(), text: context.text };
+    return task && { ...task, commentId: randomUUID(), text: buildCommentText(context) };
   },
   updateComment: (context) => {
     const comment = pickComment(context);
-    return comment && { ...comment, text: context.text };
+    return comment && { ...comment, text: buildCommentText(context) };
   },
   deleteComment: pickComment,
 };

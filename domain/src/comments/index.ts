@@ -1,2 +1,5 @@
 export * from './commentSchemas';
 export * from './mentions';
+export * from './mentionSuggestions';
+export * from './taskHistory';
+export * from './toExcerpt';

@@ -1,8 +1,10 @@
 import type { Board, Member } from '../boards/boardSchemas';
 import { findMember } from '../boards/members';
+import { getCommentDisplayText } from '../comments/mentions';
 import { compareStrings } from '../common/text';
 import type { Dataset } from '../sync/Dataset';
 import type { Task } from '../tasks/taskSchemas';
+import { findNotifiedComment } from './commentNotifications';
 import { hasOpenDeadline } from './dueSoon';
 import type { InboxNotification } from './notificationSchemas';
 
@@ -11,6 +13,8 @@ export interface InboxEntry {
   task: Task;
   board: Board;
   actor: Member | undefined;
+  /** Set for the kinds `comment` and `mention`. */
+  comment?: { id: string; displayText: string };
 }
 
 function findInboxEntry(data: Dataset, notification: InboxNotification): InboxEntry | undefined {
@@ -22,10 +26,15 @@ function findInboxEntry(data: Dataset, notification: InboxNotification): InboxEn
   if (notification.kind === 'dueSoon' && !hasOpenDeadline(task, notification.userId, notification.value)) {
     return undefined;
   }
-  return { notification, task, board, actor: findMember(data, board.id, notification.actorId) };
+  const entry = { notification, task, board, actor: findMember(data, board.id, notification.actorId) };
+  if (notification.kind !== 'comment' && notification.kind !== 'mention') {
+    return entry;
+  }
+  const comment = findNotifiedComment(data, notification);
+  return comment && { ...entry, comment: { id: comment.id, displayText: getCommentDisplayText(data, comment) } };
 }
 
-/** Newest first. Omits deleted tasks, archived or left boards, and deadlines that were moved or completed. */
+/** Newest first. Omits deleted tasks and comments, archived or left boards, and deadlines that were moved or completed. */
 export function listInboxEntries(data: Dataset): InboxEntry[] {
   return data.notifications
     .listAll()

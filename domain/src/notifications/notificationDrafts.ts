@@ -3,6 +3,7 @@ import { deriveId } from '../common/deriveId';
 import type { Dataset } from '../sync/Dataset';
 import type { RowWrite, RuleContext } from '../sync/rules';
 import type { Task } from '../tasks/taskSchemas';
+import { findNotifiedComment, listEditedCommentDrafts, listNewCommentDrafts } from './commentNotifications';
 import { getDueSoonId, getDueSoonTime, hasOpenDeadline } from './dueSoon';
 import type { NotificationDraft } from './notificationSchemas';
 
@@ -59,6 +60,12 @@ function listDueSoonDrafts({ data, actorId, writeTime, now }: DraftContext, task
 /** Lists the notifications that `writes` cause. Preferences are checked at delivery, by `isDraftDeliverable`. */
 export function listNotificationDrafts(context: DraftContext, writes: readonly RowWrite[]): NotificationDraft[] {
   return writes.flatMap((write) => {
+    if (write.collection === 'comments' && write.operation === 'insert') {
+      return listNewCommentDrafts(context.data, write.row);
+    }
+    if (write.collection === 'comments' && write.operation === 'update') {
+      return listEditedCommentDrafts(context.data, write.row);
+    }
     if (write.collection !== 'tasks' || write.operation === 'delete') {
       return [];
     }
@@ -78,12 +85,12 @@ export function getDeliveryTime({ kind, value }: NotificationDraft): string | un
   return kind === 'dueSoon' && value !== null ? getDueSoonTime(value) : undefined;
 }
 
-/** `data` must hold the draft's board and task, and the recipient's membership and preferences. */
+/** `data` must hold the draft's board, task and comment, and the recipient's membership and preferences. */
 export function isDraftDeliverable(data: Dataset, draft: NotificationDraft, now: string): boolean {
   const { userId, kind, boardId, taskId, value } = draft;
   const task = data.tasks.get(taskId);
   const isBoardActive = data.boards.get(boardId)?.archived === false;
-  const isEnabled = data.notificationPrefs.get(userId)?.[kind];
+  const isEnabled = data.notificationPrefs.get(userId)?.[kind === 'mention' ? 'comment' : kind];
   if (!task || !isBoardActive || !isEnabled || !findCurrentMember(data, boardId, userId)) {
     return false;
   }
@@ -94,5 +101,8 @@ export function isDraftDeliverable(data: Dataset, draft: NotificationDraft, now:
       return value !== null && value > now && hasOpenDeadline(task, userId, value);
     case 'statusChange':
       return true;
+    case 'comment':
+    case 'mention':
+      return findNotifiedComment(data, draft) !== undefined;
   }
 }

@@ -8,11 +8,11 @@ const MAX_PUSH_TOKEN_LENGTH = 4096;
 export const notificationSchema = z.object({
   id: z.string(),
   userId: z.string(),
-  kind: z.enum(['assigned', 'dueSoon', 'statusChange']),
+  kind: z.enum(['assigned', 'dueSoon', 'statusChange', 'comment', 'mention']),
   boardId: z.string(),
   taskId: z.string(),
   actorId: z.string().nullable(),
-  /** The new status for `statusChange`, and the task's `dueAt` for `dueSoon`. */
+  /** The new status for `statusChange`, the task's `dueAt` for `dueSoon`, and the comment's id for `comment` and `mention`. */
   value: z.string().nullable(),
   createdAt: z.string(),
   readAt: z.string().nullable(),

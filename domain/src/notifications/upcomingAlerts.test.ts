@@ -12,6 +12,7 @@ const PREFS = {
   dueSoon: true,
   statusChange: true,
   eventReminder: true,
+  comment: true,
   unreadEmail: true,
   updatedAt: NOW,
 };

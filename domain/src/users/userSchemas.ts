@@ -32,8 +32,10 @@ const notificationTogglesSchema = z.object({
   assigned: z.boolean(),
   dueSoon: z.boolean(),
   statusChange: z.boolean(),
+  /** Covers the notification kinds `comment` and `mention`. */
+  comment: z.boolean(),
   eventReminder: z.boolean(),
-  /** Whether the server e-mails an assignment that stays unread. */
+  /** Whether the server e-mails an assignment or a mention that stays unread. */
   unreadEmail: z.boolean(),
 });
 export type NotificationToggles = z.output<typeof notificationTogglesSchema>;

@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { cancelAccountDeletion, requestAccountDeletion } from '@weeklane/app/src/services/api/accountApi';
+import { addComment } from '@weeklane/dev/testing/addComment';
 import { createTeam } from '@weeklane/dev/testing/createTeam';
 import { findTablesContaining } from '@weeklane/dev/testing/findTablesContaining';
 import { waitForEmailCode } from '@weeklane/dev/testing/mailbox';
@@ -8,7 +9,7 @@ import { TestUser } from '@weeklane/dev/testing/TestUser';
 import { uploadAttachment } from '@weeklane/dev/testing/uploadAttachment';
 import { openDevice, startServerForFile } from '@weeklane/dev/testing/vitestFixtures';
 import { waitUntil } from '@weeklane/dev/testing/waitUntil';
-import { DAY_MS, findMember } from '@weeklane/domain';
+import { DAY_MS, encodeMentions, findMember } from '@weeklane/domain';
 import { expect, test, vi } from 'vitest';
 import { sendEmailCodeJob } from '../auth/emailCodes';
 import { enqueueJob } from '../jobs/Job';
@@ -43,7 +44,9 @@ async function createUserWithHistory(displayName: string): Promise<TestUser> {
   const currentBoardId = await owner.createBoard();
   await owner.addMember(currentBoardId, user);
   await owner.createTask(currentBoardId, { assigneeId: user.id });
-  await user.createTask(currentBoardId, { assigneeId: owner.id });
+  const task = await user.createTask(currentBoardId, { assigneeId: owner.id });
+  await addComment(user, task, 'Ready for review');
+  await addComment(owner, task, encodeMentions(`Thanks, @${displayName}`, [{ userId: user.id, displayName }]));
 
   const formerBoardId = await owner.createBoard();
   await owner.addMember(formerBoardId, user);

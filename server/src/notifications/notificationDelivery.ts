@@ -21,7 +21,7 @@ const MAX_INBOX_ROWS = 200;
 
 async function loadDraftRows(
   transaction: SyncTransaction,
-  { userId, boardId, taskId }: NotificationDraft,
+  { userId, boardId, taskId, value }: NotificationDraft,
 ): Promise<void> {
   await transaction.loadRows({
     users: sql`id = ${userId}`,
@@ -29,6 +29,7 @@ async function loadDraftRows(
     boards: sql`id = ${boardId}`,
     members: sql`"boardId" = ${boardId} and "userId" = ${userId}`,
     tasks: sql`id = ${taskId}`,
+    comments: sql`"taskId" = ${taskId} and id::text = ${value}`,
   });
 }
 
@@ -68,7 +69,7 @@ async function storeNotification(transaction: SyncTransaction, draft: Notificati
   const row = { ...draft, createdAt: transaction.now, readAt: null };
   const overflowWrites = await buildOverflowWrites(database, draft.userId);
   await writeRows(transaction, [{ operation: 'insert', collection: 'notifications', row }, ...overflowWrites]);
-  if (row.kind === 'assigned') {
+  if (row.kind === 'assigned' || row.kind === 'mention') {
     await enqueueUnreadEmail(database, row);
   }
   return true;

@@ -80,6 +80,7 @@ export async function createAccount(
     assigned: true,
     dueSoon: true,
     statusChange: true,
+    comment: true,
     eventReminder: true,
     unreadEmail: true,
     updatedAt: transaction.now,

@@ -18,6 +18,10 @@ function getKindSymbol({ kind, value }: InboxNotification): { icon: IconName; co
       return { icon: 'account', color: 'accent' };
     case 'dueSoon':
       return { icon: 'clock-outline', color: 'warning' };
+    case 'comment':
+      return { icon: 'comment', color: 'info' };
+    case 'mention':
+      return { icon: 'at', color: 'accent' };
     case 'statusChange': {
       const status = taskStatusSchema.parse(value);
       return { icon: status === 'done' ? 'check-bold' : 'arrow-right-thick', color: STATUS_COLORS[status] };

@@ -25,6 +25,12 @@ function listToggleRows(isEmailVerified: boolean): ToggleRow[] {
     { name: 'dueSoon', icon: 'clock-outline', label: 'Due soon', detail: 'A day before your task is due' },
     { name: 'statusChange', icon: 'swap-horizontal', label: 'Status changes', detail: 'When one of your tasks moves' },
     {
+      name: 'comment',
+      icon: 'comment-outline',
+      label: 'Comments and mentions',
+      detail: 'On your tasks, or with your name',
+    },
+    {
       name: 'eventReminder',
       icon: 'calendar-clock-outline',
       label: 'Event reminders',
@@ -33,7 +39,7 @@ function listToggleRows(isEmailVerified: boolean): ToggleRow[] {
     {
       name: 'unreadEmail',
       icon: 'email-outline',
-      label: 'Missed assignments',
+      label: 'Missed assignments and mentions',
       detail: isEmailVerified ? 'By e-mail, if unread for 10 minutes' : 'By e-mail, once you verify your address',
     },
   ];

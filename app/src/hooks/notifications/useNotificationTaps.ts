@@ -19,7 +19,11 @@ export function useNotificationTaps(): void {
       navigation.navigate('EventEditor', { eventId: target.eventId, originalStart: target.originalStart });
     } else {
       mutate({ type: 'markNotificationsRead', args: { notificationIds: [id] } });
-      navigation.navigate('TaskDetail', { boardId: target.boardId, taskId: target.taskId });
+      navigation.navigate('TaskDetail', {
+        boardId: target.boardId,
+        taskId: target.taskId,
+        commentId: target.commentId,
+      });
     }
   });
 

@@ -30,7 +30,7 @@ export function InboxScreen({ navigation }: StackScreenProps<'Inbox'>): ReactEle
 
   function openEntry(entry: InboxEntry): void {
     markRead(entry);
-    navigation.navigate('TaskDetail', { boardId: entry.board.id, taskId: entry.task.id });
+    navigation.navigate('TaskDetail', { boardId: entry.board.id, taskId: entry.task.id, commentId: entry.comment?.id });
   }
 
   return (
@@ -60,7 +60,7 @@ export function InboxScreen({ navigation }: StackScreenProps<'Inbox'>): ReactEle
               <EmptyState
                 icon="bell-check-outline"
                 title="You’re all caught up"
-                message="New assignments, near deadlines and moves of your tasks will appear here."
+                message="New assignments, comments, mentions, near deadlines and moves of your tasks will appear here."
               >
                 <Button
                   label="Go to Boards"

@@ -12,7 +12,7 @@ export const localNotificationSchema = z.object({
   /** What a tap opens. */
   target: z.discriminatedUnion('kind', [
     z.object({ kind: z.literal('event'), eventId: z.string(), originalStart: z.string().optional() }),
-    z.object({ kind: z.literal('task'), boardId: z.string(), taskId: z.string() }),
+    z.object({ kind: z.literal('task'), boardId: z.string(), taskId: z.string(), commentId: z.string().optional() }),
   ]),
 });
 export type LocalNotification = z.output<typeof localNotificationSchema>;

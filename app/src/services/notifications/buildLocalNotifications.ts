@@ -12,10 +12,15 @@ function createTextContext(options: FormatOptions, triggerAt: string): TextConte
 }
 
 function buildTaskContent(
-  { task, board }: Pick<InboxEntry, 'task' | 'board'>,
+  { task, board, comment }: Pick<InboxEntry, 'task' | 'board' | 'comment'>,
   description: string,
 ): Pick<LocalNotification, 'title' | 'body' | 'target'> {
-  const target = { kind: 'task', boardId: board.id, taskId: task.id } as const;
+  const target = {
+    kind: 'task',
+    boardId: board.id,
+    taskId: task.id,
+    ...(comment && { commentId: comment.id }),
+  } as const;
   return { title: task.title, body: `${description} · ${board.name}`, target };
 }
 

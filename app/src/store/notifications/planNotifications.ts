@@ -83,5 +83,6 @@ export function isNotificationObsolete(data: Dataset, { id, target }: LocalNotif
   if (target.kind === 'event') {
     return !data.events.get(target.eventId);
   }
-  return !data.tasks.get(target.taskId) || Boolean(data.notifications.get(id)?.readAt);
+  const isCommentDeleted = target.commentId !== undefined && !data.comments.get(target.commentId);
+  return !data.tasks.get(target.taskId) || isCommentDeleted || Boolean(data.notifications.get(id)?.readAt);
 }

@@ -26,6 +26,7 @@ export const ACCOUNTS_SCRIPT = `
     assigned boolean not null,
     "dueSoon" boolean not null,
     "statusChange" boolean not null,
+    comment boolean not null,
     "eventReminder" boolean not null,
     "unreadEmail" boolean not null,
     "updatedAt" timestamptz not null,

@@ -3,7 +3,7 @@ export const NOTIFICATIONS_SCRIPT = `
   create table notifications (
     id uuid primary key,
     "userId" uuid not null references users on delete cascade,
-    kind text not null check (kind in ('assigned', 'dueSoon', 'statusChange')),
+    kind text not null check (kind in ('assigned', 'dueSoon', 'statusChange', 'comment', 'mention')),
     "boardId" uuid not null,
     "taskId" uuid not null,
     "actorId" uuid,
