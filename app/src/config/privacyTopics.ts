@@ -21,7 +21,7 @@ export const PRIVACY_TOPICS: PrivacyTopic[] = [
         icon: 'view-column-outline',
         title: 'Your work',
         description:
-          'Events, boards, tasks, checklists, files and notifications, who changed a task and when, and the addresses you invite. Our server can read these: they aren’t end-to-end encrypted.',
+          'Events, boards, tasks, checklists, comments, files and notifications, who changed a task and when, and the addresses you invite. Our server can read these: they aren’t end-to-end encrypted.',
       },
       {
         icon: 'key-outline',
@@ -35,6 +35,11 @@ export const PRIVACY_TOPICS: PrivacyTopic[] = [
         description:
           'A copy of your data and the files you open, so that the app works offline. Signing out removes it.',
       },
+      {
+        icon: 'calendar-lock-outline',
+        title: 'Your phone’s calendars',
+        description: 'If you choose to show them, they’re read on this phone and never sent to us or anyone else.',
+      },
     ],
   },
   {
@@ -43,13 +48,20 @@ export const PRIVACY_TOPICS: PrivacyTopic[] = [
       {
         icon: 'account-multiple-outline',
         title: 'People on your boards',
-        description: 'They see your name, your photo and everything on that board. They don’t see your calendar.',
+        description:
+          'They see your name, your photo and everything on that board, your comments included. They don’t see your calendar.',
       },
       {
         icon: 'link-variant',
         title: 'Other people',
         description:
           'An invite you e-mail shows your name and the board’s. Anyone who is given the link to your photo can open it.',
+      },
+      {
+        icon: 'calendar-export-outline',
+        title: 'Your calendar feed',
+        description:
+          'It’s off until you turn it on. Anyone who has its secret address can then read your deadlines, with each task’s title, description and board, without signing in.',
       },
     ],
   },
@@ -64,7 +76,7 @@ export const PRIVACY_TOPICS: PrivacyTopic[] = [
       {
         icon: 'account-remove-outline',
         title: 'A deleted account',
-        description: `It’s erased ${ERASURE_DELAY_DAYS} days after you ask, with the boards you own. What you added to other boards stays there, under “Deleted user”.`,
+        description: `It’s erased ${ERASURE_DELAY_DAYS} days after you ask, with the boards you own. What you added to other boards, such as comments, stays there under “Deleted user”, which also replaces your name in @mentions.`,
       },
     ],
   },

@@ -1,37 +1,62 @@
-import { listActivities, type Task } from '@weeklane/domain';
+import { listTaskHistory } from '@weeklane/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useData } from '../../hooks/data/useData';
-import { formatCount } from '../../services/formatting/formatCount';
+import { CommentRow } from '../comments/CommentRow';
 import { Button } from '../controls/Button';
 import { Section } from '../layout/Section';
+import type { TaskSectionProps } from '../taskDetail/TaskSectionProps';
 import { ActivityRow } from './ActivityRow';
+import { ScrollAnchor } from './ScrollAnchor';
 
-const COLLAPSED_ACTIVITY_COUNT = 6;
+interface ActivitySectionProps extends TaskSectionProps {
+  /** This comment is never collapsed, and `onTargetLayout` is called once it has been laid out. */
+  targetCommentId: string | undefined;
+  onTargetLayout: (anchor: View) => void;
+}
 
-export function ActivitySection({ task }: { task: Task }): ReactElement | null {
-  const activities = useData((data) => listActivities(data, task.id));
-  const [isExpanded, setIsExpanded] = useState(false);
-  if (activities.length === 0) {
+const INITIAL_ENTRY_COUNT = 10;
+const PAGE_ENTRY_COUNT = 50;
+
+/** The task's activities and comments, oldest first. */
+export function ActivitySection(props: ActivitySectionProps): ReactElement | null {
+  const { task, isReadOnly, targetCommentId, onTargetLayout } = props;
+  const entries = useData((data) => listTaskHistory(data, task.id));
+  const members = useData((data) => data.members.listBy('boardId', task.boardId));
+  const targetIndex = entries.findIndex((entry) => entry.row.id === targetCommentId);
+  const olderEntryCount = Math.max(entries.length - INITIAL_ENTRY_COUNT, 0);
+  const maxHiddenCount = targetIndex === -1 ? olderEntryCount : Math.min(olderEntryCount, targetIndex);
+  // Held in state, so that a new entry does not collapse one that the user is reading.
+  const [requestedHiddenCount, setRequestedHiddenCount] = useState(maxHiddenCount);
+  if (entries.length === 0) {
     return null;
   }
 
-  const visibleActivities = isExpanded ? activities : activities.slice(-COLLAPSED_ACTIVITY_COUNT);
-  const hiddenCount = activities.length - visibleActivities.length;
+  const hiddenCount = Math.min(requestedHiddenCount, maxHiddenCount);
   return (
     <Section label="Activity">
       {hiddenCount > 0 && (
         <Button
-          label={`Show ${formatCount(hiddenCount, 'earlier change')}`}
+          label={`Show earlier activity (${hiddenCount})`}
           variant="link"
           style={styles.expandButton}
-          onPress={() => setIsExpanded(true)}
+          onPress={() => setRequestedHiddenCount(Math.max(hiddenCount - PAGE_ENTRY_COUNT, 0))}
         />
       )}
       <View>
-        {visibleActivities.map((activity, index) => (
-          <ActivityRow key={activity.id} activity={activity} isLast={index === visibleActivities.length - 1} />
-        ))}
+        {entries.slice(hiddenCount).map((entry) => {
+          const rowProps = { members, isLast: entry === entries.at(-1) };
+          return (
+            <View key={entry.row.id}>
+              {entry.row.id === targetCommentId && <ScrollAnchor onLayout={onTargetLayout} />}
+              {entry.collection === 'comments' ? (
+                <CommentRow {...rowProps} comment={entry.row} isReadOnly={isReadOnly} />
+              ) : (
+                <ActivityRow {...rowProps} activity={entry.row} />
+              )}
+            </View>
+          );
+        })}
       </View>
     </Section>
   );

@@ -9,12 +9,14 @@ export interface CardDetails {
   /** "2/5". */
   checklistText: string | null;
   isChecklistComplete: boolean;
+  commentCount: number;
 }
 
 export function useCardDetails({ id, boardId, assigneeId, dueAt }: Task): CardDetails {
   const { formatter, timeZone } = useAccountTime();
-  const { assignee, doneCount, itemCount } = useData((data) => ({
+  const { assignee, commentCount, doneCount, itemCount } = useData((data) => ({
     assignee: findMember(data, boardId, assigneeId),
+    commentCount: data.comments.listBy('taskId', id).length,
     ...getChecklistProgress(data, id),
   }));
 
@@ -23,5 +25,6 @@ export function useCardDetails({ id, boardId, assigneeId, dueAt }: Task): CardDe
     dueText: dueAt && formatter.formatRelativeDate(toLocalDateTime(dueAt, timeZone).date),
     checklistText: itemCount > 0 ? `${doneCount}/${itemCount}` : null,
     isChecklistComplete: doneCount === itemCount,
+    commentCount,
   };
 }

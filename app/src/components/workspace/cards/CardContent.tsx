@@ -30,7 +30,7 @@ function CardBadge({ icon, text, color }: { icon: IconName; text: string; color:
 }
 
 export function CardContent({ task, details, isOverdue }: CardContentProps): ReactElement {
-  const { assignee, dueText, checklistText, isChecklistComplete } = details;
+  const { assignee, dueText, checklistText, isChecklistComplete, commentCount } = details;
   return (
     <>
       <View style={styles.titleRow}>
@@ -55,6 +55,9 @@ export function CardContent({ task, details, isOverdue }: CardContentProps): Rea
               text={checklistText}
               color={isChecklistComplete ? 'accent' : 'onSurfaceVariant'}
             />
+          )}
+          {commentCount > 0 && (
+            <CardBadge icon="comment-outline" text={String(commentCount)} color="onSurfaceVariant" />
           )}
         </View>
         {assignee && <Avatar person={assignee} size={AVATAR_SIZE} />}
