@@ -3,7 +3,7 @@ import { addComment } from '@weeklane/dev/testing/addComment';
 import { createTeam, type TestTeam } from '@weeklane/dev/testing/createTeam';
 import { pressButton, pressControl, typeText } from '../support/actions';
 import { API_URL, createDevice, renderApp } from '../support/renderApp';
-import { openCard, openTeamTask } from '../support/taskActions';
+import { openCard, openTeamBoard, openTeamTask } from '../support/taskActions';
 
 let team: TestTeam;
 
@@ -94,6 +94,15 @@ test('the comment of another member can only be copied', async () => {
 
   expect(await screen.findByRole('button', { name: 'Copy text' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^(Edit|Delete) comment$/ })).not.toBeOnTheScreen();
+});
+
+test('a card shows its comment count', async () => {
+  await addComment(team.owner, team.task, 'Ready?');
+  await addComment(team.member, team.task, 'Yes');
+
+  await openTeamBoard(team);
+
+  expect(await screen.findByRole('button', { name: /^Send draft, .*2 comments/ })).toBeOnTheScreen();
 });
 
 test('a link in a comment opens', async () => {

@@ -1,6 +1,5 @@
 export * from './deletedTasks';
 export * from './dueDates';
-export * from './listActivities';
 export * from './taskPlacement';
 export * from './taskQueries';
 export * from './taskRecurrence';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { createApiClient } from '@weeklane/app/src/services/api/apiClient';
+import { addComment } from '@weeklane/dev/testing/addComment';
 import { createTeam } from '@weeklane/dev/testing/createTeam';
 import { TestUser } from '@weeklane/dev/testing/TestUser';
 import { uploadAttachment } from '@weeklane/dev/testing/uploadAttachment';
@@ -47,6 +48,17 @@ test('the export holds a board of which the user is a member', async () => {
     boards: [{ name: 'Client A' }],
     tasks: [{ title: 'Send draft' }],
     activities: [{ kind: 'created' }],
+  });
+});
+
+test('the export holds the comments of a board', async () => {
+  const { member, boardId, task } = await createTeam(server.url);
+  await addComment(member, task, 'Looks good');
+
+  const entries = await downloadExport(member);
+
+  expect(parseEntry(entries, `boards/Client A (${boardId}).json`)).toMatchObject({
+    comments: [{ authorId: member.id, text: 'Looks good' }],
   });
 });
 

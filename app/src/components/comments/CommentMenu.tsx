@@ -44,10 +44,10 @@ export function CommentMenu({ comment, canChange, onClose }: CommentMenuProps): 
   return (
     <Sheet title="Comment options" onClose={onClose}>
       <View>
-        <ListRow label="Copy text" icon="content-copy" onPress={handleCopy} />
+        <ListRow label="Copy text" icon="content-copy" hasChevron={false} onPress={handleCopy} />
         {canChange && (
           <>
-            <ListRow label="Edit comment" icon="pencil-outline" onPress={handleEdit} />
+            <ListRow label="Edit comment" icon="pencil-outline" hasChevron={false} onPress={handleEdit} />
             <ListRow
               label="Delete comment"
               icon="trash-can-outline"

@@ -13,9 +13,11 @@ interface ListRowProps extends RowContentProps {
   trailing?: ReactNode;
   /** Without it the row is read-only and has no chevron. */
   onPress?: () => void;
+  /** False for an action that opens nothing. */
+  hasChevron?: boolean;
 }
 
-export function ListRow({ value, trailing, onPress, ...content }: ListRowProps): ReactElement {
+export function ListRow({ value, trailing, onPress, hasChevron = true, ...content }: ListRowProps): ReactElement {
   const accessibilityLabel = [content.label, value, content.detail].filter(Boolean).join(', ');
   const row = (
     <RowLayout {...content}>
@@ -25,7 +27,7 @@ export function ListRow({ value, trailing, onPress, ...content }: ListRowProps):
             {value}
           </Text>
         )}
-        {onPress && !content.isDestructive && <Icon name="chevron-right" />}
+        {onPress && hasChevron && !content.isDestructive && <Icon name="chevron-right" />}
       </View>
     </RowLayout>
   );

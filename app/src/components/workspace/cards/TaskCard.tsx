@@ -7,6 +7,7 @@ import { PRIORITY_BADGES } from '../../../config/taskLabels';
 import { useThemedStyles } from '../../../context/ThemeContext';
 import { useCardDetails, type CardDetails } from '../../../hooks/workspace/useCardDetails';
 import type { MoveActionHandler } from '../../../hooks/workspace/useMoveActions';
+import { formatCount } from '../../../services/formatting/formatCount';
 import { Touchable } from '../../primitives/Touchable';
 import { CardContent } from './CardContent';
 import { createCardStyles } from './cardStyles';
@@ -18,13 +19,15 @@ interface TaskCardProps {
   onMoveAction: MoveActionHandler;
 }
 
-function describeCard(task: Task, { assignee, dueText, checklistText }: CardDetails, isOverdue: boolean): string {
+function describeCard(task: Task, details: CardDetails, isOverdue: boolean): string {
+  const { assignee, dueText, checklistText, commentCount } = details;
   return [
     task.title,
     `${PRIORITY_BADGES[task.priority].label} priority`,
     dueText && `due ${dueText}`,
     isOverdue && 'overdue',
     checklistText && `checklist ${checklistText}`,
+    commentCount > 0 && formatCount(commentCount, 'comment'),
     assignee && `assigned to ${assignee.displayName}`,
   ]
     .filter(Boolean)
