@@ -24,7 +24,7 @@ export const TASKS_SCRIPT = `
     foreign key ("boardId", "createdBy") references members ("boardId", "userId") deferrable initially deferred
   );
   create index on tasks ("boardId", version);
-  create index on tasks ("boardId", status, position, id) where "deletedAt" is null;
+  create index on tasks ("boardId", status, position, id);
   create index on tasks ("boardId", id) where "deletedAt" is not null;
 
   create table "checklistItems" (

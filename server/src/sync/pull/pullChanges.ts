@@ -1,67 +1,45 @@
-import type { SyncPage } from '@weeklane/domain';
-import { sql } from 'kysely';
+import { COLLECTIONS, type SyncPage } from '@weeklane/domain';
 import type { Database } from '../../database/schema';
-import { limitRangesToPage, selectChangesJson, type VersionRange } from './changeQueries';
 import { decodeCursor, encodeCursor, type Cursor } from './cursor';
-
-interface ServerState {
-  epoch: string;
-  serverTime: string;
-  /** The current version of each scope that the user can read, the user's own scope first. */
-  versions: Cursor['versions'];
-}
-
-function selectServerState(database: Database, userId: string): Promise<ServerState> {
-  const versions = sql<ServerState['versions']>`(
-    select coalesce(json_object_agg(id, version order by id <> ${userId}, id), '{}') from scopes
-    where id = any(${userId}::uuid || array(select "boardId" from members where "userId" = ${userId} and "leftAt" is null))
-  )`;
-  return database
-    .selectFrom('syncEpoch')
-    .select(['epoch', sql<string>`clock_timestamp()`.as('serverTime'), versions.as('versions')])
-    .limit(sql.lit(1))
-    .executeTakeFirstOrThrow();
-}
+import { selectPage, type PageRow } from './selectPage';
 
 /** A version above the server's also shows that the database was restored from a backup. */
-function isCursorUsable(cursor: Cursor, state: ServerState, userId: string): boolean {
-  const isAhead = Object.entries(state.versions).some(
+function isCursorUsable(cursor: Cursor, { epoch, currentVersions }: PageRow, userId: string): boolean {
+  const isAhead = Object.entries(currentVersions).some(
     ([scopeId, version]) => (cursor.versions[scopeId] ?? 0) > version,
   );
-  return cursor.epoch === state.epoch && cursor.userId === userId && !isAhead;
+  return cursor.epoch === epoch && cursor.userId === userId && !isAhead;
 }
 
-async function readPageJson(database: Database, userId: string, cursor: Cursor | null): Promise<string> {
-  const state = await selectServerState(database, userId);
-  const requiresFullSync = cursor !== null && !isCursorUsable(cursor, state, userId);
-  const seenVersions = cursor && !requiresFullSync ? cursor.versions : {};
-
-  const unseenRanges = Object.entries(state.versions)
-    .map(([scopeId, lastVersion]): VersionRange => ({ scopeId, lastVersion, afterVersion: seenVersions[scopeId] ?? 0 }))
-    .filter((range) => range.afterVersion < range.lastVersion);
-  const pageRanges = unseenRanges.length > 0 ? await limitRangesToPage(database, unseenRanges) : [];
-  const changesJson = pageRanges.length > 0 ? await selectChangesJson(database, pageRanges) : '{}';
-
-  const versions = Object.fromEntries([
-    ...Object.entries(seenVersions).filter(([scopeId]) => scopeId in state.versions),
-    ...pageRanges.map((range): [string, number] => [range.scopeId, range.lastVersion]),
-  ]);
+function serializePage(
+  pageRow: PageRow,
+  userId: string,
+  seenVersions: Cursor['versions'],
+  requiresFullSync: boolean,
+): string {
+  const { epoch, serverTime, currentVersions, pageVersions } = pageRow;
+  const versions = Object.fromEntries(
+    Object.entries({ ...seenVersions, ...pageVersions }).filter(([scopeId]) => scopeId in currentVersions),
+  );
   const header: Omit<SyncPage, 'changes'> = {
-    cursor: encodeCursor({ epoch: state.epoch, userId, versions }),
-    hasMore: unseenRanges.some((range) => versions[range.scopeId] !== range.lastVersion),
-    serverTime: state.serverTime,
+    cursor: encodeCursor({ epoch, userId, versions }),
+    hasMore: Object.entries(currentVersions).some(([scopeId, version]) => versions[scopeId] !== version),
+    serverTime,
     requiresFullSync,
-    removedBoardIds: Object.keys(seenVersions).filter((scopeId) => !(scopeId in state.versions)),
+    removedBoardIds: Object.keys(seenVersions).filter((scopeId) => !(scopeId in currentVersions)),
   };
-  return `${JSON.stringify(header).slice(0, -1)},"changes":${changesJson}}`;
+  const changes = COLLECTIONS.filter((name) => pageRow[name] !== null).map((name) => `"${name}":[${pageRow[name]}]`);
+  return `${JSON.stringify(header).slice(0, -1)},"changes":{${changes.join(',')}}}`;
 }
 
-/** Returns one SyncPage as JSON text. Memberships and rows are read in one snapshot. */
-export function pullChanges(database: Database, userId: string, since: string | undefined): Promise<string> {
+/** Returns one SyncPage as JSON text. */
+export async function pullChanges(database: Database, userId: string, since: string | undefined): Promise<string> {
   const cursor = since ? decodeCursor(since) : null;
-  return database
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .setAccessMode('read only')
-    .execute((snapshot) => readPageJson(snapshot, userId, cursor));
+  if (cursor) {
+    const pageRow = await selectPage(database, userId, cursor.versions);
+    if (isCursorUsable(cursor, pageRow, userId)) {
+      return serializePage(pageRow, userId, cursor.versions, false);
+    }
+  }
+  return serializePage(await selectPage(database, userId, {}), userId, {}, cursor !== null);
 }

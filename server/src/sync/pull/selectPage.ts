@@ -1,0 +1,133 @@
+import { COLLECTIONS, type Collection } from '@weeklane/domain';
+import { CompiledQuery } from 'kysely';
+import type { Database } from '../../database/schema';
+import {
+  buildSelectList,
+  getScopeColumn,
+  isBoardCollection,
+  isRestorableCollection,
+  isTaskChildCollection,
+  listSyncedColumns,
+} from '../syncedTables';
+import type { Cursor } from './cursor';
+
+/** Each collection's value is its changes as comma-separated JSON, which Node.js passes on without parsing. */
+export type PageRow = Record<Collection, string | null> & {
+  epoch: string;
+  serverTime: string;
+  /** The current version of each scope that the user can read. */
+  currentVersions: Cursor['versions'];
+  /** The last version that this page holds, for each scope that it covers. */
+  pageVersions: Cursor['versions'];
+};
+
+/** A page ends with the version that takes its estimated size past this. */
+const TARGET_PAGE_BYTES = 4_000_000;
+const ESTIMATED_ROW_BYTES = 300;
+const LONG_TEXT_COLUMNS: Partial<Record<Collection, string>> = {
+  events: 'notes',
+  tasks: 'description',
+  comments: 'text',
+};
+
+function buildRangeCondition(scopeColumn: string): string {
+  return `"${scopeColumn}" = scope_id and version > after_version and version <= last_version`;
+}
+
+function buildVisibilityCondition(collection: Collection): string {
+  if (isTaskChildCollection(collection)) {
+    return '"taskId" not in (select id from deleted_tasks)';
+  }
+  return isRestorableCollection(collection) ? '"deletedAt" is null' : 'true';
+}
+
+function buildRowSizeSql(table: string, scopeColumn: string, longTextColumn?: string): string {
+  const textBytes = longTextColumn ? `coalesce(octet_length("${longTextColumn}"), 0)` : '0';
+  return `
+    select version, ${ESTIMATED_ROW_BYTES} + ${textBytes} as byte_count
+    from "${table}" where ${buildRangeCondition(scopeColumn)}`;
+}
+
+/**
+ * A scope that is sent from version 0 needs no tombstones, because the device holds none of its rows.
+ * `offset 0` stops the planner from flattening the lateral subquery, which keeps it an index scan for each range.
+ */
+function buildCollectionSql(collection: Collection): string {
+  const boardIdField = isBoardCollection(collection) ? `, 'boardId', scope_id` : '';
+  return `(
+    select string_agg(change_json, ',') from (
+      select row_to_json(changed)::text as change_json from ranges, lateral (
+        select ${buildSelectList(listSyncedColumns(collection))} from "${collection}"
+        where ${buildRangeCondition(getScopeColumn(collection))} and ${buildVisibilityCondition(collection)}
+        offset 0
+      ) changed
+      union all
+      select json_build_object('id', id, 'deleted', true${boardIdField})::text
+      from new_tombstones where collection = '${collection}'
+    ) changes
+  ) as "${collection}"`;
+}
+
+const ROW_SIZES_SQL = [
+  ...COLLECTIONS.map((collection) =>
+    buildRowSizeSql(collection, getScopeColumn(collection), LONG_TEXT_COLUMNS[collection]),
+  ),
+  buildRowSizeSql('tombstones', 'scopeId'),
+].join(' union all ');
+
+/** $1 is the user's id; $2 and $3 are the scope ids and the versions that the device has seen. */
+const PAGE_SQL = `
+  with readable_scopes as (
+    select id as scope_id, version as last_version from scopes
+    where id = any($1::uuid || array(select "boardId" from members where "userId" = $1 and "leftAt" is null))
+  ),
+  unseen_ranges as (
+    select scope_id, coalesce(seen_version, 0) as after_version, last_version,
+      row_number() over (order by scope_id <> $1, scope_id) as range_number
+    from readable_scopes left join unnest($2::uuid[], $3::bigint[]) as seen (scope_id, seen_version) using (scope_id)
+    where coalesce(seen_version, 0) < last_version
+  ),
+  page_end as (
+    select range_number as end_range_number, version as end_version from (
+      select range_number, version, sum(sum(byte_count)) over (order by range_number, version) as page_bytes
+      from unseen_ranges, lateral (${ROW_SIZES_SQL}) row_sizes
+      group by range_number, version
+    ) version_sizes
+    where page_bytes > ${TARGET_PAGE_BYTES}
+    order by range_number, version
+    limit 1
+  ),
+  ranges as (
+    select scope_id, after_version,
+      case when range_number = end_range_number then end_version else last_version end as last_version
+    from unseen_ranges left join page_end on true
+    where end_range_number is null or range_number <= end_range_number
+  ),
+  deleted_tasks as (
+    select id from tasks where "boardId" = any(array(select scope_id from ranges)) and "deletedAt" is not null
+  ),
+  new_tombstones as (
+    select collection, id, scope_id from ranges, lateral (
+      select collection, id from tombstones where after_version > 0 and ${buildRangeCondition('scopeId')} offset 0
+    ) changed
+  )
+  select
+    (select epoch from "syncEpoch"),
+    clock_timestamp() as "serverTime",
+    (select coalesce(json_object_agg(scope_id, last_version), '{}') from readable_scopes) as "currentVersions",
+    (select coalesce(json_object_agg(scope_id, last_version), '{}') from ranges) as "pageVersions",
+    ${COLLECTIONS.map(buildCollectionSql).join(', ')}`;
+
+/** One statement reads the memberships and the rows, so both come from one snapshot. */
+export async function selectPage(
+  database: Database,
+  userId: string,
+  seenVersions: Cursor['versions'],
+): Promise<PageRow> {
+  const parameters = [userId, Object.keys(seenVersions), Object.values(seenVersions)];
+  const [pageRow] = (await database.executeQuery<PageRow>(CompiledQuery.raw(PAGE_SQL, parameters))).rows;
+  if (!pageRow) {
+    throw new Error(`The page query returned no row for userId=${userId}`);
+  }
+  return pageRow;
+}
