@@ -1,12 +1,12 @@
 import { createApiClient } from '@weeklane/app/src/services/api/apiClient';
 import { requestEmailCode, signInWithPassword } from '@weeklane/app/src/services/api/authApi';
 import { createTeam } from '@weeklane/dev/testing/createTeam';
+import { TestDeployment } from '@weeklane/dev/testing/TestDeployment';
 import { createTestEmail, TestUser } from '@weeklane/dev/testing/TestUser';
 import { connectSocket, waitForSocketEvent } from '@weeklane/dev/testing/vitestFixtures';
 import { waitUntil } from '@weeklane/dev/testing/waitUntil';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { openPool } from '../src/database/connection';
-import { TestDeployment } from './support/TestDeployment';
 
 const deployment = await TestDeployment.create();
 afterAll(() => deployment.close());

@@ -5,10 +5,10 @@ import { join } from 'node:path';
 import { createApiClient } from '@weeklane/app/src/services/api/apiClient';
 import { requestEmailCode, signInWithCode, signInWithPassword, signUp } from '@weeklane/app/src/services/api/authApi';
 import { TEST_LOGINS, TEST_PASSWORD } from '@weeklane/dev/seed/testLogins';
+import { TestDeployment } from '@weeklane/dev/testing/TestDeployment';
 import { createTestEmail } from '@weeklane/dev/testing/TestUser';
 import { waitUntil } from '@weeklane/dev/testing/waitUntil';
 import { afterAll, expect, test } from 'vitest';
-import { TestDeployment } from './support/TestDeployment';
 
 const deployment = await TestDeployment.create();
 afterAll(() => deployment.close());

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { createTeam } from '@weeklane/dev/testing/createTeam';
 import type { SimulatedDevice } from '@weeklane/dev/testing/SimulatedDevice';
+import { TestDeployment } from '@weeklane/dev/testing/TestDeployment';
 import { TestUser } from '@weeklane/dev/testing/TestUser';
 import { openDevice } from '@weeklane/dev/testing/vitestFixtures';
 import { waitUntil } from '@weeklane/dev/testing/waitUntil';
 import { afterAll, expect, test } from 'vitest';
 import { openPool } from '../src/database/connection';
-import { TestDeployment } from './support/TestDeployment';
 
 const TASK_COUNT = 150;
 

@@ -3,21 +3,22 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createScratchDatabase, dropDatabase } from '@weeklane/dev/server/databases';
-import { waitUntil } from '@weeklane/dev/testing/waitUntil';
-import type { Environment } from '../../src/config';
+import type { Environment } from '@weeklane/server/config';
+import { createScratchDatabase, dropDatabase } from '../server/databases';
 import { TestSmtpServer } from './TestSmtpServer';
+import { waitUntil } from './waitUntil';
 
 export interface ServerProcess {
   /** Resolves to the URL once the process listens. */
   waitForUrl: () => Promise<string>;
+  processId: number | undefined;
   readOutput: () => string;
   /** Resolves to the exit code. */
   waitForExit: () => Promise<unknown>;
   sendSignal: (signal: NodeJS.Signals) => void;
 }
 
-const MAIN_PATH = join(import.meta.dirname, '../../src/main.ts');
+const MAIN_PATH = join(import.meta.dirname, '../../server/src/main.ts');
 const START_TIMEOUT_MS = 50_000;
 
 /** An empty database, a storage directory and an SMTP server, on which production entries run as real processes. */
@@ -58,6 +59,7 @@ export class TestDeployment {
 
     const serverProcess: ServerProcess = {
       waitForUrl: () => waitUntil(() => /listening at ([^"]+)"/.exec(output)?.[1], START_TIMEOUT_MS),
+      processId: child.pid,
       readOutput: () => output,
       waitForExit: () => exit.then(() => child.exitCode),
       sendSignal: (signal) => child.kill(signal),
