@@ -1,16 +1,26 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, type Page } from '@playwright/test';
+import { emulateFontScale } from './emulateFontScale';
 
 const OUTPUT_DIRECTORY = join(import.meta.dirname, '../../screenshots');
 
-/** The last variant is the default, so the page is left as it was. */
 const VARIANTS = [
-  { width: 390, height: 844, colorScheme: 'dark' },
-  { width: 360, height: 640, colorScheme: 'dark' },
-  { width: 360, height: 640, colorScheme: 'light' },
-  { width: 390, height: 844, colorScheme: 'light' },
+  { name: '390-dark', width: 390, height: 844, colorScheme: 'dark', fontScale: 1 },
+  { name: '360-dark', width: 360, height: 640, colorScheme: 'dark', fontScale: 1 },
+  { name: '360-light', width: 360, height: 640, colorScheme: 'light', fontScale: 1 },
+  { name: '360-large', width: 360, height: 640, colorScheme: 'light', fontScale: 2 },
 ] as const;
+const DEFAULT_VARIANT = { name: '390-light', width: 390, height: 844, colorScheme: 'light', fontScale: 1 } as const;
+
+async function applyVariant(
+  page: Page,
+  { width, height, colorScheme, fontScale }: (typeof VARIANTS)[number] | typeof DEFAULT_VARIANT,
+): Promise<void> {
+  await page.setViewportSize({ width, height });
+  await page.emulateMedia({ colorScheme });
+  await emulateFontScale(page, fontScale);
+}
 
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
   let image: Buffer = Buffer.alloc(0);
@@ -22,16 +32,13 @@ async function takeStableScreenshot(page: Page): Promise<Buffer> {
   return image;
 }
 
-/** Writes screenshots/<screenName>.<width>-<scheme>.png for each variant. */
+/** Writes screenshots/<screenName>.<variant>.png for each variant, and leaves the page in the default one. */
 export async function captureScreen(page: Page, screenName: string): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   await page.evaluate(() => document.fonts.ready);
-  for (const { width, height, colorScheme } of VARIANTS) {
-    await page.setViewportSize({ width, height });
-    await page.emulateMedia({ colorScheme });
-    await writeFile(
-      join(OUTPUT_DIRECTORY, `${screenName}.${width}-${colorScheme}.png`),
-      await takeStableScreenshot(page),
-    );
+  for (const variant of [DEFAULT_VARIANT, ...VARIANTS]) {
+    await applyVariant(page, variant);
+    await writeFile(join(OUTPUT_DIRECTORY, `${screenName}.${variant.name}.png`), await takeStableScreenshot(page));
   }
+  await applyVariant(page, DEFAULT_VARIANT);
 }

@@ -1,0 +1,24 @@
+import type { Page } from '@playwright/test';
+
+interface ReactFiber {
+  return: ReactFiber | null;
+  memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
+}
+
+/**
+ * Scales all text as the system font scale does on a device. react-native-web drops the two props that limit
+ * scaling, so they are read from the Text or TextInput that rendered each element.
+ */
+export function emulateFontScale(page: Page, fontScale: number): Promise<void> {
+  return page.evaluate((scale) => {
+    for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')) {
+      const fiber: unknown = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
+      const owner = (fiber as ReactFiber | undefined)?.return;
+      const limits = [owner, owner?.return, owner?.return?.return].map((ancestor) => {
+        const props = ancestor?.memoizedProps;
+        return props?.allowFontScaling === false ? 1 : (props?.maxFontSizeMultiplier ?? scale);
+      });
+      element.style.setProperty('text-size-adjust', `${Math.min(scale, ...limits) * 100}%`);
+    }
+  }, fontScale);
+}
