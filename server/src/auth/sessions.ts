@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS } from '@weeklane/domain';
+import { runStatement } from '../database/runStatement';
 import type { Database } from '../database/schema';
 import type { SyncTransaction } from '../sync/SyncTransaction';
 import { hashKey } from './secrets';
@@ -8,6 +9,10 @@ const TOKEN_BYTE_COUNT = 32;
 
 /** A session expires after this long without a request. */
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
+
+const FIND_SESSION_SQL = `
+  select id, "userId", "signInMethod", "createdAt", "expiresAt" from sessions
+  where "tokenHash" = $1 and "expiresAt" > now()`;
 
 export interface Session {
   id: string;
@@ -36,12 +41,9 @@ export async function createSession(
 
 /** Extends the session that it finds, at most once a day. */
 export async function findSession(database: Database, token: string): Promise<Session | undefined> {
-  const session = await database
-    .selectFrom('sessions')
-    .select(['id', 'userId', 'signInMethod', 'createdAt', 'expiresAt'])
-    .where('tokenHash', '=', hashKey(token))
-    .where('expiresAt', '>', new Date().toISOString())
-    .executeTakeFirst();
+  const {
+    rows: [session],
+  } = await runStatement<Session & { expiresAt: string }>(database, FIND_SESSION_SQL, [hashKey(token)]);
   if (session && Date.parse(session.expiresAt) - Date.now() < SESSION_LIFETIME_MS - DAY_MS) {
     await database.updateTable('sessions').set({ expiresAt: getNextExpiry() }).where('id', '=', session.id).execute();
   }

@@ -3,7 +3,7 @@ import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import type { ServerOptions } from 'node:https';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { ServerConfig } from '../config';
 import { StartupError } from '../StartupError';
@@ -35,6 +35,7 @@ export async function createApi(config: ServerConfig): Promise<Api> {
     trustProxy: config.TRUST_PROXY ?? false,
     bodyLimit: MAX_BODY_BYTES,
     logger: { level: config.LOG_LEVEL, serializers: logSerializers },
+    logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
 
@@ -42,6 +43,10 @@ export async function createApi(config: ServerConfig): Promise<Api> {
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(handleError);
   api.setNotFoundHandler(handleUnknownRoute);
+  api.addHook('onResponse', (request, reply, done) => {
+    request.log.info({ req: request, res: reply, responseTime: reply.elapsedTime }, 'Request completed');
+    done();
+  });
   await registerOpenApi(api);
   await api.register(helmet);
   await api.register(compress, {

@@ -1,12 +1,15 @@
 import { addRows, createDataset, listCollectionRows, type CollectionRow } from '@weeklane/domain';
 import { sql } from 'kysely';
+import { runStatement } from '../database/runStatement';
 import type { Database } from '../database/schema';
 import type { LiveUpdates } from '../live/createLiveUpdates';
 import { selectRows, type RowConditions } from './selectRows';
 
 type CommitListener = (liveUpdates: LiveUpdates) => void;
 
-const currentTime = sql<string>`clock_timestamp()`.as('now');
+const CREATE_SCOPE_SQL = 'insert into scopes (id, version) values ($1, 1) returning version, clock_timestamp() as now';
+const LOCK_SCOPE_SQL =
+  'update scopes set version = version + 1 where id = $1 returning version, clock_timestamp() as now';
 
 /**
  * A transaction that writes synced rows. Incrementing a scope's version takes a FOR NO KEY UPDATE lock on it,
@@ -26,14 +29,8 @@ export class SyncTransaction {
   constructor(readonly database: Database) {}
 
   /** Fails with a unique violation if a user or a board, even a deleted one, has this id. */
-  async createScope(scopeId: string): Promise<void> {
-    const { version, now } = await this.database
-      .insertInto('scopes')
-      .values({ id: scopeId, version: 1 })
-      .returning(['version', currentTime])
-      .executeTakeFirstOrThrow();
-    this.versionsByScopeId.set(scopeId, version);
-    this.now = now;
+  createScope(scopeId: string): Promise<void> {
+    return this.acquireScope(CREATE_SCOPE_SQL, scopeId);
   }
 
   async lockUsers(userIds: readonly string[]): Promise<void> {
@@ -87,16 +84,15 @@ export class SyncTransaction {
   /** Skips a scope that does not exist; the rule then reports the missing row. */
   private async lockScopes(scopeIds: readonly string[]): Promise<void> {
     for (const scopeId of new Set(scopeIds.toSorted())) {
-      const scope = await this.database
-        .updateTable('scopes')
-        .set({ version: sql`version + 1` })
-        .where('id', '=', scopeId)
-        .returning(['version', currentTime])
-        .executeTakeFirst();
-      if (scope) {
-        this.versionsByScopeId.set(scopeId, scope.version);
-        this.now = scope.now;
-      }
+      await this.acquireScope(LOCK_SCOPE_SQL, scopeId);
+    }
+  }
+
+  private async acquireScope(statement: string, scopeId: string): Promise<void> {
+    const [scope] = (await runStatement<{ version: number; now: string }>(this.database, statement, [scopeId])).rows;
+    if (scope) {
+      this.versionsByScopeId.set(scopeId, scope.version);
+      this.now = scope.now;
     }
   }
 }

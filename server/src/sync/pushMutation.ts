@@ -1,10 +1,14 @@
 import { DomainError, parseMutation, type Mutation, type MutationResult } from '@weeklane/domain';
 import { isTransientDatabaseError, isUniqueViolation } from '../database/errors';
+import { runStatement } from '../database/runStatement';
 import type { Database } from '../database/schema';
 import { createInternalError } from '../http/errorHandler';
 import type { ServerContext } from '../ServerContext';
 import { runMutation } from './runMutation';
 import { runSyncTransaction, type SyncTransaction } from './SyncTransaction';
+
+const INSERT_RESULT_SQL =
+  'insert into "mutationResults" ("userId", id, result) values ($1, $2, $3) on conflict do nothing';
 
 /**
  * Stores `result` unless the mutation already has one, which it then returns.
@@ -15,12 +19,8 @@ async function insertResult(
   userId: string,
   result: MutationResult,
 ): Promise<MutationResult | null> {
-  const { numInsertedOrUpdatedRows } = await database
-    .insertInto('mutationResults')
-    .values({ userId, id: result.id, result })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  if (numInsertedOrUpdatedRows) {
+  const { numAffectedRows } = await runStatement(database, INSERT_RESULT_SQL, [userId, result.id, result]);
+  if (numAffectedRows) {
     return null;
   }
   const storedRow = await database

@@ -1,46 +1,59 @@
 import { COLLECTIONS, DomainError, type Collection, type RowOperation, type RowWrite } from '@weeklane/domain';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
+import { runStatement } from '../database/runStatement';
 import { getScopeId, isRestorableCollection, listStoredColumns } from './syncedTables';
 import type { SyncTransaction } from './SyncTransaction';
 
+type WriteStatements = Record<'insert' | 'update', string>;
 type BatchWriter = (transaction: SyncTransaction, collection: Collection, writes: RowWrite[]) => Promise<void>;
 
 function listIds(writes: RowWrite[]): string[] {
   return writes.map((write) => write.row.id);
 }
 
-function buildColumnList(collection: Collection, qualifier = ''): RawBuilder<unknown> {
-  return sql.raw([...listStoredColumns(collection), 'version'].map((column) => `${qualifier}"${column}"`).join(', '));
+/** $1 is the rows as JSON, and $2 their ids. An update looks each row up by id, so that no plan makes it quadratic. */
+function buildStatements(collection: Collection): WriteStatements {
+  const columns = [...listStoredColumns(collection), 'version'].map((column) => `"${column}"`);
+  const stampedColumns = columns.map((column) => `stamped.${column}`).join(', ');
+  const stampedRows = `json_populate_recordset(null::"${collection}", $1) as stamped`;
+  return {
+    insert: `
+      insert into "${collection}" (${columns.join(', ')}) select ${stampedColumns} from ${stampedRows}
+      where not exists (select from tombstones where id = any($2) and collection = '${collection}')`,
+    update: `
+      update "${collection}" as stored set (${columns.join(', ')}) = (
+        select ${stampedColumns} from jsonb_populate_record(null::"${collection}", $1::jsonb -> stored.id::text) as stamped
+      )
+      where id = any($2)`,
+  };
 }
 
-/** Passes any number of rows as one parameter, each stamped with its scope's new version. */
-function buildStampedRows(
-  transaction: SyncTransaction,
-  collection: Collection,
-  writes: RowWrite[],
-): RawBuilder<unknown> {
-  const rows = writes.map((write) => ({ ...write.row, version: transaction.getVersion(getScopeId(write)) }));
-  return sql`json_populate_recordset(null::${sql.table(collection)}, ${JSON.stringify(rows)}) as stamped`;
+const statementsByCollection: Partial<Record<Collection, WriteStatements>> = {};
+
+function getStatements(collection: Collection): WriteStatements {
+  return (statementsByCollection[collection] ??= buildStatements(collection));
+}
+
+function stampRow(transaction: SyncTransaction, write: RowWrite): object {
+  return { ...write.row, version: transaction.getVersion(getScopeId(write)) };
 }
 
 async function insertRows(transaction: SyncTransaction, collection: Collection, writes: RowWrite[]): Promise<void> {
-  const { numAffectedRows } = await sql`
-    insert into ${sql.table(collection)} (${buildColumnList(collection)})
-    select ${buildColumnList(collection)} from ${buildStampedRows(transaction, collection, writes)}
-    where not exists (select from tombstones where id = any(${listIds(writes)}) and collection = ${collection})
-  `.execute(transaction.database);
+  const rowsJson = JSON.stringify(writes.map((write) => stampRow(transaction, write)));
+  const { numAffectedRows } = await runStatement(transaction.database, getStatements(collection).insert, [
+    rowsJson,
+    listIds(writes),
+  ]);
   if (!numAffectedRows) {
     throw new DomainError(409, 'id_conflict', `A deleted row of ${collection} has the same id`);
   }
 }
 
 async function updateRows(transaction: SyncTransaction, collection: Collection, writes: RowWrite[]): Promise<void> {
-  await sql`
-    update ${sql.table(collection)} as stored
-    set (${buildColumnList(collection)}) = (${buildColumnList(collection, 'stamped.')})
-    from ${buildStampedRows(transaction, collection, writes)}
-    where stored.id = stamped.id and stored.id = any(${listIds(writes)})
-  `.execute(transaction.database);
+  const rowsJson = JSON.stringify(
+    Object.fromEntries(writes.map((write) => [write.row.id, stampRow(transaction, write)])),
+  );
+  await runStatement(transaction.database, getStatements(collection).update, [rowsJson, listIds(writes)]);
 }
 
 async function restoreRows(transaction: SyncTransaction, collection: Collection, writes: RowWrite[]): Promise<void> {

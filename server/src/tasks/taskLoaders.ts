@@ -3,12 +3,14 @@ import {
   assignTaskPosition,
   getNextTaskPlacement,
   requireWritableTask,
+  ROW_LIMITS,
   shouldCreateNextTask,
   type taskArgsSchemas,
   type TaskMove,
   type TaskReference,
 } from '@weeklane/domain';
 import { sql } from 'kysely';
+import { runStatement } from '../database/runStatement';
 import type { MutationLoaders } from '../sync/MutationLoaders';
 import { isRestorable } from '../sync/restorePeriod';
 import type { SyncTransaction } from '../sync/SyncTransaction';
@@ -26,14 +28,18 @@ async function loadTaskMove(transaction: SyncTransaction, _actorId: string, move
   }
 }
 
-async function countTasks({ database }: SyncTransaction, boardId: string): Promise<number> {
-  const { taskCount } = await database
-    .selectFrom('tasks')
-    .select(database.fn.countAll<number>().as('taskCount'))
-    .where('boardId', '=', boardId)
-    .where('deletedAt', 'is', null)
-    .executeTakeFirstOrThrow();
-  return taskCount;
+/** Exact at or above the limit in $2, and an upper bound below it. */
+const TASK_COUNT_SQL = `
+  select case when "insertedTaskCount" < $2 then "insertedTaskCount"
+    else (select count(*) from tasks where "boardId" = $1 and "deletedAt" is null) end as "taskCount"
+  from boards where id = $1`;
+
+async function assertRoomForTask({ database }: SyncTransaction, boardId: string): Promise<void> {
+  const { rows } = await runStatement<{ taskCount: number }>(database, TASK_COUNT_SQL, [
+    boardId,
+    ROW_LIMITS.tasksPerBoard,
+  ]);
+  assertRowLimit('tasksPerBoard', (rows[0]?.taskCount ?? 0) + 1);
 }
 
 export const taskLoaders: MutationLoaders<keyof typeof taskArgsSchemas> = {
@@ -43,7 +49,7 @@ export const taskLoaders: MutationLoaders<keyof typeof taskArgsSchemas> = {
 
   async createTask(transaction, actorId, { boardId, taskId, status = 'todo' }) {
     await loadTaskMove(transaction, actorId, { boardId, taskId, status });
-    assertRowLimit('tasksPerBoard', (await countTasks(transaction, boardId)) + 1);
+    await assertRoomForTask(transaction, boardId);
   },
 
   async moveTask(transaction, actorId, move) {
@@ -54,7 +60,7 @@ export const taskLoaders: MutationLoaders<keyof typeof taskArgsSchemas> = {
         tasks: buildNeighborCondition(getNextTaskPlacement(task)),
         checklistItems: sql`"taskId" = ${task.id}`,
       });
-      assertRowLimit('tasksPerBoard', (await countTasks(transaction, task.boardId)) + 1);
+      await assertRoomForTask(transaction, task.boardId);
     }
   },
 

@@ -9,6 +9,7 @@ import { INVITES_SCRIPT } from './008_invites';
 import { AVATARS_SCRIPT } from './009_avatars';
 import { CALENDAR_FEEDS_SCRIPT } from './010_calendar_feeds';
 import { COMMENTS_SCRIPT } from './011_comments';
+import { TASK_COUNTER_SCRIPT } from './012_task_counter';
 
 /** Applied in name order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -23,4 +24,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   '009_avatars': AVATARS_SCRIPT,
   '010_calendar_feeds': CALENDAR_FEEDS_SCRIPT,
   '011_comments': COMMENTS_SCRIPT,
+  '012_task_counter': TASK_COUNTER_SCRIPT,
 };

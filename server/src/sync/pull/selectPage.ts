@@ -1,5 +1,5 @@
 import { COLLECTIONS, type Collection } from '@weeklane/domain';
-import { CompiledQuery } from 'kysely';
+import { runStatement } from '../../database/runStatement';
 import type { Database } from '../../database/schema';
 import {
   buildSelectList,
@@ -125,7 +125,7 @@ export async function selectPage(
   seenVersions: Cursor['versions'],
 ): Promise<PageRow> {
   const parameters = [userId, Object.keys(seenVersions), Object.values(seenVersions)];
-  const [pageRow] = (await database.executeQuery<PageRow>(CompiledQuery.raw(PAGE_SQL, parameters))).rows;
+  const [pageRow] = (await runStatement<PageRow>(database, PAGE_SQL, parameters)).rows;
   if (!pageRow) {
     throw new Error(`The page query returned no row for userId=${userId}`);
   }
