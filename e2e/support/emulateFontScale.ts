@@ -13,12 +13,12 @@ export function emulateFontScale(page: Page, fontScale: number): Promise<void> {
   return page.evaluate((scale) => {
     for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')) {
       const fiber: unknown = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
-      const owner = (fiber as ReactFiber | undefined)?.return;
-      const limits = [owner, owner?.return, owner?.return?.return].map((ancestor) => {
-        const props = ancestor?.memoizedProps;
-        return props?.allowFontScaling === false ? 1 : (props?.maxFontSizeMultiplier ?? scale);
-      });
-      element.style.setProperty('text-size-adjust', `${Math.min(scale, ...limits) * 100}%`);
+      let elementScale = scale;
+      for (let ancestor = fiber as ReactFiber | null; ancestor; ancestor = ancestor.return) {
+        const { allowFontScaling = true, maxFontSizeMultiplier = scale } = ancestor.memoizedProps ?? {};
+        elementScale = Math.min(elementScale, allowFontScaling ? maxFontSizeMultiplier : 1);
+      }
+      element.style.setProperty('text-size-adjust', `${elementScale * 100}%`);
     }
   }, fontScale);
 }
