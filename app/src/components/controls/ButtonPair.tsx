@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { COMPACT_MAX_FONT_SCALE, spacing } from '../../styles/tokens';
+import { StyleSheet, View } from 'react-native';
+import { useIsLargeFontScale } from '../../hooks/layout/useIsLargeFontScale';
+import { spacing } from '../../styles/tokens';
 import { Button, type ButtonProps } from './Button';
 
 /** Two buttons of equal width. They stack at a large font scale. */
 export function ButtonPair({ first, second }: { first: ButtonProps; second: ButtonProps }): ReactElement {
-  const isRow = useWindowDimensions().fontScale <= COMPACT_MAX_FONT_SCALE;
+  const isRow = !useIsLargeFontScale();
   return (
     <View style={[styles.pair, isRow && styles.row]}>
       <Button isCompact style={isRow && styles.rowButton} {...first} />

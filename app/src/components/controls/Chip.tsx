@@ -53,7 +53,12 @@ export function Chip({
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
-    touchTarget: { minHeight: MIN_TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
+    touchTarget: {
+      minHeight: MIN_TOUCH_TARGET,
+      maxWidth: '100%',
+      justifyContent: 'center',
+      paddingVertical: spacing.xs,
+    },
     chip: {
       flexDirection: 'row',
       alignItems: 'center',
@@ -62,6 +67,7 @@ function createStyles({ colors }: Theme) {
       minWidth: MIN_TOUCH_TARGET,
       minHeight: 36,
       paddingHorizontal: spacing.md,
+      paddingVertical: spacing.xs,
       borderRadius: radius.full,
       borderWidth: 1,
       borderColor: colors.outline,

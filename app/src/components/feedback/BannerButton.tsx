@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeFontScale } from '../../hooks/layout/useIsLargeFontScale';
 import type { IconName } from '../../styles/icons';
 import { getToneBackground, getToneForeground, type Tone } from '../../styles/theme';
 import { MIN_TOUCH_TARGET, radius, spacing } from '../../styles/tokens';
@@ -21,15 +22,20 @@ interface BannerButtonProps {
 export function BannerButton({ tone, icon, title, actionLabel, onPress }: BannerButtonProps): ReactElement {
   const backgroundColor = getToneBackground(useTheme(), tone);
   const color = getToneForeground(tone);
+  const isLargeFontScale = useIsLargeFontScale();
   return (
     <Touchable label={`${actionLabel} ${title}`} onPress={() => onPress()} style={[styles.banner, { backgroundColor }]}>
       <Icon name={icon} color={color} />
       <Text variant="bodyStrong" color={color} style={styles.title}>
         {title}
       </Text>
-      <Text variant="bodyStrong" color={color}>
-        {actionLabel}
-      </Text>
+      {isLargeFontScale ? (
+        <Icon name="chevron-right" color={color} />
+      ) : (
+        <Text variant="bodyStrong" color={color}>
+          {actionLabel}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -41,6 +47,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radius.medium,
   },
   title: { flex: 1 },

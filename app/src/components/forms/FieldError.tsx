@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/tokens';
-import { Icon } from '../primitives/Icon';
+import { FirstLineIcon } from '../primitives/FirstLineIcon';
 import { Text } from '../primitives/Text';
 
 export function FieldError({ message }: { message: string | null | undefined }): ReactElement | null {
@@ -16,7 +16,7 @@ export function FieldError({ message }: { message: string | null | undefined }):
   }
   return (
     <View role="alert" accessible style={styles.row}>
-      <Icon name="alert-circle" size={17} color="danger" />
+      <FirstLineIcon textVariant="detail" name="alert-circle" size={17} color="danger" />
       <Text variant="detail" color="danger" style={styles.message}>
         {message}
       </Text>

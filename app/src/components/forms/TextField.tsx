@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme, useThemedStyles } from '../../context/ThemeContext';
 import type { Theme } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
@@ -47,6 +47,9 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
+          // On iOS this tints the cursor. Android would draw it opaque behind the selected text.
+          selectionColor={Platform.select({ ios: colors.accent })}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           autoComplete="off"
           {...inputProps}

@@ -21,10 +21,20 @@ function PlanHeading({ plan, isCurrent }: { plan: Plan; isCurrent: boolean }): R
   const name = plan === 'pro' ? 'Pro' : 'Free';
   return (
     <View accessible aria-label={isCurrent ? `${name}, current plan` : name} style={styles.planColumn}>
-      <Text variant="bodyStrong" color={plan === 'pro' ? 'accent' : 'onSurface'}>
+      <Text
+        variant="bodyStrong"
+        color={plan === 'pro' ? 'accent' : 'onSurface'}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
         {name}
       </Text>
-      {isCurrent && <Pill label="Current" tone={plan === 'pro' ? 'accent' : 'neutral'} />}
+      {isCurrent && (
+        <Pill
+          label="Current"
+          tone={plan === 'pro' ? 'accent' : 'neutral'}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        />
+      )}
     </View>
   );
 }

@@ -16,7 +16,7 @@ export function AvatarStack({ members }: { members: readonly Member[] }): ReactE
     <View style={styles.stack}>
       {members.slice(0, MAX_VISIBLE_COUNT).map((member) => (
         <View key={member.id} style={styles.ring}>
-          <Avatar person={member} size={30} />
+          <Avatar person={member} size={32} />
         </View>
       ))}
       {hiddenCount > 0 && (
@@ -31,7 +31,7 @@ export function AvatarStack({ members }: { members: readonly Member[] }): ReactE
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     stack: { flexDirection: 'row', alignItems: 'center', marginLeft: -2 },
-    ring: { marginRight: -6, padding: 2, borderRadius: radius.full, backgroundColor: colors.surface },
+    ring: { marginRight: -5, padding: 2, borderRadius: radius.full, backgroundColor: colors.surface },
     hiddenCount: { marginLeft: spacing.md },
   });
 }

@@ -4,7 +4,7 @@ import { useTheme } from '../../context/ThemeContext';
 import type { IconName } from '../../styles/icons';
 import type { ColorName } from '../../styles/theme';
 
-interface IconProps {
+export interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;

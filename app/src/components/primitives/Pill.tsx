@@ -11,15 +11,22 @@ interface PillProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  maxFontSizeMultiplier?: number;
 }
 
-export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactElement {
+export function Pill({ label, tone = 'neutral', icon, maxFontSizeMultiplier }: PillProps): ReactElement {
   const backgroundColor = getToneBackground(useTheme(), tone);
   const color = getToneForeground(tone);
   return (
     <View style={[styles.pill, !icon && styles.shrinkable, { backgroundColor }]}>
       {icon && <Icon name={icon} size={14} color={color} />}
-      <Text variant="captionStrong" color={color} numberOfLines={1} style={styles.shrinkable}>
+      <Text
+        variant="captionStrong"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.shrinkable}
+      >
         {label}
       </Text>
     </View>
@@ -31,6 +38,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,
+    maxWidth: '100%',
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
     borderRadius: radius.full,

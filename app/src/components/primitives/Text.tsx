@@ -12,6 +12,9 @@ interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
+/** Large type scales less than body text, as the system's own does, so that a long word fits a line. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.4, title: 1.5, section: 1.8 };
+
 export function Text({
   variant = 'body',
   color = 'onSurface',
@@ -23,6 +26,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         typography[variant],

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeFontScale } from '../../hooks/layout/useIsLargeFontScale';
 import { spacing } from '../../styles/tokens';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
@@ -7,7 +8,7 @@ import { Touchable } from '../primitives/Touchable';
 import { RowLayout, type RowContentProps } from './RowLayout';
 
 interface ListRowProps extends RowContentProps {
-  /** The row's current value. Screen readers announce it after the label. */
+  /** The row's current value. Screen readers announce it after the label, and a large font scale moves it below. */
   value?: string;
   /** Shown in place of the plain `value` text. */
   trailing?: ReactNode;
@@ -19,14 +20,17 @@ interface ListRowProps extends RowContentProps {
 
 export function ListRow({ value, trailing, onPress, hasChevron = true, ...content }: ListRowProps): ReactElement {
   const accessibilityLabel = [content.label, value, content.detail].filter(Boolean).join(', ');
+  const isStacked = useIsLargeFontScale() && value !== undefined;
+  const valueText = value !== undefined && (
+    <Text color="onSurfaceVariant" numberOfLines={isStacked ? undefined : 1} style={styles.value}>
+      {value}
+    </Text>
+  );
+  const valueContent = trailing ?? valueText;
   const row = (
-    <RowLayout {...content}>
+    <RowLayout {...content} footer={isStacked && valueContent}>
       <View style={styles.trailing}>
-        {trailing ?? (
-          <Text color="onSurfaceVariant" numberOfLines={1} style={styles.value}>
-            {value}
-          </Text>
-        )}
+        {!isStacked && valueContent}
         {onPress && hasChevron && !content.isDestructive && <Icon name="chevron-right" />}
       </View>
     </RowLayout>

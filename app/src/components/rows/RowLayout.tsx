@@ -16,12 +16,22 @@ export interface RowContentProps {
 }
 
 interface RowLayoutProps extends RowContentProps {
+  /** Shown under the label and the detail. */
+  footer?: ReactNode;
   /** Shown after the label. */
   children?: ReactNode;
 }
 
-/** The look of a row, without behavior. Use it directly for a row that is not itself a control. */
-export function RowLayout({ label, detail, icon, leading, isDestructive, children }: RowLayoutProps): ReactElement {
+/** The layout of a row, without behavior. Use it directly for a row that is not itself a control. */
+export function RowLayout({
+  label,
+  detail,
+  icon,
+  leading,
+  isDestructive,
+  footer,
+  children,
+}: RowLayoutProps): ReactElement {
   return (
     <View style={styles.row}>
       {leading ?? (icon && <IconTile icon={icon} color={isDestructive ? 'danger' : 'accent'} />)}
@@ -32,6 +42,7 @@ export function RowLayout({ label, detail, icon, leading, isDestructive, childre
             {detail}
           </Text>
         )}
+        {footer && <View style={styles.footer}>{footer}</View>}
       </View>
       {children}
     </View>
@@ -41,4 +52,5 @@ export function RowLayout({ label, detail, icon, leading, isDestructive, childre
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 50, paddingVertical: spacing.xs },
   labels: { flex: 1, paddingVertical: spacing.xs },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: 2 },
 });

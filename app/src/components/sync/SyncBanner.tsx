@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
   },
   message: { flex: 1 },
 });
