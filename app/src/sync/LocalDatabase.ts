@@ -75,15 +75,15 @@ export class LocalDatabase {
 
   /** Applies the mutation at once and queues it. Throws a DomainError if its schema or its rule rejects it. */
   addMutation(input: MutationInput): void {
-    const entry = this.createEntry(input);
+    const entry = this.createEntry(parseMutation(this.stampMutation(input)));
     this.replica.applyPending(entry);
     this.queue.append(entry);
     this.publish();
   }
 
-  /** Keeps a mutation that `addMutation` rejected, so that the user can still copy its text. */
+  /** Keeps a mutation that cannot be applied, so that the user can still copy its text. `input` can be invalid. */
   addRejectedMutation(input: MutationInput, { statusCode, code }: DomainError): void {
-    const entry = this.createEntry(input);
+    const entry = this.createEntry(this.stampMutation(input));
     this.queue.append({ ...entry, failure: { kind: 'rejected', rootEntryId: entry.id, statusCode, code } });
     this.publish();
   }
@@ -135,8 +135,7 @@ export class LocalDatabase {
     return this.trackWrite('queue', this.queue.flush());
   }
 
-  private createEntry(input: MutationInput): Omit<QueueEntry, 'formatVersion' | 'sequence'> {
-    const mutation = parseMutation(this.stampMutation(input));
+  private createEntry(mutation: Mutation): Omit<QueueEntry, 'formatVersion' | 'sequence'> {
     const restoredId = isRestoreMutation(mutation) ? getTargetId(mutation) : undefined;
     const subjectName = getSubjectName(findTargetRow(this.data, mutation, this.options.user.id) ?? mutation.args);
     return {
