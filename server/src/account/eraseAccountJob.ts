@@ -46,7 +46,7 @@ async function eraseAddress(database: Database, email: string): Promise<void> {
   await removeJobsWithRejectedAddress(database, email);
 }
 
-async function eraseAccountIfDue(transaction: SyncTransaction, userId: string): Promise<void> {
+export async function eraseAccountIfDue(transaction: SyncTransaction, userId: string): Promise<void> {
   await transaction.lockUsers([userId]);
   await transaction.loadRows({ users: sql`id = ${userId}` });
   const user = transaction.data.users.get(userId);
