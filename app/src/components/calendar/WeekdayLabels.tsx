@@ -1,24 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { WEEKDAYS } from '../../config/weekdays';
 import { COMPACT_MAX_FONT_SCALE } from '../../styles/tokens';
 import { Text } from '../primitives/Text';
-
-const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 
 /** Hidden from screen readers, because each DayCell names its weekday. */
 export function WeekdayLabels(): ReactElement {
   return (
     <View aria-hidden style={styles.row}>
-      {WEEKDAY_INITIALS.map((initial, index) => (
+      {WEEKDAYS.map(({ name }) => (
         <Text
-          key={index}
+          key={name}
           variant="captionStrong"
           color="onSurfaceVariant"
           isCentered
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           style={styles.label}
         >
-          {initial}
+          {name.charAt(0)}
         </Text>
       ))}
     </View>

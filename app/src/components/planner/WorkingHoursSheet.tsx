@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useAccountTime } from '../../context/TimeContext';
 import { useWorkingHoursForm } from '../../hooks/planner/useWorkingHoursForm';
+import { WeekdayToggles } from '../controls/WeekdayToggles';
 import { FieldError } from '../forms/FieldError';
 import { Sheet } from '../overlays/Sheet';
 import { Text } from '../primitives/Text';
 import { ListRow } from '../rows/ListRow';
 import { RowGroup } from '../rows/RowGroup';
-import { WeekdayToggles } from './WeekdayToggles';
 
 export function WorkingHoursSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { DateTimePicker } = useServices();

@@ -1,11 +1,8 @@
 import type { WorkingHours } from '@weeklane/domain';
+import { WEEKDAYS } from '../../config/weekdays';
 import type { DateFormatter } from '../../services/formatting/DateFormatter';
 
 const MIN_WEEKDAY_RANGE_LENGTH = 3;
-
-export const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'].map(
-  (name, index) => ({ isoWeekday: index + 1, name, shortName: name.slice(0, 3) }),
-);
 
 function describeWeekdays(isoWeekdays: number[]): string {
   const names = WEEKDAYS.filter(({ isoWeekday }) => isoWeekdays.includes(isoWeekday)).map(({ shortName }) => shortName);

@@ -1,14 +1,21 @@
-import { getDayOfMonth, listMonthlyModes, MAX_RECURRENCE_INTERVAL, resolveMonthlyMode } from '@weeklane/domain';
+import {
+  getDayOfMonth,
+  listMonthlyModes,
+  MAX_RECURRENCE_INTERVAL,
+  resolveMonthlyMode,
+  resolveWeekdays,
+  toggleRecurrenceWeekday,
+} from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FREQUENCY_UNITS } from '../../config/eventLabels';
 import { useAccountTime } from '../../context/TimeContext';
+import { WeekdayToggles } from '../controls/WeekdayToggles';
 import { OptionRow } from '../rows/OptionRow';
 import { RowGroup } from '../rows/RowGroup';
 import { describeInterval, describeMonthlyMode } from './describeRecurrence';
 import type { RecurrenceOptionsProps } from './RecurrenceOptionsProps';
 import { StepperRow } from './StepperRow';
-import { WeekdayToggles } from './WeekdayToggles';
 
 const MIN_DAYS_PER_MONTH = 28;
 
@@ -31,7 +38,7 @@ function MonthlyModeOptions({ options, startDate, onChange }: RecurrenceOptionsP
 }
 
 export function RecurrencePatternFields(props: RecurrenceOptionsProps): ReactElement {
-  const { options, onChange } = props;
+  const { options, startDate, onChange } = props;
   return (
     <RowGroup>
       <StepperRow
@@ -41,7 +48,12 @@ export function RecurrencePatternFields(props: RecurrenceOptionsProps): ReactEle
         maxValue={MAX_RECURRENCE_INTERVAL}
         onChange={(interval) => onChange({ ...options, interval })}
       />
-      {options.frequency === 'weekly' && <WeekdayToggles {...props} />}
+      {options.frequency === 'weekly' && (
+        <WeekdayToggles
+          selectedWeekdays={resolveWeekdays(options, startDate)}
+          onToggle={(isoWeekday) => onChange(toggleRecurrenceWeekday(options, isoWeekday, startDate))}
+        />
+      )}
       {options.frequency === 'monthly' && <MonthlyModeOptions {...props} />}
     </RowGroup>
   );

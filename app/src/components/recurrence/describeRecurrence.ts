@@ -18,9 +18,9 @@ import {
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { FREQUENCY_UNITS } from '../../config/eventLabels';
+import { WEEKDAYS } from '../../config/weekdays';
 import type { DateFormatter } from '../../services/formatting/DateFormatter';
 import { formatCount } from '../../services/formatting/formatCount';
-import { WEEKDAYS } from '../planner/workingHoursText';
 
 const ORDINAL_WORDS = ['first', 'second', 'third', 'fourth', 'fifth'];
 

@@ -1,20 +1,22 @@
-import { resolveWeekdays, toggleRecurrenceWeekday } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { WEEKDAYS } from '../../config/weekdays';
 import { useThemedStyles } from '../../context/ThemeContext';
 import type { Theme } from '../../styles/theme';
 import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_TARGET, radius, spacing } from '../../styles/tokens';
-import { WEEKDAYS } from '../planner/workingHoursText';
 import { GradientFill } from '../primitives/GradientFill';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
-import type { RecurrenceOptionsProps } from './RecurrenceOptionsProps';
 
 const CIRCLE_SIZE = 38;
 
-export function WeekdayToggles({ options, startDate, onChange }: RecurrenceOptionsProps): ReactElement {
+interface WeekdayTogglesProps {
+  selectedWeekdays: number[];
+  onToggle: (isoWeekday: number) => void;
+}
+
+export function WeekdayToggles({ selectedWeekdays, onToggle }: WeekdayTogglesProps): ReactElement {
   const styles = useThemedStyles(createStyles);
-  const selectedWeekdays = resolveWeekdays(options, startDate);
   return (
     <View style={styles.row}>
       {WEEKDAYS.map(({ isoWeekday, name }) => {
@@ -25,7 +27,7 @@ export function WeekdayToggles({ options, startDate, onChange }: RecurrenceOptio
             role="checkbox"
             label={name}
             aria-checked={isSelected}
-            onPress={() => onChange(toggleRecurrenceWeekday(options, isoWeekday, startDate))}
+            onPress={() => onToggle(isoWeekday)}
             style={styles.touchTarget}
           >
             <View style={styles.circle}>
