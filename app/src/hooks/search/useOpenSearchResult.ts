@@ -20,7 +20,8 @@ export function useOpenSearchResult(query: string): (result: SearchResult) => vo
       const { id: eventId, originalStart } = findNearestOccurrence(result.event, now, timeZone);
       navigation.navigate('EventEditor', { eventId, originalStart });
     } else {
-      navigation.navigate('TaskDetail', { boardId: result.board.id, taskId: result.task.id });
+      const commentId = result.kind === 'comment' ? result.id : undefined;
+      navigation.navigate('TaskDetail', { boardId: result.board.id, taskId: result.task.id, commentId });
     }
   };
 }
