@@ -1,6 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { TestUser } from '@weeklane/dev/testing/TestUser';
-import { AppState } from 'react-native';
+import { AppState, Text } from 'react-native';
+import { z } from 'zod';
+import { VirtualList } from '../../src/components/lists/VirtualList';
 import { openTab, pickDateOrTime, pressButton, pressControl, typeText } from '../support/actions';
 import { startFakeClock, stopFakeClock } from '../support/fakeClock';
 import { API_URL, createDevice, renderApp } from '../support/renderApp';
@@ -206,4 +208,14 @@ describe('Schedule', () => {
     expect(await screen.findByRole('radio', { name: 'Only mine' })).toBeChecked();
     expect(screen.queryByText('Send draft')).toBeNull();
   });
+});
+
+test('a list ignores a layout event that arrives after its row was removed', async () => {
+  const renderItem = ({ item }: { item: string }) => <Text>{item}</Text>;
+  await render(<VirtualList data={['Dentist', 'Lunch']} renderItem={renderItem} />);
+  const emitLayoutEvent = z.function({ input: [z.unknown()] }).parse(screen.getByText('Lunch').parent?.props.onLayout);
+
+  await screen.rerender(<VirtualList data={['Dentist']} renderItem={renderItem} />);
+
+  expect(() => emitLayoutEvent({ nativeEvent: { layout: { width: 390, height: 80 } } })).not.toThrow();
 });

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { buildAgendaTask, type Task } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { spacing } from '../../styles/tokens';
 import { AgendaTaskRow } from '../agenda/AgendaTaskRow';
 import { FLOATING_BUTTON_CLEARANCE } from '../controls/FloatingAddButton';
 import { Skeleton } from '../feedback/Skeleton';
+import { VirtualList } from '../lists/VirtualList';
 import { DuePeriodHeader } from './DuePeriodHeader';
 
 interface AssignedTaskListProps {
@@ -44,13 +44,13 @@ export function AssignedTaskList({ rows, emptyState, header }: AssignedTaskListP
   const paddingBottom = FLOATING_BUTTON_CLEARANCE + useBottomInset();
 
   return (
-    <FlashList
+    <VirtualList
       {...pullToRefresh}
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
       renderItem={renderRow}
-      maintainVisibleContentPosition={{ disabled: true }}
+      isAnimated
       contentContainerStyle={[styles.list, { paddingBottom }]}
       ListHeaderComponent={header}
       ListEmptyComponent={<View style={styles.emptyState}>{hasCompleteCopy ? emptyState : <Skeleton />}</View>}

@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import type { LocalDate, TimelineRow } from '@weeklane/domain';
 import { useImperativeHandle, useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
+import { VirtualList } from '../lists/VirtualList';
 import { CurrentTimeLine } from './CurrentTimeLine';
 import { TimelineDayHeader } from './TimelineDayHeader';
 import { TimelineFooter } from './TimelineFooter';
@@ -62,7 +63,7 @@ export function Timeline({ ref, rows, initialDate, onTopDateChange, onNextWeekPr
 
   return (
     <View style={styles.container} onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}>
-      <FlashList
+      <VirtualList
         {...pullToRefresh}
         ref={listRef}
         data={rows}

@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus';
 import { useBottomInset } from '../../hooks/device/useBottomInset';
@@ -31,12 +30,15 @@ function NoResults(): ReactElement {
   );
 }
 
-/** Memoized, so that a keystroke updates the field before the deferred `query` runs. */
+/**
+ * Memoized, so that a keystroke updates the field before the deferred `query` runs. React can discard a deferred
+ * render, which rules out FlashList: it changes its layout state while it renders.
+ */
 export const SearchResults = memo(function SearchResults({ query }: { query: string }): ReactElement {
   const { terms, groups, selectedGroup, selectKind } = useSearch(query);
   const openResult = useOpenSearchResult(query);
   const bottomInset = useBottomInset();
-  const listRef = useRef<FlashListRef<SearchRow>>(null);
+  const listRef = useRef<FlatList<SearchRow>>(null);
   const selectedKind = selectedGroup?.kind ?? null;
 
   useEffect(() => {
@@ -50,17 +52,15 @@ export const SearchResults = memo(function SearchResults({ query }: { query: str
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.container}>
       <SearchFilterBar groups={groups} selectedKind={selectedKind} onSelectKind={selectKind} />
-      <FlashList
+      <FlatList
         ref={listRef}
         data={listSearchRows(selectedGroup ? [selectedGroup] : groups)}
         keyExtractor={(row) => row.key}
-        getItemType={(row) => row.type}
         renderItem={({ item }) => (
           <SearchListItem row={item} terms={terms} onOpenResult={openResult} onSelectKind={selectKind} />
         )}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={[styles.list, { paddingBottom: spacing.gutter + bottomInset }]}
       />
     </KeyboardAvoidingView>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { getMonthGridRange, type AgendaItem } from '@weeklane/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { OverdueBanner } from '../../components/home/OverdueBanner';
 import { TimeZoneBanner } from '../../components/home/TimeZoneBanner';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
+import { VirtualList } from '../../components/lists/VirtualList';
 import { InboxButton } from '../../components/notifications/InboxButton';
 import { AtRiskBanner } from '../../components/planner/AtRiskBanner';
 import { SearchButton } from '../../components/search/SearchButton';
@@ -45,13 +45,13 @@ export function HomeScreen(): ReactElement {
 
   return (
     <Screen header={<TabHeader title="Home" subtitle={formatter.formatLongDate(today)} actions={headerActions} />}>
-      <FlashList
+      <VirtualList
         {...pullToRefresh}
         data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.kind}
         renderItem={renderAgendaItem}
-        maintainVisibleContentPosition={{ disabled: true }}
+        isAnimated
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.listHeader}>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AgendaTaskRow } from '../../components/agenda/AgendaTaskRow';
@@ -8,6 +7,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Section } from '../../components/layout/Section';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { VirtualList } from '../../components/lists/VirtualList';
 import { useOverdueRows, type OverdueRow } from '../../hooks/calendar/useOverdueRows';
 import { useBottomInset } from '../../hooks/device/useBottomInset';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -31,12 +31,12 @@ export function OverdueTasksScreen({ navigation }: StackScreenProps<'OverdueTask
   return (
     <Screen header={<StackHeader title="Overdue tasks" />}>
       {rows.length > 0 ? (
-        <FlashList
+        <VirtualList
           data={rows}
           keyExtractor={(row) => row.key}
           getItemType={(row) => row.kind}
           renderItem={renderOverdueRow}
-          maintainVisibleContentPosition={{ disabled: true }}
+          isAnimated
           contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter + bottomInset }}
         />
       ) : (
