@@ -15,7 +15,7 @@ const MAX_SCHEDULED_ALERTS = 64;
 const LOOKAHEAD_DAYS = 366;
 /** Tried first, so that a few daily series are not expanded for a whole year. */
 const SHORT_LOOKAHEAD_DAYS = [7, 70];
-const ALL_DAY_REMINDER_MINUTE = 9 * MINUTES_PER_HOUR;
+export const ALL_DAY_REMINDER_MINUTE = 9 * MINUTES_PER_HOUR;
 
 type AlertSource =
   | { kind: 'reminder'; triggerAt: string; occurrence: EventOccurrence }
