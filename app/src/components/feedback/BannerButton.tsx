@@ -13,13 +13,15 @@ interface BannerButtonProps {
   tone: Tone;
   icon: IconName;
   title: string;
+  /** Shown instead of `title` and `actionLabel`, for a banner that shares its row. */
+  shortTitle?: string;
   /** A verb. Screen readers announce it before `title`. */
   actionLabel: string;
   onPress: () => void;
 }
 
 /** Unlike a Banner, it is one button. */
-export function BannerButton({ tone, icon, title, actionLabel, onPress }: BannerButtonProps): ReactElement {
+export function BannerButton({ tone, icon, title, shortTitle, actionLabel, onPress }: BannerButtonProps): ReactElement {
   const backgroundColor = getToneBackground(useTheme(), tone);
   const color = getToneForeground(tone);
   const isLargeFontScale = useIsLargeFontScale();
@@ -27,9 +29,9 @@ export function BannerButton({ tone, icon, title, actionLabel, onPress }: Banner
     <Touchable label={`${actionLabel} ${title}`} onPress={() => onPress()} style={[styles.banner, { backgroundColor }]}>
       <Icon name={icon} color={color} />
       <Text variant="bodyStrong" color={color} style={styles.title}>
-        {title}
+        {shortTitle ?? title}
       </Text>
-      {isLargeFontScale ? (
+      {isLargeFontScale || shortTitle !== undefined ? (
         <Icon name="chevron-right" color={color} />
       ) : (
         <Text variant="bodyStrong" color={color}>
