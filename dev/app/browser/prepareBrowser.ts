@@ -4,6 +4,7 @@ import { Roboto_700Bold } from '@expo-google-fonts/roboto/700Bold';
 import { Asset } from 'expo-asset';
 import { Appearance, TextInput } from 'react-native';
 import { emulateLongPressDrag } from './emulateLongPressDrag';
+import { reportFontScale } from './reportFontScale';
 import './preview.css';
 
 /** Android's system font, which react-native-web's font list already names. Android draws weight 600 as Medium. */
@@ -19,4 +20,5 @@ export function prepareBrowser(): void {
     document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;
   };
   emulateLongPressDrag();
+  reportFontScale();
 }
