@@ -11,6 +11,7 @@ import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { InlineTextInput } from '../taskDetail/InlineTextInput';
+import { CheckboxIcon } from './CheckboxIcon';
 import { createChecklistRowStyles } from './createChecklistRowStyles';
 
 interface ChecklistRowProps {
@@ -28,11 +29,13 @@ interface ChecklistRowProps {
 export function ChecklistRow(props: ChecklistRowProps): ReactElement {
   const { item, index, itemCount, actions, isReadOnly, isSelected } = props;
   const styles = useThemedStyles(createChecklistRowStyles);
+  const reference = { boardId: item.boardId, taskId: item.taskId, itemId: item.id };
   const { isEditing, startEditing, cancelEditing, inputProps } = useAutosavedText({
     draftKey: `checklistItem:${item.id}`,
     savedText: item.text,
     lengthLimit: MAX_CHECKLIST_TEXT_LENGTH,
-    onSave: (text) => (text === '' ? actions.deleteItem(item) : actions.renameItem(item, joinLines(text))),
+    buildMutation: (text) => ({ type: 'updateChecklistItem', args: { ...reference, text: joinLines(text) } }),
+    onClear: () => actions.deleteItem(item),
   });
 
   function openEditor(): void {
@@ -77,11 +80,7 @@ export function ChecklistRow(props: ChecklistRowProps): ReactElement {
         onPress={() => actions.toggleItem(item)}
         style={styles.iconBox}
       >
-        <Icon
-          name={item.done ? 'checkbox-marked' : 'checkbox-blank-outline'}
-          size={22}
-          color={item.done ? 'accent' : 'onSurfaceVariant'}
-        />
+        <CheckboxIcon isChecked={item.done} />
       </Touchable>
       <View style={styles.content}>
         {isEditing && (

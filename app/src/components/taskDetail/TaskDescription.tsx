@@ -11,7 +11,7 @@ import type { TaskSectionProps } from './TaskSectionProps';
 
 const COLLAPSED_LINE_COUNT = 8;
 
-/** More characters than COLLAPSED_LINE_COUNT lines hold on the widest phone. */
+/** More characters than COLLAPSED_LINE_COUNT lines hold on the widest device. */
 const MIN_COLLAPSIBLE_LENGTH = 500;
 
 const EDIT_ACTIONS = [{ name: 'edit', label: 'Edit description' }];
@@ -28,7 +28,11 @@ export function TaskDescription({ task, isReadOnly }: TaskSectionProps): ReactEl
     draftKey: `taskDescription:${task.id}`,
     savedText: description,
     lengthLimit: MAX_TASK_DESCRIPTION_LENGTH,
-    onSave: (text) => updateTask({ description: text || null }),
+    buildMutation: (text) => ({
+      type: 'updateTask',
+      args: { boardId: task.boardId, taskId: task.id, description: text },
+    }),
+    onClear: () => updateTask({ description: null }),
   });
 
   if (isEditing || (description === '' && !isReadOnly)) {

@@ -6,7 +6,6 @@ import { useShowToast } from '../../context/ToastContext';
 import { useMutate } from '../data/useMutate';
 
 export interface ChecklistActions {
-  renameItem: (item: ChecklistItem, text: string) => void;
   toggleItem: (item: ChecklistItem) => void;
   /** `targetIndex` is the item's index after the move. */
   moveItem: (item: ChecklistItem, targetIndex: number) => void;
@@ -24,10 +23,6 @@ export function useChecklistActions(task: Task, items: ChecklistItem[]): Checkli
   function getNeighborIds(item: ChecklistItem, index: number): { previousItemId?: string; nextItemId?: string } {
     const siblings = items.filter((sibling) => sibling.id !== item.id);
     return { previousItemId: siblings[index - 1]?.id, nextItemId: siblings[index]?.id };
-  }
-
-  function renameItem(item: ChecklistItem, text: string): void {
-    mutate({ type: 'updateChecklistItem', args: { ...reference, itemId: item.id, text } });
   }
 
   function toggleItem(item: ChecklistItem): void {
@@ -57,5 +52,5 @@ export function useChecklistActions(task: Task, items: ChecklistItem[]): Checkli
     }
   }
 
-  return { renameItem, toggleItem, moveItem, deleteItem };
+  return { toggleItem, moveItem, deleteItem };
 }

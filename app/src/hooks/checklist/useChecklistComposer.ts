@@ -1,10 +1,10 @@
 import { countCharacters, MAX_CHECKLIST_TEXT_LENGTH, type Task } from '@weeklane/domain';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../../context/ServicesContext';
-import { useSession } from '../../context/SessionContext';
 import { splitLines } from '../../services/formatting/textLines';
 import { useDraft } from '../data/useDraft';
 import { useMutate } from '../data/useMutate';
+import { useDraftRecovery, type DraftMutation } from '../tasks/useDraftRecovery';
 
 interface ChecklistComposerState {
   text: string;
@@ -19,22 +19,19 @@ function isTooLong(line: string): boolean {
 
 export function useChecklistComposer(task: Task): ChecklistComposerState {
   const { createId } = useServices();
-  const { data } = useSession().engine.database;
   const mutate = useMutate();
+  const recoverDraft = useDraftRecovery();
   const [draft, setDraft] = useDraft(`newChecklistItem:${task.id}`);
 
-  function addItem(text: string): boolean {
-    return mutate({
-      type: 'createChecklistItem',
-      args: { boardId: task.boardId, taskId: task.id, itemId: createId(), text },
-    });
+  function buildMutation(text: string): DraftMutation {
+    return { type: 'createChecklistItem', args: { boardId: task.boardId, taskId: task.id, itemId: createId(), text } };
   }
 
   /** Adds one item for each line. The lines that cannot be added stay in the field. */
   function addItems(text: string): void {
     const remainingLines: string[] = [];
     for (const line of splitLines(text)) {
-      if (isTooLong(line) || !addItem(line)) {
+      if (isTooLong(line) || !mutate(buildMutation(line))) {
         remainingLines.push(line);
       }
     }
@@ -50,10 +47,9 @@ export function useChecklistComposer(task: Task): ChecklistComposerState {
     }
   }
 
-  // The draft of a deleted task is unreachable. Submitting it records a rejection, whose text the user can copy.
   const onUnmount = useEffectEvent(() => {
-    if (draft !== '' && !data.tasks.get(task.id)) {
-      addItems(draft);
+    if (draft.trim() !== '') {
+      recoverDraft(buildMutation(draft));
     }
   });
   useEffect(() => () => onUnmount(), []);

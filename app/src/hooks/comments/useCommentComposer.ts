@@ -1,10 +1,10 @@
 import { isValidRequiredText, MAX_COMMENT_LENGTH, type Task } from '@weeklane/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
-import { useSession } from '../../context/SessionContext';
 import { useData } from '../data/useData';
 import { useDraft } from '../data/useDraft';
 import { useMutate } from '../data/useMutate';
+import { useDraftRecovery, type DraftMutation } from '../tasks/useDraftRecovery';
 import { useCommentEdit } from './useCommentEdit';
 
 interface CommentComposerState {
@@ -23,42 +23,41 @@ export function useCommentComposer(
   onCreate: (commentId: string) => void,
 ): CommentComposerState {
   const { createId } = useServices();
-  const { database } = useSession().engine;
   const mutate = useMutate();
+  const recoverDraft = useDraftRecovery();
   const [draft, setDraft] = useDraft(`newComment:${taskId}`);
   const [edit, setEdit] = useCommentEdit(taskId);
   // Chosen in advance, so that a double tap cannot create two comments.
   const [newCommentId, setNewCommentId] = useState(createId);
   const hasUnsavedEdit = useData((data) => edit !== null && edit.text !== data.comments.get(edit.commentId)?.text);
   const text = edit?.text ?? draft;
-  const canSubmit = isValidRequiredText(text, MAX_COMMENT_LENGTH);
+  const createMutation: DraftMutation = {
+    type: 'createComment',
+    args: { boardId, taskId, commentId: newCommentId, text: draft },
+  };
+  const updateMutation: DraftMutation | null =
+    edit && hasUnsavedEdit ? { type: 'updateComment', args: { boardId, taskId, ...edit } } : null;
 
   function createComment(): void {
-    if (mutate({ type: 'createComment', args: { boardId, taskId, commentId: newCommentId, text } })) {
+    if (mutate(createMutation)) {
       setDraft('');
       setNewCommentId(createId());
       onCreate(newCommentId);
     }
   }
 
-  function saveEdit(commentId: string): void {
-    if (!hasUnsavedEdit || mutate({ type: 'updateComment', args: { boardId, taskId, commentId, text } })) {
+  function saveEdit(): void {
+    if (!updateMutation || mutate(updateMutation)) {
       setEdit(null);
     }
   }
 
-  function submitText(): void {
-    if (edit) {
-      saveEdit(edit.commentId);
-    } else {
-      createComment();
-    }
-  }
-
-  // The text of a deleted task is unreachable. Submitting it records a rejection, whose text the user can copy.
   const onUnmount = useEffectEvent(() => {
-    if (canSubmit && !database.data.tasks.get(taskId)) {
-      submitText();
+    if (updateMutation) {
+      recoverDraft(updateMutation);
+    }
+    if (draft.trim() !== '') {
+      recoverDraft(createMutation);
     }
   });
   useEffect(() => () => onUnmount(), []);
@@ -67,9 +66,9 @@ export function useCommentComposer(
     text,
     editedCommentId: edit?.commentId,
     hasUnsavedEdit,
-    canSubmit,
+    canSubmit: isValidRequiredText(text, MAX_COMMENT_LENGTH),
     changeText: (nextText) => (edit ? setEdit({ ...edit, text: nextText }) : setDraft(nextText)),
-    submitText,
+    submitText: edit ? saveEdit : createComment,
     cancelEdit: () => setEdit(null),
   };
 }

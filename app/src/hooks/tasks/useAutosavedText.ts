@@ -6,15 +6,18 @@ import { getErrorMessage } from '../../config/errorMessages';
 import { useSession } from '../../context/SessionContext';
 import { useShowToast } from '../../context/ToastContext';
 import type { Preference } from '../../store/PreferenceStore';
+import { useMutate } from '../data/useMutate';
 import { usePreference } from '../data/usePreference';
 import { useSyncStatus } from '../data/useSyncStatus';
+import { useDraftRecovery, type DraftMutation } from './useDraftRecovery';
 
 interface AutosaveOptions {
   draftKey: string;
   savedText: string;
   lengthLimit: number;
-  /** Receives trimmed, valid text that differs from `savedText`. It is empty only when editing has ended. */
-  onSave: (text: string) => void;
+  buildMutation: (text: string) => DraftMutation;
+  /** Called when editing ends with an empty field. Without it the field shows `savedText` again. */
+  onClear?: () => void;
 }
 
 interface AutosavedText {
@@ -47,8 +50,11 @@ function findErrorMessage(text: string, lengthLimit: number): string | null {
  * Edits one synced text field in place. Every keystroke is stored as a draft on the device, and the draft is saved
  * after AUTOSAVE_DELAY_MS, on blur, on an app state change and on unmount. Invalid text stays a draft.
  */
-export function useAutosavedText({ draftKey, savedText, lengthLimit, onSave }: AutosaveOptions): AutosavedText {
+export function useAutosavedText(options: AutosaveOptions): AutosavedText {
+  const { draftKey, savedText, lengthLimit, buildMutation, onClear } = options;
   const { preferences } = useSession();
+  const mutate = useMutate();
+  const recoverDraft = useDraftRecovery();
   const showToast = useShowToast();
   const draftPreference: Preference<string | null> = {
     key: `draft:${draftKey}`,
@@ -68,8 +74,13 @@ export function useAutosavedText({ draftKey, savedText, lengthLimit, onSave }: A
       return;
     }
     setDraft(null);
-    if (text !== savedText) {
-      onSave(text);
+    if (text === savedText) {
+      return;
+    }
+    if (text === '') {
+      onClear?.();
+    } else {
+      mutate(buildMutation(text));
     }
   }
 
@@ -104,7 +115,8 @@ export function useAutosavedText({ draftKey, savedText, lengthLimit, onSave }: A
 
   const onUnmount = useEffectEvent(() => {
     saveDraft();
-    if (preferences.get(draftPreference) !== null) {
+    const invalidText = preferences.get(draftPreference);
+    if (invalidText !== null && !recoverDraft(buildMutation(invalidText))) {
       showToast({ message: 'Some text couldn’t be saved. It’s kept in the task for you to finish.' });
     }
   });
