@@ -1,16 +1,8 @@
-import { TASK_PRIORITIES } from '@weeklane/domain';
 import type { ReactElement } from 'react';
-import { PRIORITY_BADGES } from '../../config/taskLabels';
 import { useTaskActions } from '../../hooks/tasks/useTaskActions';
-import { getToneForeground } from '../../styles/theme';
 import { OptionSheet } from '../overlays/OptionSheet';
-import { IconTile } from '../rows/IconTile';
+import { PRIORITY_OPTIONS } from './taskOptions';
 import type { TaskSheetProps } from './TaskSheetProps';
-
-const PRIORITY_OPTIONS = TASK_PRIORITIES.map((priority) => {
-  const { label, icon, tone } = PRIORITY_BADGES[priority];
-  return { value: priority, label, leading: <IconTile icon={icon} color={getToneForeground(tone)} /> };
-}).reverse();
 
 export function PrioritySheet({ task, onClose }: TaskSheetProps): ReactElement {
   const { updateTask } = useTaskActions(task);

@@ -1,14 +1,12 @@
-import { listCurrentMembers, TASK_PRIORITIES, type Member, type TaskFilter } from '@weeklane/domain';
-import type { ReactElement } from 'react';
+import { listCurrentMembers, type TaskFilter } from '@weeklane/domain';
+import { useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { PRIORITY_BADGES } from '../../../config/taskLabels';
+import { useSession } from '../../../context/SessionContext';
 import { useData } from '../../../hooks/data/useData';
-import { getToneForeground } from '../../../styles/theme';
 import { spacing } from '../../../styles/tokens';
 import { Chip } from '../../controls/Chip';
-import { Avatar } from '../../primitives/Avatar';
-import { IconTile } from '../../rows/IconTile';
-import { MultiSelectChip, type MultiSelectOption } from './MultiSelectChip';
+import { listAssigneeOptions, PRIORITY_OPTIONS } from '../../tasks/taskOptions';
+import { MultiSelectChip } from './MultiSelectChip';
 
 interface FilterBarProps {
   boardId: string;
@@ -16,22 +14,10 @@ interface FilterBarProps {
   onChange: (filter: TaskFilter) => void;
 }
 
-const PRIORITY_OPTIONS = TASK_PRIORITIES.map((priority) => {
-  const { label, icon, tone } = PRIORITY_BADGES[priority];
-  return { value: priority, label, leading: <IconTile icon={icon} color={getToneForeground(tone)} /> };
-}).reverse();
-
-function listAssigneeOptions(members: Member[]): MultiSelectOption<string | null>[] {
-  const memberOptions = members.map((member) => ({
-    value: member.userId,
-    label: member.displayName,
-    leading: <Avatar person={member} size={32} />,
-  }));
-  return [{ value: null, label: 'Unassigned', icon: 'account-off-outline' }, ...memberOptions];
-}
-
 export function FilterBar({ boardId, filter, onChange }: FilterBarProps): ReactElement {
+  const { userId } = useSession();
   const members = useData((data) => listCurrentMembers(data, boardId));
+  const assigneeOptions = useMemo(() => listAssigneeOptions(members, userId), [members, userId]);
 
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
@@ -60,7 +46,7 @@ export function FilterBar({ boardId, filter, onChange }: FilterBarProps): ReactE
         <MultiSelectChip
           label="Assignee"
           icon="account-multiple-outline"
-          options={listAssigneeOptions(members)}
+          options={assigneeOptions}
           values={filter.assigneeIds}
           onChange={(assigneeIds) => onChange({ ...filter, assigneeIds })}
         />

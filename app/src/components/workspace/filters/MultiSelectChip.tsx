@@ -7,12 +7,10 @@ import { Sheet } from '../../overlays/Sheet';
 import { OptionRow } from '../../rows/OptionRow';
 import type { RowContentProps } from '../../rows/RowLayout';
 
-export type MultiSelectOption<Value> = RowContentProps & { value: Value };
-
 interface MultiSelectChipProps<Value> {
   label: string;
   icon: IconName;
-  options: MultiSelectOption<Value>[];
+  options: (RowContentProps & { value: Value })[];
   values: Value[];
   onChange: (values: Value[]) => void;
 }
