@@ -1,6 +1,7 @@
 import { listTaskHistory } from '@weeklane/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, LayoutAnimationConfig } from 'react-native-reanimated';
 import { useData } from '../../hooks/data/useData';
 import { CommentRow } from '../comments/CommentRow';
 import { Button } from '../controls/Button';
@@ -43,21 +44,23 @@ export function ActivitySection(props: ActivitySectionProps): ReactElement | nul
           onPress={() => setRequestedHiddenCount(Math.max(hiddenCount - PAGE_ENTRY_COUNT, 0))}
         />
       )}
-      <View>
-        {entries.slice(hiddenCount).map((entry) => {
-          const rowProps = { members, isLast: entry === entries.at(-1) };
-          return (
-            <View key={entry.row.id}>
-              {entry.row.id === targetCommentId && <ScrollAnchor onLayout={onTargetLayout} />}
-              {entry.collection === 'comments' ? (
-                <CommentRow {...rowProps} comment={entry.row} isReadOnly={isReadOnly} />
-              ) : (
-                <ActivityRow {...rowProps} activity={entry.row} />
-              )}
-            </View>
-          );
-        })}
-      </View>
+      <LayoutAnimationConfig skipEntering>
+        <View>
+          {entries.slice(hiddenCount).map((entry) => {
+            const rowProps = { members, isLast: entry === entries.at(-1) };
+            return (
+              <Animated.View key={entry.row.id} entering={FadeIn}>
+                {entry.row.id === targetCommentId && <ScrollAnchor onLayout={onTargetLayout} />}
+                {entry.collection === 'comments' ? (
+                  <CommentRow {...rowProps} comment={entry.row} isReadOnly={isReadOnly} />
+                ) : (
+                  <ActivityRow {...rowProps} activity={entry.row} />
+                )}
+              </Animated.View>
+            );
+          })}
+        </View>
+      </LayoutAnimationConfig>
     </Section>
   );
 }

@@ -1,18 +1,13 @@
-import type { Task } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { useTaskFiles } from '../../hooks/attachments/useTaskFiles';
 import { Section } from '../layout/Section';
 import { RowGroup } from '../rows/RowGroup';
+import type { TaskSectionProps } from '../taskDetail/TaskSectionProps';
 import { AddAttachmentButtons } from './AddAttachmentButtons';
 import { AttachmentRow } from './AttachmentRow';
 import { UploadRow } from './UploadRow';
 
-interface AttachmentSectionProps {
-  task: Task;
-  isReadOnly: boolean;
-}
-
-export function AttachmentSection({ task, isReadOnly }: AttachmentSectionProps): ReactElement | null {
+export function AttachmentSection({ task, isReadOnly }: TaskSectionProps): ReactElement | null {
   const { attachments, uploads } = useTaskFiles(task.id);
   const fileCount = attachments.length + uploads.length;
   if (isReadOnly && fileCount === 0) {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useUploadQueue } from '../../hooks/attachments/useUploadQueue';
 import type { Upload } from '../../sync/uploads/Upload';
 import { Button } from '../controls/Button';
@@ -11,7 +12,7 @@ import { UploadStatus } from './UploadStatus';
 export function UploadRow({ upload, isReadOnly }: { upload: Upload; isReadOnly: boolean }): ReactElement {
   const queue = useUploadQueue();
   return (
-    <View style={[fileRowStyles.row, fileRowStyles.withIconButton]}>
+    <Animated.View entering={FadeIn} style={[fileRowStyles.row, fileRowStyles.withIconButton]}>
       <View style={fileRowStyles.summary}>
         <FileSummary file={upload} imageSource={queue.getFileUri(upload)}>
           <UploadStatus upload={upload} />
@@ -33,6 +34,6 @@ export function UploadRow({ upload, isReadOnly }: { upload: Upload; isReadOnly: 
         label={`Cancel uploading ${upload.fileName}`}
         onPress={() => void queue.cancelUpload(upload)}
       />
-    </View>
+    </Animated.View>
   );
 }

@@ -2,7 +2,7 @@ import type { ChecklistItem } from '@weeklane/domain';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
+import { LayoutAnimationConfig, type SharedValue } from 'react-native-reanimated';
 import { useChecklistActions } from '../../hooks/checklist/useChecklistActions';
 import { useChecklistDrag, type ScrollRef } from '../../hooks/checklist/useChecklistDrag';
 import type { TaskSectionProps } from '../taskDetail/TaskSectionProps';
@@ -56,21 +56,23 @@ export function ChecklistRows({
   });
 
   return (
-    <View>
-      {visibleItems.map((item, index) => (
-        <DraggableRow key={item.id} itemId={item.id} index={index} drag={drag}>
-          <ChecklistRow
-            item={item}
-            index={index}
-            itemCount={visibleItems.length}
-            actions={actions}
-            dragGesture={drag.createGesture(index)}
-            isReadOnly={isReadOnly}
-            isSelected={item.id === selectedItemId}
-            onSelect={() => setSelectedItemId(item.id)}
-          />
-        </DraggableRow>
-      ))}
-    </View>
+    <LayoutAnimationConfig skipEntering>
+      <View>
+        {visibleItems.map((item, index) => (
+          <DraggableRow key={item.id} itemId={item.id} index={index} drag={drag}>
+            <ChecklistRow
+              item={item}
+              index={index}
+              itemCount={visibleItems.length}
+              actions={actions}
+              dragGesture={drag.createGesture(index)}
+              isReadOnly={isReadOnly}
+              isSelected={item.id === selectedItemId}
+              onSelect={() => setSelectedItemId(item.id)}
+            />
+          </DraggableRow>
+        ))}
+      </View>
+    </LayoutAnimationConfig>
   );
 }

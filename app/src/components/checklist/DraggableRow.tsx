@@ -1,6 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  FadeIn,
+  LinearTransition,
+  useAnimatedStyle,
+  useDerivedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useThemedStyles } from '../../context/ThemeContext';
 import { getRowShift } from '../../hooks/checklist/reorderGeometry';
 import { ROW_ANIMATION, type ChecklistDrag } from '../../hooks/checklist/useChecklistDrag';
@@ -14,6 +20,9 @@ interface DraggableRowProps {
   children: ReactNode;
 }
 
+const ROW_ENTERING = FadeIn.duration(ROW_ANIMATION.duration);
+const ROW_TRANSITION = LinearTransition.duration(ROW_ANIMATION.duration);
+
 /** Follows the pointer while it is dragged, and moves aside while another row passes it. */
 export function DraggableRow({ itemId, index, drag, children }: DraggableRowProps): ReactElement {
   const styles = useThemedStyles(createStyles);
@@ -25,16 +34,19 @@ export function DraggableRow({ itemId, index, drag, children }: DraggableRowProp
     return current ? getRowShift(current.rowHeights, current.sourceIndex, targetIndex.get(), index) : 0;
   });
   const animatedShiftY = useDerivedValue(() => withTiming(shiftY.get(), ROW_ANIMATION));
-  const rowStyle = useAnimatedStyle(() => ({
-    zIndex: isLifted.get() ? 1 : 0,
+  const stackingStyle = useAnimatedStyle(() => ({ zIndex: isLifted.get() ? 1 : 0 }));
+  const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: isLifted.get() ? offsetY.get() : animatedShiftY.get() }],
   }));
   const liftedSurfaceStyle = useAnimatedStyle(() => ({ opacity: isLifted.get() ? 1 : 0 }));
 
+  // Two views, because a layout animation and an animated transform on one view overwrite each other.
   return (
-    <Animated.View style={rowStyle} onLayout={(event) => setRowHeight(itemId, event.nativeEvent.layout.height)}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.liftedSurface, liftedSurfaceStyle]} />
-      {children}
+    <Animated.View entering={ROW_ENTERING} layout={ROW_TRANSITION} style={stackingStyle}>
+      <Animated.View style={offsetStyle} onLayout={(event) => setRowHeight(itemId, event.nativeEvent.layout.height)}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.liftedSurface, liftedSurfaceStyle]} />
+        {children}
+      </Animated.View>
     </Animated.View>
   );
 }

@@ -16,7 +16,7 @@ interface MentionSuggestionsProps {
 
 const FADE_DURATION_MS = 150;
 
-/** One scrolling row, because a list would not fit above the keyboard of a small phone. */
+/** One scrolling row, because a list would not fit above the keyboard of a small device. */
 export function MentionSuggestions({ members, onPick }: MentionSuggestionsProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   return (

@@ -10,6 +10,7 @@ import { EmptyState } from '../feedback/EmptyState';
 import { Skeleton } from '../feedback/Skeleton';
 import { ScrollContent } from '../layout/ScrollContent';
 import { Text } from '../primitives/Text';
+import { CardCell } from '../workspace/cards/CardCell';
 import { DeletedTaskCard } from './DeletedTaskCard';
 
 const RETENTION_MESSAGE = `Deleted tasks stay here for ${RESTORE_PERIOD_DAYS} days with their checklists and files, and are then erased.`;
@@ -46,6 +47,7 @@ export function DeletedTaskList({ board }: { board: Board }): ReactElement {
       renderItem={({ item }) => (
         <DeletedTaskCard task={item} isReadOnly={board.archived} onRestore={() => restoreTask(item)} />
       )}
+      CellRendererComponent={CardCell}
       ListHeaderComponent={
         <Text variant="detail" color="onSurfaceVariant" style={styles.header}>
           {board.archived

@@ -36,7 +36,7 @@ export function TaskDetailScreen({ navigation, route }: StackScreenProps<'TaskDe
         <View ref={contentRef} collapsable={false} style={styles.content}>
           {board.archived && (
             <Banner
-              tone="neutral"
+              tone="warning"
               icon="archive-outline"
               title="This board is archived"
               message="Its tasks can be read, but not changed."

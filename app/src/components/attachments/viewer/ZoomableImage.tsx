@@ -11,6 +11,7 @@ import { spacing } from '../../../styles/tokens';
 import { Button } from '../../controls/Button';
 import { EmptyState } from '../../feedback/EmptyState';
 
+const FADE_DURATION_MS = 150;
 const ZOOM_ACTIONS = [{ name: 'toggleZoom', label: 'Zoom in or out' }];
 
 interface ZoomableImageProps {
@@ -54,6 +55,7 @@ export function ZoomableImage({ attachment, onSwipe }: ZoomableImageProps): Reac
           <Image
             source={source}
             contentFit="contain"
+            transition={FADE_DURATION_MS}
             onLoad={() => setLoadStatus('loaded')}
             onError={() => setLoadStatus('failed')}
             style={styles.image}

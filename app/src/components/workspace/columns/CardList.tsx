@@ -3,11 +3,13 @@ import { isTaskOverdue, type Task, type TaskStatus } from '@weeklane/domain';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useNow } from '../../../context/TimeContext';
 import type { DragState } from '../../../hooks/workspace/drag/DragSession';
 import type { DragControls } from '../../../hooks/workspace/drag/useCardDrag';
 import { useColumnList } from '../../../hooks/workspace/drag/useColumnList';
 import { useDragGesture } from '../../../hooks/workspace/drag/useDragGesture';
+import { useInsertedTaskId } from '../../../hooks/workspace/useInsertedTaskId';
 import { listMoveActions, type MoveActionHandler } from '../../../hooks/workspace/useMoveActions';
 import { useNewTaskScroll } from '../../../hooks/workspace/useNewTaskScroll';
 import { CardCell } from '../cards/CardCell';
@@ -34,23 +36,27 @@ export function CardList(props: CardListProps): ReactElement {
   const gesture = useDragGesture(status, dragControls, !isReadOnly);
   const { listRef, setContentHeight } = useColumnList(status, tasks, dragControls);
   const { scrollToNewTasks, stopFollowing } = useNewTaskScroll(listRef, status, tasks.length, hasComposer);
+  const insertedTaskId = useInsertedTaskId(tasks, dragState !== null);
   const draggedTaskId = dragState?.task.id;
   const placeholderHeight = dragState?.cardHeight;
 
   // Depends on `tasks`, because FlashList does not call an unchanged renderItem when only an item's index changes.
   const renderCard = useCallback(
-    ({ item: task, index }: ListRenderItemInfo<Task>) =>
-      task.id === draggedTaskId ? (
-        <DropPlaceholder height={placeholderHeight} />
-      ) : (
+    ({ item: task, index }: ListRenderItemInfo<Task>) => {
+      if (task.id === draggedTaskId) {
+        return <DropPlaceholder height={placeholderHeight} />;
+      }
+      const card = (
         <TaskCard
           task={task}
           isOverdue={isTaskOverdue(task, now)}
           moveActions={isReadOnly ? [] : listMoveActions(task, index, tasks.length)}
           onMoveAction={onMoveAction}
         />
-      ),
-    [tasks, draggedTaskId, placeholderHeight, now, isReadOnly, onMoveAction],
+      );
+      return task.id === insertedTaskId ? <Animated.View entering={FadeIn}>{card}</Animated.View> : card;
+    },
+    [tasks, insertedTaskId, draggedTaskId, placeholderHeight, now, isReadOnly, onMoveAction],
   );
 
   return (
