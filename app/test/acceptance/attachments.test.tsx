@@ -2,8 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createNetworkError } from '@weeklane/dev/testing/SimulatedDevice';
 import { TestUser } from '@weeklane/dev/testing/TestUser';
 import { uploadAttachment } from '@weeklane/dev/testing/uploadAttachment';
-import { openTab, pressButton } from '../support/actions';
-import { API_URL, createDevice, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/actions';
+import { openBoard } from '../support/boardActions';
+import { API_URL } from '../support/renderApp';
+import { openCard } from '../support/taskActions';
 
 const PDF_FILE = { name: 'brief.pdf', mimeType: 'application/pdf', content: Buffer.from('hello') };
 const PHOTO_FILE = { name: 'sketch.jpg', mimeType: 'image/jpeg', content: Buffer.from('photo') };
@@ -15,10 +17,8 @@ async function openNewTask(attachedFiles: (typeof PDF_FILE)[] = []) {
   for (const file of attachedFiles) {
     await uploadAttachment(user, task, { ...file, fileName: file.name });
   }
-  const { files, connectivity } = await renderApp(createDevice(user));
-  await openTab('Boards');
-  await pressButton(/^Client A, /);
-  await pressButton(/^Send draft/);
+  const { files, connectivity } = await openBoard(user);
+  await openCard('Send draft');
   return { user, files, connectivity };
 }
 

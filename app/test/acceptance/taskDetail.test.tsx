@@ -4,9 +4,10 @@ import { createTeam } from '@weeklane/dev/testing/createTeam';
 import { State, type PanGesture } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { openTab, pressButton, pressControl, typeText } from '../support/actions';
+import { openBoard } from '../support/boardActions';
 import { dragCardToColumn } from '../support/dragActions';
 import { API_URL } from '../support/renderApp';
-import { expectMemberToSee, openCard, openTeamBoard, openTeamTask, typeAndBlur } from '../support/taskActions';
+import { expectMemberToSee, openCard, openTeamTask, typeAndBlur } from '../support/taskActions';
 
 const OFFLINE_MESSAGE = 'Offline – changes will sync';
 
@@ -27,7 +28,7 @@ async function openProfileFromWorkspace(): Promise<void> {
 
 test('Acceptance check 3: Completion', async () => {
   const team = await createTeam(API_URL);
-  await openTeamBoard(team);
+  await openBoard(team.owner);
 
   await dragCardToColumn('Send draft', 'in_progress');
   await openCard('Send draft');
@@ -45,7 +46,7 @@ test('Acceptance check 3: Completion', async () => {
 test('Acceptance check 4: Reopen', async () => {
   const team = await createTeam(API_URL);
   await team.owner.applyMutations({ type: 'moveTask', args: { ...team.task, status: 'done' } });
-  await openTeamBoard(team);
+  await openBoard(team.owner);
   await openProfileFromWorkspace();
   await screen.findByLabelText('All time, 1 completed');
   await openTab('Boards');

@@ -2,8 +2,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { addComment } from '@weeklane/dev/testing/addComment';
 import { createTeam, type TestTeam } from '@weeklane/dev/testing/createTeam';
 import { pressButton, pressControl, typeText } from '../support/actions';
+import { openBoard } from '../support/boardActions';
 import { API_URL, createDevice, renderApp } from '../support/renderApp';
-import { openCard, openTeamBoard, openTeamTask } from '../support/taskActions';
+import { openCard, openTeamTask } from '../support/taskActions';
 
 let team: TestTeam;
 
@@ -100,7 +101,7 @@ test('a card shows its comment count', async () => {
   await addComment(team.owner, team.task, 'Ready?');
   await addComment(team.member, team.task, 'Yes');
 
-  await openTeamBoard(team);
+  await openBoard(team.owner);
 
   expect(await screen.findByRole('button', { name: /^Send draft, .*2 comments/ })).toBeOnTheScreen();
 });

@@ -2,8 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { createTeam, type TestTeam } from '@weeklane/dev/testing/createTeam';
 import { AppState } from 'react-native';
 import { openTab, pickDateOrTime, pressButton, pressControl, typeText } from '../support/actions';
+import { openBoard } from '../support/boardActions';
 import { API_URL, createDevice, renderApp } from '../support/renderApp';
-import { expectMemberToSee, openCard, openTeamBoard, openTeamTask, typeAndBlur } from '../support/taskActions';
+import { expectMemberToSee, openCard, openTeamTask, typeAndBlur } from '../support/taskActions';
 
 let team: TestTeam;
 
@@ -75,6 +76,17 @@ test('text in the focused field can be copied after another member deletes the t
   expect(sharingRecord.clipboardText).toBe('Both layouts');
 });
 
+test('a title past the limit can be copied after another member deletes the task', async () => {
+  const { sharingRecord } = await openTeamTask(team);
+  await typeText('Title', 'x'.repeat(141));
+  await act(() => team.member.applyMutations({ type: 'deleteTask', args: team.task }));
+
+  await pressButton(/1 change/);
+  await pressButton('Copy text');
+
+  expect(sharingRecord.clipboardText).toBe('x'.repeat(141));
+});
+
 test('pressing a link in the description opens it', async () => {
   await team.owner.applyMutations({ type: 'updateTask', args: { ...team.task, description: 'See example.com/brief' } });
   const { sharingRecord } = await openTeamTask(team);
@@ -105,9 +117,21 @@ test('Undo returns a deleted task to the board', async () => {
   expect(await screen.findByRole('button', { name: /^Send draft, / })).toBeOnTheScreen();
 });
 
+test('Undo returns a deleted task with its comment draft', async () => {
+  await openTeamTask(team);
+  await typeText('Comment', 'One more thing');
+  await pressButton('Task options');
+  await pressButton('Delete task');
+
+  await pressButton('Undo');
+  await openCard('Send draft');
+
+  expect(screen.getByLabelText('Comment')).toHaveDisplayValue('One more thing');
+});
+
 test('Recently deleted restores a task that another member deleted', async () => {
   await team.member.applyMutations({ type: 'deleteTask', args: team.task });
-  await openTeamBoard(team);
+  await openBoard(team.owner);
   await pressButton('Board settings');
   await pressButton(/^Recently deleted/);
 

@@ -2,16 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { FakeServices } from '@weeklane/dev/app/fakes/createFakeServices';
 import type { TestTeam } from '@weeklane/dev/testing/createTeam';
 import type { Task } from '@weeklane/domain';
-import { openTab, pressButton, typeText } from './actions';
-import { createDevice, renderApp } from './renderApp';
-
-/** Starts the owner's app and opens the team's board. */
-export async function openTeamBoard({ owner }: TestTeam): Promise<FakeServices> {
-  const services = await renderApp(createDevice(owner));
-  await openTab('Boards');
-  await pressButton(/^Client A, .*open task/);
-  return services;
-}
+import { pressButton, typeText } from './actions';
+import { openBoard } from './boardActions';
 
 export async function openCard(title: string): Promise<void> {
   await pressButton(new RegExp(`^${title}, \\w+ priority`));
@@ -20,7 +12,7 @@ export async function openCard(title: string): Promise<void> {
 
 /** Starts the owner's app and opens the team's task. */
 export async function openTeamTask(team: TestTeam): Promise<FakeServices> {
-  const services = await openTeamBoard(team);
+  const services = await openBoard(team.owner);
   await openCard('Send draft');
   return services;
 }

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { TestUser } from '@weeklane/dev/testing/TestUser';
 import { sortByPosition, type MutationArgs, type TaskStatus } from '@weeklane/domain';
-import { openTab, pressButton } from './actions';
-import { API_URL, createDevice, renderApp } from './renderApp';
+import { openBoard } from './boardActions';
+import { API_URL } from './renderApp';
 
 type TaskFields = Partial<MutationArgs['createTask']> & { title: string };
 
@@ -14,9 +14,7 @@ export async function openNewWorkspace(tasks: TaskFields[]): Promise<{ user: Tes
   await user.applyMutations(
     ...tasks.map((fields) => ({ type: 'createTask' as const, args: { boardId, taskId: randomUUID(), ...fields } })),
   );
-  await renderApp(createDevice(user));
-  await openTab('Boards');
-  await pressButton(/^Client A, /);
+  await openBoard(user);
   await screen.findByText(/Up to date/);
   return { user, boardId };
 }
