@@ -33,7 +33,7 @@ const syncChangesSchema: z.ZodType<SyncChanges> = z.object(
   ),
 );
 
-export const syncRequestSchema = z.object({ since: z.string().optional() });
+export const syncRequestSchema = z.object({ since: z.string().nullish() });
 
 export const syncPageSchema = z.object({
   cursor: z.string(),

@@ -16,7 +16,7 @@ const MAX_MUTATION_BODY_BYTES = 8_000_000;
 
 export function registerSyncRoutes(api: Api, context: ServerContext): void {
   /** Fastify sends a string as it is, so the response schema only documents the page. */
-  async function sendPage(reply: FastifyReply, since: string | undefined): Promise<void> {
+  async function sendPage(reply: FastifyReply, since?: string | null): Promise<void> {
     const pageJson = await pullChanges(context.database, reply.request.session.userId, since);
     await reply.type('application/json').header('Cache-Control', 'no-store').send(pageJson);
   }

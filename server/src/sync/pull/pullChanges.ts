@@ -33,7 +33,7 @@ function serializePage(
 }
 
 /** Returns one SyncPage as JSON text. */
-export async function pullChanges(database: Database, userId: string, since: string | undefined): Promise<string> {
+export async function pullChanges(database: Database, userId: string, since?: string | null): Promise<string> {
   const cursor = since ? decodeCursor(since) : null;
   if (cursor) {
     const pageRow = await selectPage(database, userId, cursor.versions);
