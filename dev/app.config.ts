@@ -7,10 +7,18 @@ const appConfig = JSON.parse(JSON.stringify(appJson.expo).replaceAll('./assets/'
 const devConfig: ExpoConfig = {
   ...appConfig,
   platforms: ['ios', 'android', 'web'],
-  ios: { ...appConfig.ios, bundleIdentifier: 'app.weeklane.dev' },
+  ios: {
+    ...appConfig.ios,
+    bundleIdentifier: 'app.weeklane.dev',
+    infoPlist: {
+      ...appConfig.ios?.infoPlist,
+      // The dev server uses plain HTTP. Android's debug variant allows that by default.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
+      NSLocalNetworkUsageDescription: 'Weeklane connects to the development server on your computer.',
+    },
+  },
   android: { ...appConfig.android, package: 'app.weeklane.dev' },
   web: { favicon: '../app/assets/logo.png' },
-  plugins: [...(appConfig.plugins ?? []), ['expo-build-properties', { android: { usesCleartextTraffic: true } }]],
 };
 
 export default devConfig;
