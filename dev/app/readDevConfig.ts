@@ -1,5 +1,4 @@
 import type { AppConfig } from '@weeklane/app/src/config/appConfig';
-import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 import { DEFAULT_API_PORT } from '../ports';
@@ -14,7 +13,8 @@ function findApiUrl(): string {
   if (Platform.OS === 'web') {
     return new URLSearchParams(location.search).get('api') ?? `http://${location.hostname}:${port}`;
   }
-  return `http://${Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost'}:${port}`;
+  // Expo sets import.meta.url to the bundle's URL. Constants.expoConfig.hostUri would require expo-dev-client.
+  return `http://${new URL(import.meta.url).hostname}:${port}`;
 }
 
 export function readDevConfig(): AppConfig {
