@@ -40,12 +40,17 @@ export function Sheet({ title, action, onClose, children }: SheetProps): ReactEl
 
   useBackButton(onClose);
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
-    return () => Keyboard.dismiss();
+    modal?.present();
+    return () => {
+      // Without `dismiss`, the keyboard's hide event cancels the closing animation and the content stays mounted.
+      modal?.dismiss();
+      Keyboard.dismiss();
+    };
   }, []);
 
-  /** The closing animation that follows an unmount also ends in a dismissal, which the owner must not hear. */
+  /** The closing animation that follows an unmount also ends in a dismissal, which must not call `onClose`. */
   function handleDismiss(): void {
     if (modalRef.current) {
       onClose();
