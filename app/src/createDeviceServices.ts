@@ -23,7 +23,7 @@ export function createDeviceServices(config: AppConfig): AppServices {
     storage: AsyncStorage,
     tokenStorage: secureTokenStorage,
     createId: randomUUID,
-    connectivity: createConnectivityService(config.apiUrl),
+    connectivity: createConnectivityService(),
     deviceCalendars: createDeviceCalendarService(readDeviceSettings),
     readDeviceSettings,
     DateTimePicker: SystemDateTimePicker,

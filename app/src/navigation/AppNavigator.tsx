@@ -6,7 +6,7 @@ import { useIncomingInviteLinks } from '../hooks/invites/useIncomingInviteLinks'
 import { AuthNavigator } from './AuthNavigator';
 import { SignedInNavigator } from './SignedInNavigator';
 
-/** Renders nothing while the splash screen is still up. */
+/** Renders nothing while the splash screen is visible. */
 export function AppNavigator(): ReactElement | null {
   const sessionState = useAppStartup();
   useIncomingInviteLinks(sessionState.status !== 'loading');

@@ -10,7 +10,7 @@ import type { FileServices } from './files/FileServices';
 import type { NotificationServices } from './notifications/NotificationServices';
 import type { SharingServices } from './sharing/SharingServices';
 
-/** What an entry hands to App: the real services in production, and fakes in development and tests. */
+/** The dependencies that an entry point passes to App: the real services in production, and fakes in development and tests. */
 export interface AppServices
   extends AppConfig, SessionServices, NotificationServices, SharingServices, FileServices, BillingServices {
   connectivity: ConnectivityService;

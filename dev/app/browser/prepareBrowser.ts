@@ -10,7 +10,7 @@ import './preview.css';
 /** Android's system font, which react-native-web's font list already names. Android draws weight 600 as Medium. */
 const ROBOTO_ASSETS_BY_WEIGHT = { 400: Roboto_400Regular, 600: Roboto_500Medium, 700: Roboto_700Bold };
 
-/** Supplies a phone's font, and the parts of React Native that react-native-web lacks. */
+/** Supplies a device's font, and the parts of React Native that react-native-web lacks. */
 export function prepareBrowser(): void {
   for (const [weight, asset] of Object.entries(ROBOTO_ASSETS_BY_WEIGHT)) {
     document.fonts.add(new FontFace('Roboto', `url("${Asset.fromModule(asset).uri}")`, { weight }));

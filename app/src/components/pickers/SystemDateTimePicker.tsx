@@ -37,6 +37,7 @@ function AndroidDateTimePicker({ mode, value, onPick, onClose }: DateTimePickerP
       is24Hour: deviceSettings.uses24HourClock,
       firstDayOfWeek: MONDAY,
       onDismiss: onClose,
+      onError: onClose,
       onValueChange: (_event, pickedDate) => {
         onPick(mergePickedDate(mode, value, pickedDate));
         onClose();

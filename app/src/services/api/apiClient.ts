@@ -7,7 +7,7 @@ export type ApiClient = AxiosInstance;
 const DEFAULT_TIMEOUT_MS = 15_000;
 const NO_RESPONSE_STATUS_CODE = 0;
 
-/** Every failed request rejects with this. `code` is `server_unreachable` when no answer came from the API. */
+/** Every failed request rejects with this. `code` is `server_unreachable` when the API sent no response. */
 export class ApiError extends DomainError {
   retryAfterMs = 0;
 }

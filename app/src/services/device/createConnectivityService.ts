@@ -1,12 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import type { ConnectivityService } from './ConnectivityService';
 
-export function createConnectivityService(apiUrl: string): ConnectivityService {
-  // NetInfo's default reachability URL is a third party's.
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: (response) => Promise.resolve(response.ok),
-  });
+export function createConnectivityService(): ConnectivityService {
+  // By default NetInfo polls a third party's URL. Sync requests already show whether the server is reachable.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     subscribe: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
   };

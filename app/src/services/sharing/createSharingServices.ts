@@ -6,11 +6,15 @@ import { Share } from 'react-native';
 import type { SharingServices } from './SharingServices';
 
 function subscribeToIncomingLinks(listener: (url: string) => void): () => void {
-  const launchUrl = Linking.getLinkingURL();
-  if (launchUrl) {
-    listener(launchUrl);
+  /** The native module caches the URL for the process's lifetime, and would report it again to the next subscriber. */
+  function consumeUrl(url: string | null): void {
+    if (url) {
+      Linking.clearInitialURL();
+      listener(url);
+    }
   }
-  const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+  consumeUrl(Linking.getLinkingURL());
+  const subscription = Linking.addEventListener('url', ({ url }) => consumeUrl(url));
   return () => subscription.remove();
 }
 
