@@ -18,7 +18,7 @@ export type ColorName = keyof Theme['colors'];
 /** Names a foreground color together with the tinted background that it is readable on. */
 export type Tone = 'neutral' | 'accent' | 'danger' | 'warning' | 'info' | ColorKey;
 
-const HEX_ALPHA = { cardShadow: '0d', raisedShadow: '3d', lightTint: '14', darkTint: '24' };
+const HEX_ALPHA = { cardShadow: '0d', raisedShadow: '3d', tint: '24' };
 
 function createTheme(isDark: boolean, colors: Theme['colors']): Theme {
   return {
@@ -42,7 +42,7 @@ export function getToneForeground(tone: Tone): ColorName {
   return tone === 'neutral' ? 'onSurfaceVariant' : tone;
 }
 
-export function getToneBackground({ colors, isDark }: Theme, tone: Tone): string {
+export function getToneBackground({ colors }: Theme, tone: Tone): string {
   switch (tone) {
     case 'neutral':
       return colors.surfaceVariant;
@@ -52,6 +52,7 @@ export function getToneBackground({ colors, isDark }: Theme, tone: Tone): string
     case 'info':
       return colors[`${tone}Container`];
     default:
-      return colors[tone] + (isDark ? HEX_ALPHA.darkTint : HEX_ALPHA.lightTint);
+      // The dark theme's shade is the brighter one, so in the light theme its tint leaves more contrast.
+      return DARK_KEY_COLORS[tone] + HEX_ALPHA.tint;
   }
 }
