@@ -32,7 +32,7 @@ const MUTATION_LABELS: Partial<Record<MutationType, string>> = {
   createComment: 'New comment',
   updateComment: 'Comment edited',
   deleteComment: 'Comment deleted',
-};
+} satisfies Record<MutationType, string>;
 
 const FIELD_LABELS: Record<string, string> = {
   title: 'title',
