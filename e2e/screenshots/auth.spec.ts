@@ -47,4 +47,15 @@ test('sign up and first run', async ({ page }) => {
 
   await getButton(page, 'Berlin, Change').click();
   await captureScreen(page, 'auth-first-run-time-zone');
+
+  await getField(page, 'Search time zones').fill('Atlantis City');
+  await captureScreen(page, 'auth-first-run-time-zone-no-results');
+});
+
+test('expired session', async ({ page }) => {
+  const user = await TestUser.signUp(getTestApiUrl());
+  await user.api.post('/auth/logout');
+  await openApp(page, user);
+  await expect(page.getByText('You’ve been signed out')).toBeVisible();
+  await captureScreen(page, 'auth-session-expired');
 });

@@ -33,8 +33,17 @@ test('profile with the longest names', async ({ page }) => {
   await openApp(page, owner);
   await openTab(page, 'Profile');
   await expect(page.getByLabel(/^All time/)).toBeVisible();
+  await captureScreen(page, 'profile-long-name');
+
   await getButton(page, /^Settings, /).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'profile-long-names');
+  await captureScreen(page, 'profile-long-board-name');
+});
+
+test('profile during the first download', async ({ page }) => {
+  await page.route('**/sync*', () => undefined);
+  await openApp(page, await signInSeededUser('mira'));
+  await openTab(page, 'Profile');
+  await captureScreen(page, 'profile-loading');
 });
 
 test('profile of a new account', async ({ page, context }) => {

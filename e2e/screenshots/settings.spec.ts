@@ -58,6 +58,7 @@ test('credential forms', async ({ page }) => {
 test('unverified account with the longest name', async ({ page }) => {
   await openApp(page, await TestUser.signUp(getTestApiUrl(), 'Maximiliane Featherstonehaugh-Wolkenberg'));
   await openSettings(page);
+  await captureScreen(page, 'settings-long-name');
 
   await getButton(page, /^Name, /).click();
   await captureScreen(page, 'settings-name');

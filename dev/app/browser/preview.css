@@ -30,3 +30,8 @@ textarea {
   scroll-snap-align: center;
   scroll-snap-stop: always;
 }
+
+/* react-native-web applies thumbColor only while a Switch is off. */
+div:has(+ input[role='switch']:checked) {
+  background-color: #ffffff !important;
+}

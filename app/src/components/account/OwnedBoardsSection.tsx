@@ -1,6 +1,7 @@
 import type { BoardSummary } from '@weeklane/domain';
 import { useState, type ReactElement } from 'react';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus';
+import { useIsLargeFontScale } from '../../hooks/layout/useIsLargeFontScale';
 import { formatCount } from '../../services/formatting/formatCount';
 import { BoardBadge } from '../boards/BoardBadge';
 import { TransferOwnershipSheet } from '../boardSettings/TransferOwnershipSheet';
@@ -16,11 +17,18 @@ function OwnedBoardRow({ summary, onTransfer }: { summary: BoardSummary; onTrans
   const isShared = members.length > 1;
   const memberText = isShared ? formatCount(members.length, 'member') : 'Only you';
   const stateText = board.archived ? 'Archived' : formatCount(openTaskCount, 'open task');
+  const isLargeFontScale = useIsLargeFontScale();
+  const transferButton = isShared && (
+    <Button label="Transfer" accessibilityLabel={`Transfer ${board.name}`} variant="link" onPress={onTransfer} />
+  );
   return (
-    <RowLayout leading={<BoardBadge board={board} />} label={board.name} detail={`${memberText} · ${stateText}`}>
-      {isShared && (
-        <Button label="Transfer" accessibilityLabel={`Transfer ${board.name}`} variant="link" onPress={onTransfer} />
-      )}
+    <RowLayout
+      footer={isLargeFontScale && transferButton}
+      leading={<BoardBadge board={board} />}
+      label={board.name}
+      detail={`${memberText} · ${stateText}`}
+    >
+      {!isLargeFontScale && transferButton}
     </RowLayout>
   );
 }

@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemedStyles } from '../../context/ThemeContext';
 import type { Theme } from '../../styles/theme';
-import { spacing } from '../../styles/tokens';
+import { radius, spacing } from '../../styles/tokens';
 import { IconButton } from '../controls/IconButton';
 import { AppLogo } from '../primitives/AppLogo';
 import { Text } from '../primitives/Text';
@@ -57,6 +57,6 @@ function createStyles({ colors }: Theme) {
     heading: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.lg },
     title: { marginTop: spacing.md },
     subtitle: { alignSelf: 'stretch' },
-    backButton: { position: 'absolute', left: 6 },
+    backButton: { position: 'absolute', left: 6, borderRadius: radius.full, backgroundColor: colors.surface },
   });
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useThemedStyles } from '../../context/ThemeContext';
 import type { Theme } from '../../styles/theme';
 import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_TARGET, radius, spacing } from '../../styles/tokens';
@@ -14,6 +15,20 @@ interface SegmentedControlProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
   isDisabled?: boolean;
+}
+
+const FADE_DURATION_MS = 140;
+
+function SelectionFill({ isVisible }: { isVisible: boolean }): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isVisible ? 1 : 0, { duration: FADE_DURATION_MS }),
+  }));
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+      <GradientFill style={styles.selection} />
+    </Animated.View>
+  );
 }
 
 export function SegmentedControl<Value extends string>({
@@ -38,7 +53,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            {isSelected && <GradientFill style={styles.selection} />}
+            <SelectionFill isVisible={isSelected} />
             <Text
               variant="detailStrong"
               color={isSelected ? 'onGradient' : 'onSurfaceVariant'}
@@ -64,6 +79,6 @@ function createStyles({ colors }: Theme) {
       paddingHorizontal: spacing.sm,
       justifyContent: 'center',
     },
-    selection: { position: 'absolute', top: 3, right: 3, bottom: 3, left: 3, borderRadius: radius.medium - 3 },
+    selection: { flex: 1, margin: 3, borderRadius: radius.medium - 3 },
   });
 }

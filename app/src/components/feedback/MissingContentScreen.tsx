@@ -8,14 +8,14 @@ import { StackHeader } from '../layout/StackHeader';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
 
-const NOTICES = {
+const EXPLANATIONS = {
   Board: { title: 'This board is no longer available', message: 'Its owner deleted it, or you’re no longer a member.' },
   Task: { title: 'This task was deleted', message: 'You can restore it from the board’s “Recently deleted” list.' },
   Event: { title: 'This event was deleted', message: 'It’s no longer on your calendar.' },
 };
 
 /** Replaces a screen whose row is not on the device: a skeleton during the first download, then the reason. */
-export function MissingContentScreen({ kind }: { kind: keyof typeof NOTICES }): ReactElement {
+export function MissingContentScreen({ kind }: { kind: keyof typeof EXPLANATIONS }): ReactElement {
   const navigation = useNavigation();
   const hasCompleteCopy = useSyncStatus((status) => status.hasCompleteCopy);
   const exitButton =
@@ -33,7 +33,7 @@ export function MissingContentScreen({ kind }: { kind: keyof typeof NOTICES }): 
     <Screen header={<StackHeader title={kind} />}>
       <ScrollContent>
         {hasCompleteCopy ? (
-          <EmptyState icon="delete-empty-outline" {...NOTICES[kind]}>
+          <EmptyState icon="delete-empty-outline" {...EXPLANATIONS[kind]}>
             {exitButton}
           </EmptyState>
         ) : (

@@ -6,9 +6,8 @@ test.each([
   ['pro', 'attachment_size_limit', false, 'up to 100 MB on Pro'],
   ['free', 'member_limit', false, 'up to 5 members on Free'],
   ['pro', 'storage_limit', false, '10 GB of storage on Pro'],
-  ['free', 'member_limit', true, 'The board owner’s plan sets'],
+  ['free', 'storage_limit', true, 'The board owner’s plan sets'],
   ['pro', 'storage_limit', true, 'The board owner’s plan sets'],
-  ['pro', 'board_limit', true, 'The new owner’s plan sets'],
 ] as const)('plan=%s limitCode=%s isOwnerLimit=%s says "%s"', (plan, limitCode, isOwnerLimit, expectedText) => {
   const { message } = getPaywallHeadline({ plan, limitCode, isOwnerLimit, billingState: { status: 'idle' } });
 

@@ -11,6 +11,7 @@ interface PaywallContext {
   plan: Plan;
   billingState: BillingState;
   limitCode?: PlanLimitCode;
+  /** True when the exceeded storage is that of another board owner. */
   isOwnerLimit?: boolean;
 }
 
@@ -56,27 +57,18 @@ const PRO_LIMIT_HEADLINES: Partial<Record<PlanLimitCode, PaywallHeadline>> = {
   },
 };
 
-/** The size of one file is always limited by the uploader's plan. */
-const OWNER_LIMIT_HEADLINES: Partial<Record<PlanLimitCode, PaywallHeadline>> = {
-  board_limit: {
-    title: 'They have no room for it',
-    message: `The new owner’s plan sets this limit, and they’re using all ${free.maxActiveBoards} boards on Free. Ask them to get Pro or archive a board.`,
-  },
-  member_limit: {
-    title: 'This board is full',
-    message: 'The board owner’s plan sets how many members it can have. Ask them to make room for you.',
-  },
-  storage_limit: {
-    title: 'The board’s storage is full',
-    message: 'The board owner’s plan sets how much it can store. Remove some files, or ask them to make room.',
-  },
+const OWNER_STORAGE_HEADLINE: PaywallHeadline = {
+  title: 'The board’s storage is full',
+  message: 'The board owner’s plan sets how much it can store. Remove some files, or ask them to make room.',
 };
 
 export function getPaywallHeadline({ plan, billingState, limitCode, isOwnerLimit }: PaywallContext): PaywallHeadline {
   if (billingState.status === 'completed' && billingState.plan === 'pro') {
     return { ...PLAN_HEADLINES.pro, title: billingState.action === 'purchase' ? 'Welcome to Pro' : 'Pro is restored' };
   }
-  const ownLimitHeadlines = plan === 'pro' ? PRO_LIMIT_HEADLINES : FREE_LIMIT_HEADLINES;
-  const limitHeadlines = isOwnerLimit ? OWNER_LIMIT_HEADLINES : ownLimitHeadlines;
+  if (isOwnerLimit) {
+    return OWNER_STORAGE_HEADLINE;
+  }
+  const limitHeadlines = plan === 'pro' ? PRO_LIMIT_HEADLINES : FREE_LIMIT_HEADLINES;
   return (limitCode && limitHeadlines[limitCode]) ?? PLAN_HEADLINES[plan];
 }

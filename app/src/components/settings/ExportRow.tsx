@@ -13,6 +13,7 @@ export function ExportRow(): ReactElement {
       label="Export my data"
       detail={isExporting ? 'Preparing your export…' : 'A zip of your events, boards and files'}
       trailing={isExporting ? <ActivityIndicator color={colors.accent} aria-hidden /> : undefined}
+      hasChevron={!isExporting}
       onPress={exportData}
     />
   );

@@ -13,7 +13,7 @@ export function SessionSection(): ReactElement {
   return (
     <>
       <RowGroup>
-        <ListRow icon="logout" label="Sign out" onPress={() => setIsConfirmingSignOut(true)} />
+        <ListRow icon="logout" label="Sign out" hasChevron={false} onPress={() => setIsConfirmingSignOut(true)} />
         {deletionRequestedAt === null && (
           <ListRow
             icon="trash-can-outline"

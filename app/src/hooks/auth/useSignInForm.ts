@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useStore } from 'zustand';
 import { getErrorMessage } from '../../config/errorMessages';
 import { useSessionManager } from '../../context/ServicesContext';
@@ -13,6 +14,7 @@ interface SignInForm {
   hasSessionExpired: boolean;
   isSigningIn: boolean;
   isSendingCode: boolean;
+  isSendingResetCode: boolean;
   signIn: () => void;
   sendCode: (options: { isPasswordForgotten: boolean }) => void;
 }
@@ -27,6 +29,7 @@ export function useSignInForm(onCodeSent: (params: AuthRoutes['CodeSignIn']) => 
   const passwordField = useCurrentPasswordField();
   const signInRequest = useRequest((error) => passwordField.setErrorMessage(getErrorMessage(error.code)));
   const codeRequest = useRequest((error) => emailField.setErrorMessage(getErrorMessage(error.code)));
+  const [isResetCode, setIsResetCode] = useState(false);
 
   function signIn(): void {
     const email = emailField.validateValue();
@@ -41,6 +44,7 @@ export function useSignInForm(onCodeSent: (params: AuthRoutes['CodeSignIn']) => 
     passwordField.setErrorMessage(null);
     if (email) {
       codeRequest.startRequest(async () => {
+        setIsResetCode(isPasswordForgotten);
         await requestEmailCode(api, email);
         onCodeSent({ email, isPasswordForgotten });
       });
@@ -52,7 +56,8 @@ export function useSignInForm(onCodeSent: (params: AuthRoutes['CodeSignIn']) => 
     passwordField,
     hasSessionExpired: expiredEmail !== null,
     isSigningIn: signInRequest.isBusy,
-    isSendingCode: codeRequest.isBusy,
+    isSendingCode: codeRequest.isBusy && !isResetCode,
+    isSendingResetCode: codeRequest.isBusy && isResetCode,
     signIn,
     sendCode,
   };

@@ -4,7 +4,7 @@ import { useSession } from '../../context/SessionContext';
 import { useShowError } from '../feedback/useShowError';
 
 /** The row was deleted or became read-only while the user was editing it. */
-const STALE_EDIT_STATUS_CODES = [403, 404];
+const STALE_ROW_STATUS_CODES = [403, 404];
 
 /**
  * Returns a stable function that applies a mutation at once and queues it for the server.
@@ -23,7 +23,7 @@ export function useMutate(): (mutation: MutationInput) => boolean {
         if (!(error instanceof DomainError)) {
           throw error;
         }
-        if (STALE_EDIT_STATUS_CODES.includes(error.statusCode)) {
+        if (STALE_ROW_STATUS_CODES.includes(error.statusCode)) {
           engine.database.addRejectedMutation(mutation, error);
         } else if (error.code !== 'id_conflict') {
           // An id conflict on the device is a second tap on a button that has already created the row.

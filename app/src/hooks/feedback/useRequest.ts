@@ -11,7 +11,7 @@ export interface RequestState {
   clearError: () => void;
 }
 
-/** Tracks an action that needs the server's answer. A DomainError becomes state; any other error is rethrown. */
+/** Tracks an action that needs the server's response. A DomainError becomes state; any other error is rethrown. */
 export function useRequest(onError?: (error: DomainError) => void): RequestState {
   const isRunningRef = useRef(false);
   const [isBusy, setIsBusy] = useState(false);

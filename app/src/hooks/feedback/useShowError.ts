@@ -6,7 +6,7 @@ import { getErrorMessage } from '../../config/errorMessages';
 import { useShowToast } from '../../context/ToastContext';
 
 interface ShowErrorOptions {
-  /** True when the exceeded limit belongs to the plan of a board owner other than the user. */
+  /** True when the exceeded storage is that of another board owner. */
   isOwnerLimit?: boolean;
 }
 

@@ -21,7 +21,7 @@ export function usePushService(): void {
     pushService.registerToken().then(
       () => setIsRegistered(true),
       (error: unknown) => {
-        // A failed request is repeated after the next reconnect.
+        // A failed request is retried after the next reconnect.
         if (!(error instanceof ApiError)) {
           throw error;
         }

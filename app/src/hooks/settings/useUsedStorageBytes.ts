@@ -14,7 +14,7 @@ function sumSyncedBytes(data: Dataset, ownerId: string): number {
 }
 
 /**
- * Returns the server's figure, which also counts the files of deleted tasks that can still be restored.
+ * Returns the server's byte count, which also counts the files of deleted tasks that can still be restored.
  * Until that arrives, and offline, it returns the size of the attachments that the device knows.
  */
 export function useUsedStorageBytes(): number {

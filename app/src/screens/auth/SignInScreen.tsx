@@ -29,6 +29,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
         <Button
           label="Forgot password?"
           variant="link"
+          isBusy={form.isSendingResetCode}
           style={styles.forgotLink}
           onPress={() => form.sendCode({ isPasswordForgotten: true })}
         />

@@ -6,6 +6,7 @@ import { PaywallActions } from '../../components/plans/PaywallActions';
 import { getPaywallHeadline } from '../../components/plans/paywallHeadlines';
 import { PaywallHero } from '../../components/plans/PaywallHero';
 import { PlanComparison } from '../../components/plans/PlanComparison';
+import { useIsLargeFontScale } from '../../hooks/layout/useIsLargeFontScale';
 import { useBilling } from '../../hooks/plans/useBilling';
 import { useCurrentPlan } from '../../hooks/plans/useCurrentPlan';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -16,19 +17,22 @@ export function PaywallScreen({ route }: StackScreenProps<'Paywall'>): ReactElem
   const [initialPlan] = useState(plan);
   // The limit in the route was met under `initialPlan`, and no longer applies after a plan change.
   const limitCode = plan === initialPlan ? route.params?.limitCode : undefined;
-  // The size of one file is limited by the uploader's plan on every board.
-  const isOwnerLimit = route.params?.isOwnerLimit === true && limitCode !== 'attachment_size_limit';
+  const isOwnerLimit = route.params?.isOwnerLimit === true;
   const hasActivatedPro = billing.state.status === 'completed' && billing.state.plan === 'pro';
   const isUpgradeOffered = plan === 'free' && !hasActivatedPro && !isOwnerLimit;
+  // At a large font scale a footer with a banner would cover the whole screen.
+  const hasFooter = !useIsLargeFontScale();
+  const actions = <PaywallActions billing={billing} isUpgradeOffered={isUpgradeOffered} />;
 
   return (
     <Screen header={<StackHeader title="Plans" subtitle={description} isModal />}>
-      <ScrollContent footer={<PaywallActions billing={billing} isUpgradeOffered={isUpgradeOffered} />}>
+      <ScrollContent footer={hasFooter && actions}>
         <PaywallHero
           icon={hasActivatedPro ? 'check-bold' : 'star-four-points'}
           {...getPaywallHeadline({ plan, billingState: billing.state, limitCode, isOwnerLimit })}
         />
         <PlanComparison currentPlan={plan} />
+        {!hasFooter && actions}
       </ScrollContent>
     </Screen>
   );
