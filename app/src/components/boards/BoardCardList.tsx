@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { BoardSummary } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { useSyncStatus } from '../../hooks/data/useSyncStatus';
 import { useBottomInset } from '../../hooks/device/useBottomInset';
 import { spacing } from '../../styles/tokens';
 import { Skeleton } from '../feedback/Skeleton';
+import { VirtualList } from '../lists/VirtualList';
 import { BoardCard } from './BoardCard';
 
 interface BoardCardListProps {
@@ -24,10 +24,11 @@ export function BoardCardList({ summaries, emptyState, header, footer }: BoardCa
   const bottomInset = useBottomInset();
 
   return (
-    <FlashList
+    <VirtualList
       {...pullToRefresh}
       data={summaries}
       keyExtractor={({ board }) => board.id}
+      isAnimated
       contentContainerStyle={[styles.list, { paddingBottom: spacing.md + bottomInset }]}
       renderItem={({ item }) => (
         <BoardCard summary={item} onPress={() => navigation.navigate('Workspace', { boardId: item.board.id })} />

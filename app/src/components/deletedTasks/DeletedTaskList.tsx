@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { RESTORE_PERIOD_DAYS, type Board } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,8 +8,8 @@ import { Button } from '../controls/Button';
 import { EmptyState } from '../feedback/EmptyState';
 import { Skeleton } from '../feedback/Skeleton';
 import { ScrollContent } from '../layout/ScrollContent';
+import { VirtualList } from '../lists/VirtualList';
 import { Text } from '../primitives/Text';
-import { CardCell } from '../workspace/cards/CardCell';
 import { DeletedTaskCard } from './DeletedTaskCard';
 
 const RETENTION_MESSAGE = `Deleted tasks stay here for ${RESTORE_PERIOD_DAYS} days with their checklists and files, and are then erased.`;
@@ -40,14 +39,14 @@ export function DeletedTaskList({ board }: { board: Board }): ReactElement {
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={tasks}
       keyExtractor={(task) => task.id}
       contentContainerStyle={{ padding: spacing.gutter, paddingBottom: spacing.gutter + bottomInset }}
       renderItem={({ item }) => (
         <DeletedTaskCard task={item} isReadOnly={board.archived} onRestore={() => restoreTask(item)} />
       )}
-      CellRendererComponent={CardCell}
+      isAnimated
       ListHeaderComponent={
         <Text variant="detail" color="onSurfaceVariant" style={styles.header}>
           {board.archived

@@ -1,17 +1,16 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { isTaskOverdue, type Task, type TaskStatus } from '@weeklane/domain';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useNow } from '../../../context/TimeContext';
 import type { DragState } from '../../../hooks/workspace/drag/DragSession';
 import type { DragControls } from '../../../hooks/workspace/drag/useCardDrag';
 import { useColumnList } from '../../../hooks/workspace/drag/useColumnList';
 import { useDragGesture } from '../../../hooks/workspace/drag/useDragGesture';
-import { useInsertedTaskId } from '../../../hooks/workspace/useInsertedTaskId';
 import { listMoveActions, type MoveActionHandler } from '../../../hooks/workspace/useMoveActions';
 import { useNewTaskScroll } from '../../../hooks/workspace/useNewTaskScroll';
+import { VirtualList } from '../../lists/VirtualList';
 import { CardCell } from '../cards/CardCell';
 import { DropPlaceholder } from '../cards/DropPlaceholder';
 import { TaskCard } from '../cards/TaskCard';
@@ -27,49 +26,42 @@ interface CardListProps {
   footer: ReactNode;
 }
 
-/** FlashList would otherwise scroll to follow the first visible card when a drag reorders it. */
-const NO_SCROLL_ANCHORING = { disabled: true };
-
 export function CardList(props: CardListProps): ReactElement {
   const { status, tasks, isReadOnly, hasComposer, dragState, dragControls, onMoveAction, footer } = props;
   const now = useNow();
   const gesture = useDragGesture(status, dragControls, !isReadOnly);
   const { listRef, setContentHeight } = useColumnList(status, tasks, dragControls);
   const { scrollToNewTasks, stopFollowing } = useNewTaskScroll(listRef, status, tasks.length, hasComposer);
-  const insertedTaskId = useInsertedTaskId(tasks, dragState !== null);
   const draggedTaskId = dragState?.task.id;
   const placeholderHeight = dragState?.cardHeight;
 
   // Depends on `tasks`, because FlashList does not call an unchanged renderItem when only an item's index changes.
   const renderCard = useCallback(
-    ({ item: task, index }: ListRenderItemInfo<Task>) => {
-      if (task.id === draggedTaskId) {
-        return <DropPlaceholder height={placeholderHeight} />;
-      }
-      const card = (
+    ({ item: task, index }: ListRenderItemInfo<Task>) =>
+      task.id === draggedTaskId ? (
+        <DropPlaceholder height={placeholderHeight} />
+      ) : (
         <TaskCard
           task={task}
           isOverdue={isTaskOverdue(task, now)}
           moveActions={isReadOnly ? [] : listMoveActions(task, index, tasks.length)}
           onMoveAction={onMoveAction}
         />
-      );
-      return task.id === insertedTaskId ? <Animated.View entering={FadeIn}>{card}</Animated.View> : card;
-    },
-    [tasks, insertedTaskId, draggedTaskId, placeholderHeight, now, isReadOnly, onMoveAction],
+      ),
+    [tasks, draggedTaskId, placeholderHeight, now, isReadOnly, onMoveAction],
   );
 
   return (
     <GestureDetector gesture={gesture} touchAction="manipulation">
       <View style={styles.viewport} onLayout={scrollToNewTasks}>
-        <FlashList
+        <VirtualList
           ref={listRef}
           data={tasks}
           keyExtractor={(task) => task.id}
           renderItem={renderCard}
           CellRendererComponent={CardCell}
           ListFooterComponent={<>{footer}</>}
-          maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+          isAnimated
           scrollEnabled={dragState === null}
           keyboardShouldPersistTaps="handled"
           onScrollBeginDrag={stopFollowing}
