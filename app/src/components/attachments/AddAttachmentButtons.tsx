@@ -9,7 +9,6 @@ import { Button } from '../controls/Button';
 import { Dialog } from '../overlays/Dialog';
 import { Sheet } from '../overlays/Sheet';
 import { ListRow } from '../rows/ListRow';
-import { RowGroup } from '../rows/RowGroup';
 
 export function AddAttachmentButtons({ task }: { task: Task }): ReactElement {
   const { openSystemSettings } = useServices();
@@ -31,16 +30,16 @@ export function AddAttachmentButtons({ task }: { task: Task }): ReactElement {
       <Button {...buttonProps} label="Add file" icon="paperclip" onPress={addFile} />
       {isPhotoSheetOpen && (
         <Sheet title="Add photo" onClose={() => setIsPhotoSheetOpen(false)}>
-          <RowGroup>
+          <View>
             <ListRow icon="image-outline" label="Choose from library" onPress={() => pickPhoto('library')} />
             <ListRow icon="camera-outline" label="Take a photo" onPress={() => pickPhoto('camera')} />
-          </RowGroup>
+          </View>
         </Sheet>
       )}
       {isCameraDenied && (
         <Dialog
           title="Camera access is off"
-          message="To take a photo, allow Weeklane to use the camera in your phone’s settings. You can still choose a photo from your library."
+          message="Allow it in your phone’s settings, or choose a photo from your library."
           actions={[{ label: 'Open system settings', onPress: () => void openSystemSettings().then(clearError) }]}
           closeLabel="Not now"
           onClose={clearError}

@@ -3,6 +3,7 @@ import { Image, type ImageSource } from 'expo-image';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeFontScale } from '../../hooks/layout/useIsLargeFontScale';
 import { getToneBackground, getToneForeground } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 import { Icon } from '../primitives/Icon';
@@ -37,11 +38,12 @@ function FileThumbnail({ file, imageSource }: FileThumbnailProps): ReactElement 
 }
 
 export function FileSummary({ file, imageSource, children }: FileSummaryProps): ReactElement {
+  const isLargeFontScale = useIsLargeFontScale();
   return (
     <View style={styles.summary}>
       <FileThumbnail file={file} imageSource={imageSource} />
       <View style={styles.labels}>
-        <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+        <Text variant="bodyStrong" numberOfLines={isLargeFontScale ? undefined : 1} ellipsizeMode="middle">
           {file.fileName}
         </Text>
         {children}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useUploadQueue } from '../../hooks/attachments/useUploadQueue';
+import { useIsLargeFontScale } from '../../hooks/layout/useIsLargeFontScale';
 import type { Upload } from '../../sync/uploads/Upload';
 import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
@@ -11,22 +12,26 @@ import { UploadStatus } from './UploadStatus';
 
 export function UploadRow({ upload, isReadOnly }: { upload: Upload; isReadOnly: boolean }): ReactElement {
   const queue = useUploadQueue();
+  const isLargeFontScale = useIsLargeFontScale();
+  const retryButton = upload.errorCode !== null && !isReadOnly && (
+    <Button
+      label="Retry"
+      accessibilityLabel={`Retry uploading ${upload.fileName}`}
+      variant="link"
+      onPress={() => void queue.retryUpload(upload)}
+      style={isLargeFontScale ? fileRowStyles.stackedAction : fileRowStyles.action}
+    />
+  );
+
   return (
     <Animated.View entering={FadeIn} style={[fileRowStyles.row, fileRowStyles.withIconButton]}>
       <View style={fileRowStyles.summary}>
         <FileSummary file={upload} imageSource={queue.getFileUri(upload)}>
           <UploadStatus upload={upload} />
+          {isLargeFontScale && retryButton}
         </FileSummary>
       </View>
-      {upload.errorCode !== null && !isReadOnly && (
-        <Button
-          label="Retry"
-          accessibilityLabel={`Retry uploading ${upload.fileName}`}
-          variant="link"
-          onPress={() => void queue.retryUpload(upload)}
-          style={fileRowStyles.action}
-        />
-      )}
+      {!isLargeFontScale && retryButton}
       <IconButton
         icon="close"
         iconSize={20}

@@ -7,4 +7,5 @@ export const fileRowStyles = StyleSheet.create({
   withIconButton: { marginRight: -spacing.sm },
   summary: { flex: 1 },
   action: { marginLeft: spacing.sm },
+  stackedAction: { alignSelf: 'flex-start' },
 });

@@ -11,11 +11,7 @@ import { TransferOwnershipDialog } from './TransferOwnershipDialog';
 export function MemberActionSheet({ member, onClose }: { member: Member; onClose: () => void }): ReactElement {
   const { formatter, timeZone } = useAccountTime();
   const [selectedAction, setSelectedAction] = useState<'transfer' | 'remove' | null>(null);
-  const joinDate = (
-    <Text variant="detail" color="onSurfaceVariant">
-      Joined {formatter.formatShortDate(toLocalDate(member.joinedAt, timeZone))}
-    </Text>
-  );
+  const joinDateText = formatter.formatShortDate(toLocalDate(member.joinedAt, timeZone));
 
   if (selectedAction === 'transfer') {
     return <TransferOwnershipDialog nextOwner={member} onCancel={onClose} onFinish={onClose} />;
@@ -24,7 +20,8 @@ export function MemberActionSheet({ member, onClose }: { member: Member; onClose
     return <RemoveMemberDialog member={member} onClose={onClose} />;
   }
   return (
-    <Sheet title={member.displayName} action={joinDate} onClose={onClose}>
+    <Sheet title={member.displayName} onClose={onClose}>
+      <Text color="onSurfaceVariant">On this board since {joinDateText}</Text>
       <View>
         <ListRow icon="crown-outline" label="Make them the owner" onPress={() => setSelectedAction('transfer')} />
         <ListRow

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../context/SessionContext';
 import { useThemedStyles } from '../../context/ThemeContext';
 import { useAccountTime } from '../../context/TimeContext';
+import { useIsLargeFontScale } from '../../hooks/layout/useIsLargeFontScale';
 import { formatCount } from '../../services/formatting/formatCount';
 import type { Theme } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
@@ -36,6 +37,8 @@ export function BoardCard({ summary, onPress }: { summary: BoardSummary; onPress
   const { userId } = useSession();
   const { board, members, taskCounts, overdueTaskCount } = summary;
   const openTaskText = formatCount(summary.openTaskCount, 'open task');
+  const isLargeFontScale = useIsLargeFontScale();
+  const rolePill = <RolePill isOwner={board.ownerId === userId} />;
 
   return (
     <Touchable
@@ -54,11 +57,12 @@ export function BoardCard({ summary, onPress }: { summary: BoardSummary; onPress
             {openTaskText}
           </Text>
         </View>
-        <RolePill isOwner={board.ownerId === userId} />
+        {!isLargeFontScale && rolePill}
       </View>
       <BoardProgressBar taskCounts={taskCounts} />
       <View style={styles.footer}>
         <AvatarStack members={members} />
+        {isLargeFontScale && rolePill}
         {!board.archived && <DeadlineSummary summary={summary} />}
       </View>
     </Touchable>

@@ -1,14 +1,13 @@
 import { MAX_CHECKLIST_TEXT_LENGTH, type Task } from '@weeklane/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useThemedStyles } from '../../context/ThemeContext';
 import { useChecklistComposer } from '../../hooks/checklist/useChecklistComposer';
 import type { ScrollRef } from '../../hooks/checklist/useChecklistDrag';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { InlineTextInput } from '../taskDetail/InlineTextInput';
-import { createChecklistRowStyles } from './createChecklistRowStyles';
+import { useChecklistRowStyles } from './useChecklistRowStyles';
 
 interface ChecklistComposerProps {
   task: Task;
@@ -17,7 +16,7 @@ interface ChecklistComposerProps {
 }
 
 export function ChecklistComposer({ task, hasDivider, scrollRef }: ChecklistComposerProps): ReactElement {
-  const styles = useThemedStyles(createChecklistRowStyles);
+  const styles = useChecklistRowStyles();
   const { text, errorMessage, changeText, submitText } = useChecklistComposer(task);
   const [isOpen, setIsOpen] = useState(false);
 

@@ -2,7 +2,6 @@ import { MAX_CHECKLIST_TEXT_LENGTH, type ChecklistItem } from '@weeklane/domain'
 import type { ReactElement } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
-import { useThemedStyles } from '../../context/ThemeContext';
 import type { ChecklistActions } from '../../hooks/checklist/useChecklistActions';
 import { useAutosavedText } from '../../hooks/tasks/useAutosavedText';
 import { joinLines } from '../../services/formatting/textLines';
@@ -12,7 +11,7 @@ import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { InlineTextInput } from '../taskDetail/InlineTextInput';
 import { CheckboxIcon } from './CheckboxIcon';
-import { createChecklistRowStyles } from './createChecklistRowStyles';
+import { useChecklistRowStyles } from './useChecklistRowStyles';
 
 interface ChecklistRowProps {
   item: ChecklistItem;
@@ -28,7 +27,7 @@ interface ChecklistRowProps {
 
 export function ChecklistRow(props: ChecklistRowProps): ReactElement {
   const { item, index, itemCount, actions, isReadOnly, isSelected } = props;
-  const styles = useThemedStyles(createChecklistRowStyles);
+  const styles = useChecklistRowStyles();
   const reference = { boardId: item.boardId, taskId: item.taskId, itemId: item.id };
   const { isEditing, startEditing, cancelEditing, inputProps } = useAutosavedText({
     draftKey: `checklistItem:${item.id}`,
@@ -94,13 +93,15 @@ export function ChecklistRow(props: ChecklistRowProps): ReactElement {
         )}
       </View>
       {isSelected && !isReadOnly && (
-        <IconButton
-          icon="trash-can-outline"
-          label={`Delete ${item.text}`}
-          color="danger"
-          iconSize={20}
-          onPress={deleteItem}
-        />
+        <View style={styles.iconBox}>
+          <IconButton
+            icon="trash-can-outline"
+            label={`Delete ${item.text}`}
+            color="danger"
+            iconSize={20}
+            onPress={deleteItem}
+          />
+        </View>
       )}
       {!isReadOnly && (
         <GestureDetector gesture={props.dragGesture}>

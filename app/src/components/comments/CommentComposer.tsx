@@ -2,10 +2,12 @@ import { MAX_COMMENT_LENGTH, type Member, type Task } from '@weeklane/domain';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { KeyboardEvents, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useTheme, useThemedStyles } from '../../context/ThemeContext';
+import { useThemedStyles } from '../../context/ThemeContext';
 import { useCommentComposer } from '../../hooks/comments/useCommentComposer';
 import { useMentionInput } from '../../hooks/comments/useMentionInput';
 import { useBottomInset } from '../../hooks/device/useBottomInset';
+import { useInputColorProps } from '../../hooks/layout/useInputColorProps';
+import { useIsLargeFontScale } from '../../hooks/layout/useIsLargeFontScale';
 import type { Theme } from '../../styles/theme';
 import { MIN_TOUCH_TARGET, spacing, typography } from '../../styles/tokens';
 import { IconButton } from '../controls/IconButton';
@@ -26,9 +28,10 @@ const MAX_VISIBLE_LINE_COUNT = 4;
 
 /** Docked under the screen's content. It rises with the keyboard only while its own input has the focus. */
 export function CommentComposer({ task, onKeyboardOpen, onCreate }: CommentComposerProps): ReactElement {
-  const { colors, isDark } = useTheme();
+  const colorProps = useInputColorProps();
   const styles = useThemedStyles(createStyles);
   const bottomInset = useBottomInset();
+  const isLargeFontScale = useIsLargeFontScale();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const composer = useCommentComposer(task, onCreate);
@@ -79,12 +82,10 @@ export function CommentComposer({ task, onKeyboardOpen, onCreate }: CommentCompo
               {...mentionInput.inputProps}
               ref={inputRef}
               aria-label="Comment"
-              placeholder="Write a comment"
+              placeholder={isLargeFontScale ? 'Comment' : 'Write a comment'}
               multiline
               autoComplete="off"
-              placeholderTextColor={colors.onSurfaceVariant}
-              cursorColor={colors.accent}
-              keyboardAppearance={isDark ? 'dark' : 'light'}
+              {...colorProps}
               onFocus={() => setIsFocused(true)}
               onBlur={() => setIsFocused(false)}
               style={styles.input}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { STATUS_LABELS } from '../../config/taskLabels';
 import { useThemedStyles } from '../../context/ThemeContext';
 import { useNow } from '../../context/TimeContext';
+import { useIsLargeFontScale } from '../../hooks/layout/useIsLargeFontScale';
 import { formatCount } from '../../services/formatting/formatCount';
 import type { Theme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
@@ -18,9 +19,10 @@ interface DeletedTaskCardProps {
 
 export function DeletedTaskCard({ task, isReadOnly, onRestore }: DeletedTaskCardProps): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const isRow = !useIsLargeFontScale();
   const dayCount = countRestorableDays(task.deletedAt, useNow());
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isRow && styles.row]}>
       <View accessible style={styles.labels}>
         <Text variant="cardTitle">{task.title}</Text>
         <Text variant="detail" color="onSurfaceVariant">
@@ -42,14 +44,8 @@ export function DeletedTaskCard({ task, isReadOnly, onRestore }: DeletedTaskCard
 
 function createStyles({ card }: Theme) {
   return StyleSheet.create({
-    card: {
-      ...card,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.md,
-      marginBottom: spacing.sm,
-      padding: spacing.md,
-    },
-    labels: { flex: 1, gap: 2 },
+    card: { ...card, alignItems: 'flex-start', marginBottom: spacing.sm, padding: spacing.md },
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    labels: { flexGrow: 1, flexShrink: 1, gap: 2 },
   });
 }

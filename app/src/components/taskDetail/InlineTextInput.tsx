@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { useTheme, useThemedStyles } from '../../context/ThemeContext';
+import { useThemedStyles } from '../../context/ThemeContext';
+import { useInputColorProps } from '../../hooks/layout/useInputColorProps';
 import type { Theme } from '../../styles/theme';
 import { MIN_TOUCH_TARGET, radius, spacing, typography, type TextVariant } from '../../styles/tokens';
 import { FieldError } from '../forms/FieldError';
@@ -29,7 +30,7 @@ export function InlineTextInput({
   onBlur,
   ...inputProps
 }: InlineTextInputProps): ReactElement {
-  const { colors, isDark } = useTheme();
+  const colorProps = useInputColorProps();
   const styles = useThemedStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
   const verticalPadding = (MIN_TOUCH_TARGET - typography[variant].lineHeight) / 2 - BORDER_WIDTH;
@@ -51,9 +52,7 @@ export function InlineTextInput({
         multiline
         scrollEnabled={false}
         autoComplete="off"
-        placeholderTextColor={colors.onSurfaceVariant}
-        cursorColor={colors.accent}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
+        {...colorProps}
         {...inputProps}
         onFocus={handleFocus}
         onBlur={handleBlur}

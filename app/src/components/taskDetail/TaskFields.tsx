@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PRIORITY_BADGES, STATUS_LABELS } from '../../config/taskLabels';
 import { useAccountTime, useNow } from '../../context/TimeContext';
 import { useData } from '../../hooks/data/useData';
+import { useIsLargeFontScale } from '../../hooks/layout/useIsLargeFontScale';
 import { useTaskActions } from '../../hooks/tasks/useTaskActions';
 import { spacing } from '../../styles/tokens';
 import { SegmentedControl } from '../controls/SegmentedControl';
@@ -32,8 +33,9 @@ function AssigneeValue({ assignee }: { assignee: Member }): ReactElement {
 }
 
 function DueValue({ text, isOverdue }: { text: string; isOverdue: boolean }): ReactElement {
+  const isStacked = useIsLargeFontScale();
   return (
-    <View style={styles.dueValue}>
+    <View style={[styles.dueValue, !isStacked && styles.trailingDueValue]}>
       <Text variant="bodyStrong" color={isOverdue ? 'danger' : 'onSurface'} isTabular>
         {text}
       </Text>
@@ -108,5 +110,6 @@ export function TaskFields({ task, isReadOnly }: TaskSectionProps): ReactElement
 const styles = StyleSheet.create({
   fields: { gap: spacing.sm, marginTop: spacing.sm },
   name: { flexShrink: 1 },
-  dueValue: { flexShrink: 1, alignItems: 'flex-end' },
+  dueValue: { flexShrink: 1 },
+  trailingDueValue: { alignItems: 'flex-end' },
 });

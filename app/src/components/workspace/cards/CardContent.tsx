@@ -6,6 +6,7 @@ import type { IconName } from '../../../styles/icons';
 import type { ColorName } from '../../../styles/theme';
 import { spacing } from '../../../styles/tokens';
 import { Avatar } from '../../primitives/Avatar';
+import { FirstLineIcon } from '../../primitives/FirstLineIcon';
 import { Icon } from '../../primitives/Icon';
 import { Text } from '../../primitives/Text';
 import { PriorityPill } from '../../tasks/PriorityPill';
@@ -34,7 +35,7 @@ export function CardContent({ task, details, isOverdue }: CardContentProps): Rea
   return (
     <>
       <View style={styles.titleRow}>
-        {task.status === 'done' && <Icon name="check-circle" color="accent" />}
+        {task.status === 'done' && <FirstLineIcon textVariant="cardTitle" name="check-circle" color="accent" />}
         <Text variant="cardTitle" numberOfLines={3} style={styles.title}>
           {task.title}
         </Text>

@@ -7,8 +7,8 @@ import type { IconName } from '../../../styles/icons';
 import type { Theme } from '../../../styles/theme';
 import { radius, spacing } from '../../../styles/tokens';
 import { Skeleton } from '../../feedback/Skeleton';
+import { Headline } from '../../layout/Headline';
 import { Icon } from '../../primitives/Icon';
-import { Text } from '../../primitives/Text';
 
 interface ColumnEmptyStateProps {
   status: TaskStatus;
@@ -57,22 +57,18 @@ export function ColumnEmptyState({ status, hasNoResults, isReadOnly }: ColumnEmp
   const { icon, title, message } = hasNoResults ? EMPTY_STATES.noResults : unfilteredState;
   return (
     <View style={styles.content}>
-      <View style={styles.icon}>
-        <Icon name={icon} size={28} color="accent" />
-      </View>
-      <Text variant="cardTitle" isCentered>
-        {title}
-      </Text>
-      <Text color="onSurfaceVariant" isCentered>
-        {message}
-      </Text>
+      <Headline title={title} message={message}>
+        <View style={styles.icon}>
+          <Icon name={icon} size={28} color="accent" />
+        </View>
+      </Headline>
     </View>
   );
 }
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
-    content: { alignItems: 'center', gap: spacing.xs, padding: spacing.xl, paddingTop: 48, paddingBottom: spacing.sm },
-    icon: { marginBottom: spacing.sm, padding: spacing.lg, borderRadius: radius.full, backgroundColor: colors.surface },
+    content: { paddingHorizontal: spacing.sm, paddingTop: 40 },
+    icon: { padding: spacing.lg, borderRadius: radius.full, backgroundColor: colors.surface },
   });
 }
