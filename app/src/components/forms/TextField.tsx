@@ -1,7 +1,8 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
-import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { useTheme, useThemedStyles } from '../../context/ThemeContext';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useThemedStyles } from '../../context/ThemeContext';
+import { useInputColorProps } from '../../hooks/layout/useInputColorProps';
 import type { Theme } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 import { IsInsideSheetContext } from '../overlays/Sheet';
@@ -30,7 +31,7 @@ export function TextField({
   inputRef,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { colors, isDark } = useTheme();
+  const colorProps = useInputColorProps();
   const styles = useThemedStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
   const Input = useContext(IsInsideSheetContext) ? BottomSheetTextInput : TextInput;
@@ -45,12 +46,7 @@ export function TextField({
       <View style={[styles.box, isFocused && styles.focusedBox, Boolean(errorMessage) && styles.invalidBox]}>
         <Input
           aria-label={label}
-          placeholderTextColor={colors.onSurfaceVariant}
-          cursorColor={colors.accent}
-          selectionHandleColor={colors.accent}
-          // On iOS this tints the cursor. Android would draw it opaque behind the selected text.
-          selectionColor={Platform.select({ ios: colors.accent })}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
+          {...colorProps}
           autoComplete="off"
           {...inputProps}
           ref={(input: TextInput | null | undefined) => {
