@@ -13,6 +13,13 @@ export interface AgendaTask {
   due: LocalDateTime | null;
 }
 
+export interface DueTask {
+  task: Task;
+  dueAt: string;
+}
+
+export type Deadline = AgendaTask & DueTask;
+
 export function buildAgendaTask(data: Dataset, task: Task, board: Board, timeZone: string): AgendaTask {
   return {
     task,
@@ -20,4 +27,8 @@ export function buildAgendaTask(data: Dataset, task: Task, board: Board, timeZon
     assignee: findMember(data, board.id, task.assigneeId) ?? null,
     due: task.dueAt === null ? null : toLocalDateTime(task.dueAt, timeZone),
   };
+}
+
+export function buildDeadline(data: Dataset, { task, dueAt }: DueTask, board: Board, timeZone: string): Deadline {
+  return { dueAt, ...buildAgendaTask(data, task, board, timeZone) };
 }

@@ -1,10 +1,9 @@
-import { listActiveBoards } from '../boards/boardSummaries';
+import { listActiveBoards, summarizeBoard } from '../boards/boardSummaries';
 import { memoizeByReference } from '../common/memoizeByReference';
 import { compareStrings } from '../common/text';
 import type { Dataset } from '../sync/Dataset';
 import type { Task } from '../tasks/taskSchemas';
-import { buildAgendaTask } from './agendaTasks';
-import type { Deadline } from './rangeQueries';
+import { buildDeadline, type Deadline, type DueTask } from './agendaTasks';
 
 /** Each list is sorted by `dueAt`, oldest first. */
 export interface OverdueDeadlines {
@@ -13,27 +12,24 @@ export interface OverdueDeadlines {
   otherMembers: Deadline[];
 }
 
-type DueTask = Pick<Deadline, 'task' | 'dueAt'>;
-
-const listOpenDueTasks = memoizeByReference((tasks: readonly Task[]): DueTask[] =>
+const filterOpenDueTasks = memoizeByReference((tasks: readonly Task[]): DueTask[] =>
   tasks.flatMap((task) => (task.dueAt === null || task.status === 'done' ? [] : [{ task, dueAt: task.dueAt }])),
 );
 
-function listOverdueTasks(data: Dataset, boardId: string, now: string): DueTask[] {
-  return listOpenDueTasks(data.tasks.listBy('boardId', boardId)).filter(({ dueAt }) => dueAt < now);
+export function listOpenDueTasks(data: Dataset, boardId: string): readonly DueTask[] {
+  return filterOpenDueTasks(data.tasks.listBy('boardId', boardId));
 }
 
 export function countOverdueDeadlines(data: Dataset, now: string): number {
-  return listActiveBoards(data).reduce((total, board) => total + listOverdueTasks(data, board.id, now).length, 0);
+  return listActiveBoards(data).reduce((total, board) => total + summarizeBoard(data, board, now).overdueTaskCount, 0);
 }
 
 export function groupOverdueDeadlines(data: Dataset, userId: string, now: string, timeZone: string): OverdueDeadlines {
-  const deadlines: Deadline[] = [];
-  for (const board of listActiveBoards(data)) {
-    for (const { task, dueAt } of listOverdueTasks(data, board.id, now)) {
-      deadlines.push({ ...buildAgendaTask(data, task, board, timeZone), dueAt });
-    }
-  }
+  const deadlines = listActiveBoards(data).flatMap((board) =>
+    listOpenDueTasks(data, board.id)
+      .filter(({ dueAt }) => dueAt < now)
+      .map((dueTask) => buildDeadline(data, dueTask, board, timeZone)),
+  );
   deadlines.sort(
     (left, right) => compareStrings(left.dueAt, right.dueAt) || compareStrings(left.task.id, right.task.id),
   );

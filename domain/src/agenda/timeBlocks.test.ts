@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { buildBoard, buildDataset, buildEvent, buildTask, MEMBER_ID, NOW, OWNER_ID } from '../../test/builders';
 import type { RowSet } from '../sync/collections';
-import { listOccurrencesInRange } from './rangeQueries';
+import { listAgendaDays } from './days/agendaDays';
 
 const TASK = buildTask({ title: 'Send final draft', assigneeId: OWNER_ID });
 const BLOCK = buildEvent({
@@ -16,7 +16,10 @@ const AFTER_BLOCK = '2027-01-12T16:00:00.000Z';
 
 function listOccurrences(rows: RowSet, now = NOW) {
   const data = buildDataset({ events: [BLOCK], ...rows });
-  return listOccurrencesInRange(data, { firstDate: '2027-01-12', lastDate: '2027-01-12' }, 'Europe/Berlin', now);
+  const dateRange = { firstDate: '2027-01-12', lastDate: '2027-01-12' };
+  return listAgendaDays(data, { dateRange, timeZone: 'Europe/Berlin', now })
+    .flatMap((day) => day.items)
+    .flatMap((item) => (item.kind === 'event' ? item.occurrence : []));
 }
 
 function buildCompletedTask(completedAt: string) {

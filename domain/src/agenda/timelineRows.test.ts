@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { buildDataset, buildEvent, NOW } from '../../test/builders';
-import { listAgendaDays } from './agendaDays';
+import { listAgendaDays } from './days/agendaDays';
 import { listTimelineRows } from './timelineRows';
 
 test.each([

@@ -1,6 +1,6 @@
 import type { LocalDate } from '../time/localDates';
 import { toLocalDateTime } from '../time/timeZones';
-import { getAgendaSortKey, type AgendaDay, type AgendaItem } from './agendaDays';
+import { getAgendaSortKey, type AgendaDay, type AgendaItem } from './agendaItems';
 
 export type TimelineRow = { key: string; date: LocalDate } & (
   | { kind: 'dayHeader'; isEmpty: boolean }

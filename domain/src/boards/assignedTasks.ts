@@ -1,4 +1,4 @@
-import { memoizeByReference } from '../common/memoizeByReference';
+import { DependencyCache } from '../common/DependencyCache';
 import { compareStrings } from '../common/text';
 import type { Dataset } from '../sync/Dataset';
 import { TASK_PRIORITIES, type Task } from '../tasks/taskSchemas';
@@ -17,21 +17,15 @@ export interface DuePeriodGroup {
 /** The exclusive end of each bounded period, as an ISO instant. */
 type PeriodEnds = Record<'overdue' | 'today' | 'thisWeek', string>;
 
-const indexOpenTasksByAssignee = memoizeByReference((tasks: readonly Task[]) => {
-  const tasksByAssigneeId = new Map<string | null, Task[]>();
-  for (const task of tasks.filter(({ status }) => status !== 'done')) {
-    const assignedTasks = tasksByAssigneeId.get(task.assigneeId) ?? [];
-    assignedTasks.push(task);
-    tasksByAssigneeId.set(task.assigneeId, assignedTasks);
-  }
-  return tasksByAssigneeId;
-});
+const assignedTaskCache = new DependencyCache<Task[]>();
 
-/** Lists the open tasks of `assigneeId` on all active boards, unordered. */
+/** Lists the open tasks of `assigneeId` on all active boards, unordered. The result is shared and must not be mutated. */
 export function listAssignedTasks(data: Dataset, assigneeId: string): Task[] {
-  return listActiveBoards(data).flatMap(
-    (board) => indexOpenTasksByAssignee(data.tasks.listBy('boardId', board.id)).get(assigneeId) ?? [],
-  );
+  const openTasks = data.tasks.listBy('openAssigneeId', assigneeId);
+  return assignedTaskCache.getValue(openTasks, [data.boards.listAll()], () => {
+    const activeBoardIds = new Set(listActiveBoards(data).map((board) => board.id));
+    return openTasks.filter((task) => activeBoardIds.has(task.boardId));
+  });
 }
 
 function getPeriodEnds(now: string, timeZone: string): PeriodEnds {

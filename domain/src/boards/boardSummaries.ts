@@ -1,3 +1,4 @@
+import { DependencyCache } from '../common/DependencyCache';
 import { memoizeByReference } from '../common/memoizeByReference';
 import { compareStrings } from '../common/text';
 import type { Dataset } from '../sync/Dataset';
@@ -14,6 +15,8 @@ export interface BoardSummary {
   nextDueAt: string | null;
 }
 
+const summaryCache = new DependencyCache<BoardSummary>();
+
 const summarizeTasks = memoizeByReference((tasks: readonly Task[]) => {
   const taskCounts: Record<TaskStatus, number> = { todo: 0, in_progress: 0, review: 0, done: 0 };
   const openDueTimes: string[] = [];
@@ -26,7 +29,7 @@ const summarizeTasks = memoizeByReference((tasks: readonly Task[]) => {
   return { taskCounts, openTaskCount: tasks.length - taskCounts.done, openDueTimes: openDueTimes.sort() };
 });
 
-export function summarizeBoard(data: Dataset, board: Board, now: string): BoardSummary {
+function buildBoardSummary(data: Dataset, board: Board, now: string): BoardSummary {
   const { taskCounts, openTaskCount, openDueTimes } = summarizeTasks(data.tasks.listBy('boardId', board.id));
   const nextDueIndex = openDueTimes.findIndex((dueAt) => dueAt >= now);
   return {
@@ -39,16 +42,21 @@ export function summarizeBoard(data: Dataset, board: Board, now: string): BoardS
   };
 }
 
-function sortByCreation(boards: Board[]): Board[] {
-  return boards.sort(
-    (left, right) => compareStrings(left.createdAt, right.createdAt) || compareStrings(left.id, right.id),
-  );
+export function summarizeBoard(data: Dataset, board: Board, now: string): BoardSummary {
+  const dependencies = [data.tasks.listBy('boardId', board.id), data.members.listAll(), now];
+  return summaryCache.getValue(board, dependencies, () => buildBoardSummary(data, board, now));
 }
 
+const sortByCreation = memoizeByReference((boards: readonly Board[]) =>
+  [...boards].sort(
+    (left, right) => compareStrings(left.createdAt, right.createdAt) || compareStrings(left.id, right.id),
+  ),
+);
+
 export function listActiveBoards(data: Dataset): Board[] {
-  return sortByCreation(data.boards.listAll().filter((board) => !board.archived));
+  return sortByCreation(data.boards.listAll()).filter((board) => !board.archived);
 }
 
 export function listArchivedBoards(data: Dataset): Board[] {
-  return sortByCreation(data.boards.listAll().filter((board) => board.archived));
+  return sortByCreation(data.boards.listAll()).filter((board) => board.archived);
 }

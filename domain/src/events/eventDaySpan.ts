@@ -1,6 +1,6 @@
-import { countDaysBetween, type LocalDate } from '../time/localDates';
-import { toLocalDateTime } from '../time/timeZones';
-import { getEventDateRange, type EventTimes } from './eventTimes';
+import { getMinuteOfDay, toEpochDay } from '../time/localDates';
+import { toWallClockMs } from '../time/timeZones';
+import type { EventTimes } from './eventTimes';
 
 /** The part of an event that falls on one day. */
 export interface EventDaySpan {
@@ -13,15 +13,37 @@ export interface EventDaySpan {
   dayCount: number;
 }
 
-/** `date` must be one of the days on which the event shows. */
-export function getEventDaySpan(times: EventTimes, date: LocalDate, timeZone: string): EventDaySpan {
-  const { firstDate, lastDate } = getEventDateRange(times, timeZone);
-  const hasStartTime = !times.allDay && date === firstDate;
-  const hasEndTime = !times.allDay && date === lastDate;
+/** The days on which an event shows, as epoch days. The minutes are null for an all-day event. */
+export interface EventExtent extends Pick<EventDaySpan, 'startMinute' | 'endMinute'> {
+  firstDay: number;
+  lastDay: number;
+}
+
+/** An event that ends at midnight does not show on the day that then begins. */
+export function getEventExtent({ start, end, allDay }: EventTimes, timeZone: string): EventExtent {
+  const startMs = Date.parse(start);
+  const endMs = Date.parse(end);
+  if (allDay) {
+    return { firstDay: toEpochDay(startMs), lastDay: toEpochDay(endMs), startMinute: null, endMinute: null };
+  }
+  const wallClockStartMs = toWallClockMs(startMs, timeZone);
   return {
-    startMinute: hasStartTime ? toLocalDateTime(times.start, timeZone).minuteOfDay : null,
-    endMinute: hasEndTime ? toLocalDateTime(times.end, timeZone).minuteOfDay : null,
-    dayNumber: countDaysBetween(firstDate, date) + 1,
-    dayCount: countDaysBetween(firstDate, lastDate) + 1,
+    firstDay: toEpochDay(wallClockStartMs),
+    lastDay: toEpochDay(endMs > startMs ? toWallClockMs(endMs - 1, timeZone) : wallClockStartMs),
+    startMinute: getMinuteOfDay(wallClockStartMs),
+    endMinute: getMinuteOfDay(toWallClockMs(endMs, timeZone)),
+  };
+}
+
+/** `epochDay` must be from `firstDay` to `lastDay`. */
+export function getEventDaySpan(
+  { firstDay, lastDay, startMinute, endMinute }: EventExtent,
+  epochDay: number,
+): EventDaySpan {
+  return {
+    startMinute: epochDay === firstDay ? startMinute : null,
+    endMinute: epochDay === lastDay ? endMinute : null,
+    dayNumber: epochDay - firstDay + 1,
+    dayCount: lastDay - firstDay + 1,
   };
 }

@@ -1,6 +1,7 @@
+import { memoizeByReference } from '../common/memoizeByReference';
 import type { InstantRange } from '../time/timeZones';
 import type { CalendarEvent } from './eventSchemas';
-import { getEventDateRange, isEventInRange } from './eventTimes';
+import { getEventDateRange, isEventInRange, type EventRange } from './eventTimes';
 import { getSeriesExpansion, isEventSeries } from './recurrence/SeriesExpansion';
 
 /** An event with the times and the edited fields of one occurrence. */
@@ -11,8 +12,18 @@ export interface EventOccurrence extends CalendarEvent {
   originalStart: string | null;
 }
 
-function toSingleOccurrence(event: CalendarEvent): EventOccurrence {
-  return { ...event, key: event.id, originalStart: null };
+const toSingleOccurrence = memoizeByReference((event: CalendarEvent): EventOccurrence => ({
+  ...event,
+  key: event.id,
+  originalStart: null,
+}));
+
+/** Lists the occurrences of one event or series that overlap `range`. */
+export function expandEvent(event: CalendarEvent, range: EventRange): EventOccurrence[] {
+  if (isEventSeries(event)) {
+    return getSeriesExpansion(event).listOccurrences(range);
+  }
+  return isEventInRange(event, range) ? [toSingleOccurrence(event)] : [];
 }
 
 /** Lists the occurrences that overlap `instantRange`. `timeZone` decides which all-day events do. */
@@ -26,9 +37,7 @@ export function listEventOccurrences(
   const range = { start, end, ...getEventDateRange({ start, end, allDay: false }, timeZone) };
   return events
     .filter((event) => isEventSeries(event) || isEventInRange(event, range))
-    .flatMap((event) =>
-      isEventSeries(event) ? getSeriesExpansion(event).listOccurrences(range) : toSingleOccurrence(event),
-    );
+    .flatMap((event) => expandEvent(event, range));
 }
 
 /** Returns undefined if the occurrence is cancelled or no longer part of the series. Defaults to the first one. */

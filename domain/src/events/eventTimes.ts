@@ -1,6 +1,8 @@
 import { DomainError } from '../common/DomainError';
-import type { DateRange } from '../time/localDates';
-import { toLocalDate, type InstantRange } from '../time/timeZones';
+import { DAY_MS } from '../time/durations';
+import { toUtcDate, type DateRange } from '../time/localDates';
+import type { InstantRange } from '../time/timeZones';
+import { getEventExtent } from './eventDaySpan';
 import type { CalendarEvent } from './eventSchemas';
 
 export type EventTimes = Pick<CalendarEvent, 'start' | 'end' | 'allDay'>;
@@ -26,13 +28,10 @@ export function assertValidEventTimes({ start, end, allDay }: EventTimes): void 
   }
 }
 
-/** Returns the days on which an event shows. One that ends at midnight does not show on the day that then begins. */
-export function getEventDateRange({ start, end, allDay }: EventTimes, timeZone: string): DateRange {
-  if (allDay) {
-    return { firstDate: start, lastDate: end };
-  }
-  const lastInstant = end > start ? new Date(Date.parse(end) - 1).toISOString() : start;
-  return { firstDate: toLocalDate(start, timeZone), lastDate: toLocalDate(lastInstant, timeZone) };
+/** Returns the days on which an event shows. */
+export function getEventDateRange(times: EventTimes, timeZone: string): DateRange {
+  const { firstDay, lastDay } = getEventExtent(times, timeZone);
+  return { firstDate: toUtcDate(firstDay * DAY_MS), lastDate: toUtcDate(lastDay * DAY_MS) };
 }
 
 export function isEventInRange({ start, end, allDay }: EventTimes, range: EventRange): boolean {

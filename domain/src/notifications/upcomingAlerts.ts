@@ -1,5 +1,7 @@
-import { listDeadlinesInRange, type Deadline } from '../agenda/rangeQueries';
+import { buildDeadline, type Deadline } from '../agenda/agendaTasks';
+import { listOpenDueTasks } from '../agenda/overdueDeadlines';
 import { resolveTimeBlocks } from '../agenda/timeBlocks';
+import { listActiveBoards } from '../boards/boardSummaries';
 import { memoizeByReference } from '../common/memoizeByReference';
 import { compareStrings } from '../common/text';
 import { listEventOccurrences, type EventOccurrence } from '../events/eventOccurrences';
@@ -8,7 +10,7 @@ import type { Dataset } from '../sync/Dataset';
 import { addMinutesToInstant, MINUTES_PER_HOUR } from '../time/durations';
 import { addDaysToDate, type DateRange } from '../time/localDates';
 import { toInstant, toInstantRange, toLocalDate } from '../time/timeZones';
-import { getDueSoonId, getDueSoonTime, hasOpenDeadline } from './dueSoon';
+import { getDueSoonId, getDueSoonTime } from './dueSoon';
 
 /** iOS keeps at most this many pending local notifications. */
 const MAX_SCHEDULED_ALERTS = 64;
@@ -69,8 +71,13 @@ function listEarliestReminders(data: Dataset, dateRange: DateRange, query: Alert
 }
 
 function listDueSoonAlerts(data: Dataset, dateRange: DateRange, { userId, timeZone }: AlertQuery): AlertSource[] {
-  return listDeadlinesInRange(data, dateRange, timeZone)
-    .filter(({ task, dueAt }) => hasOpenDeadline(task, userId, dueAt))
+  const { start, end } = toInstantRange(dateRange, timeZone);
+  return listActiveBoards(data)
+    .flatMap((board) =>
+      listOpenDueTasks(data, board.id)
+        .filter(({ task, dueAt }) => task.assigneeId === userId && dueAt >= start && dueAt < end)
+        .map((dueTask) => buildDeadline(data, dueTask, board, timeZone)),
+    )
     .map((deadline) => ({ kind: 'dueSoon', triggerAt: getDueSoonTime(deadline.dueAt), deadline }));
 }
 

@@ -1,35 +1,40 @@
+import { listAgendaDays } from '../agenda/days/agendaDays';
+import { listAssignedTasks } from '../boards/assignedTasks';
 import { memoizeByReference } from '../common/memoizeByReference';
+import type { EventOccurrence } from '../events/eventOccurrences';
+import type { CalendarEvent } from '../events/eventSchemas';
 import type { Dataset } from '../sync/Dataset';
 import type { Task } from '../tasks/taskSchemas';
-import type { InstantRange } from '../time/timeZones';
-
-const filterOpenTasks = memoizeByReference((tasks: readonly Task[]) =>
-  tasks.filter((task) => task.status !== 'done' && task.assigneeId !== null),
-);
-
-function listTasksByActiveBoard(data: Dataset): (readonly Task[])[] {
-  return data.boards
-    .listAll()
-    .filter((board) => !board.archived)
-    .map((board) => data.tasks.listBy('boardId', board.id));
-}
+import { toLocalDate, type InstantRange } from '../time/timeZones';
+import { getPlanningRange } from './freeTime/availability';
 
 /** Lists the open tasks that are assigned to `userId` on active boards. */
 export function listPlannableTasks(data: Dataset, userId: string): Task[] {
-  return listTasksByActiveBoard(data).flatMap((tasks) =>
-    filterOpenTasks(tasks).filter((task) => task.assigneeId === userId),
-  );
+  return listAssignedTasks(data, userId);
 }
 
-/**
- * Creates a selector of the plannable tasks that have an estimate and a deadline from `start` to `end`, inclusive.
- * Each call of the selector rescans only the boards whose tasks have changed.
- */
+/** Creates a selector of the open tasks of `userId` that have an estimate and a deadline from `start` to `end`, inclusive. */
 export function createDueTaskSelector(userId: string, { start, end }: InstantRange): (data: Dataset) => Task[] {
   const filterDueTasks = memoizeByReference((tasks: readonly Task[]) =>
-    filterOpenTasks(tasks)
-      .filter((task) => task.assigneeId === userId && task.estimateMinutes !== null)
-      .filter(({ dueAt }) => dueAt !== null && dueAt >= start && dueAt <= end),
+    tasks.filter(
+      ({ dueAt, estimateMinutes }) => estimateMinutes !== null && dueAt !== null && dueAt >= start && dueAt <= end,
+    ),
   );
-  return (data) => listTasksByActiveBoard(data).flatMap(filterDueTasks);
+  return (data) => filterDueTasks(listAssignedTasks(data, userId));
+}
+
+/** Includes past and inactive time blocks. */
+export function listStoredBlocks(data: Dataset): readonly CalendarEvent[] {
+  return data.events.listBy('kind', 'timeBlock');
+}
+
+/** Lists each occurrence in the planning range once, without inactive time blocks. */
+export function listPlanningOccurrences(data: Dataset, now: string, timeZone: string): EventOccurrence[] {
+  const dateRange = getPlanningRange(toLocalDate(now, timeZone));
+  return listAgendaDays(data, { dateRange, timeZone, now }).flatMap(({ items }, dayIndex) =>
+    items
+      .filter((item) => item.kind === 'event')
+      .filter(({ span }) => dayIndex === 0 || span.dayNumber === 1)
+      .map(({ occurrence }) => occurrence),
+  );
 }

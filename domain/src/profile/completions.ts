@@ -21,21 +21,17 @@ export interface CompletionSummary {
 
 const SUMMARY_DAY_COUNT = 30;
 
-const listCompletedTasks = memoizeByReference((tasks: readonly Task[]) =>
-  tasks.filter((task) => task.completedAt !== null),
+const mapToCompletionTimes = memoizeByReference((tasks: readonly Task[]) =>
+  tasks.map((task) => task.completedAt).filter((completedAt) => completedAt !== null),
 );
 
 /** Includes boards that the user has left. A board that they have joined again is counted from its tasks alone. */
 export function listCompletionTimes(data: Dataset, userId: string): string[] {
-  const currentBoardTimes = data.boards
-    .listAll()
-    .flatMap((board) => listCompletedTasks(data.tasks.listBy('boardId', board.id)))
-    .filter((task) => task.completedBy === userId)
-    .flatMap((task) => task.completedAt ?? []);
+  const currentBoardTimes = mapToCompletionTimes(data.tasks.listBy('completedBy', userId));
   const leftBoardTimes = Object.entries(data.users.get(userId)?.leftBoardCompletions ?? {})
     .filter(([boardId]) => !data.boards.get(boardId))
     .flatMap(([, completionTimes]) => completionTimes);
-  return [...currentBoardTimes, ...leftBoardTimes];
+  return leftBoardTimes.length > 0 ? currentBoardTimes.concat(leftBoardTimes) : currentBoardTimes;
 }
 
 function sumTaskCounts(days: CompletionDay[]): number {

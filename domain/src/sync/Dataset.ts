@@ -1,5 +1,5 @@
 import { getEventIndexKey } from '../events/eventIndex';
-import { getMonthKey } from '../time/localDates';
+import { getDatePart } from '../time/localDates';
 import { COLLECTIONS, type Collection, type Rows, type RowSet } from './collections';
 import { RowTable } from './RowTable';
 
@@ -7,10 +7,10 @@ import { RowTable } from './RowTable';
 export interface Dataset {
   users: RowTable<Rows['users']>;
   notificationPrefs: RowTable<Rows['notificationPrefs']>;
-  events: RowTable<Rows['events'], 'month'>;
+  events: RowTable<Rows['events'], keyof typeof eventIndexes>;
   boards: RowTable<Rows['boards'], 'boardId'>;
   members: RowTable<Rows['members'], 'boardId' | 'userId'>;
-  tasks: RowTable<Rows['tasks'], 'boardId' | 'dueMonth'>;
+  tasks: RowTable<Rows['tasks'], keyof typeof taskIndexes>;
   checklistItems: RowTable<Rows['checklistItems'], 'boardId' | 'taskId'>;
   attachments: RowTable<Rows['attachments'], 'boardId' | 'taskId'>;
   activities: RowTable<Rows['activities'], 'boardId' | 'taskId'>;
@@ -18,17 +18,27 @@ export interface Dataset {
   notifications: RowTable<Rows['notifications']>;
 }
 
+const eventIndexes = {
+  month: getEventIndexKey,
+  kind: ({ taskId }: Rows['events']) => (taskId === null ? null : 'timeBlock'),
+};
 const boardIndexes = { boardId: (row: { boardId: string }) => row.boardId };
 const taskChildIndexes = { ...boardIndexes, taskId: (row: { taskId: string }) => row.taskId };
+const taskIndexes = {
+  ...boardIndexes,
+  dueDate: ({ dueAt }: Rows['tasks']) => dueAt && getDatePart(dueAt),
+  openAssigneeId: ({ status, assigneeId }: Rows['tasks']) => (status === 'done' ? null : assigneeId),
+  completedBy: ({ completedBy }: Rows['tasks']) => completedBy,
+};
 
 export function createDataset(): Dataset {
   return {
     users: new RowTable({}),
     notificationPrefs: new RowTable({}),
-    events: new RowTable({ month: getEventIndexKey }),
+    events: new RowTable(eventIndexes),
     boards: new RowTable<Rows['boards'], 'boardId'>(boardIndexes),
     members: new RowTable({ ...boardIndexes, userId: (member: Rows['members']) => member.userId }),
-    tasks: new RowTable({ ...boardIndexes, dueMonth: (task: Rows['tasks']) => task.dueAt && getMonthKey(task.dueAt) }),
+    tasks: new RowTable<Rows['tasks'], keyof typeof taskIndexes>(taskIndexes),
     checklistItems: new RowTable<Rows['checklistItems'], 'boardId' | 'taskId'>(taskChildIndexes),
     attachments: new RowTable<Rows['attachments'], 'boardId' | 'taskId'>(taskChildIndexes),
     activities: new RowTable<Rows['activities'], 'boardId' | 'taskId'>(taskChildIndexes),

@@ -50,6 +50,13 @@ class RowIndex<Row extends { id: string }> {
     group.set(row);
   }
 
+  replace(previousRow: Row | undefined, row: Row): void {
+    if (previousRow && this.getKey(previousRow) !== this.getKey(row)) {
+      this.delete(previousRow);
+    }
+    this.add(row);
+  }
+
   delete(row: Row): void {
     this.groupsByKey.get(this.getKey(row))?.delete(row.id);
   }
@@ -78,14 +85,16 @@ export class RowTable<Row extends { id: string }, IndexName extends string = nev
   }
 
   set(row: Row): void {
-    this.removeFromIndexes(row.id);
+    this.indexes.forEach((index) => index.replace(this.allRows.get(row.id), row));
     this.allRows.set(row);
-    this.indexes.forEach((index) => index.add(row));
   }
 
   delete(id: string): void {
-    this.removeFromIndexes(id);
-    this.allRows.delete(id);
+    const row = this.allRows.get(id);
+    if (row) {
+      this.indexes.forEach((index) => index.delete(row));
+      this.allRows.delete(id);
+    }
   }
 
   private buildIndex(indexName: IndexName): RowIndex<Row> {
@@ -93,12 +102,5 @@ export class RowTable<Row extends { id: string }, IndexName extends string = nev
     this.listAll().forEach((row) => index.add(row));
     this.indexes.set(indexName, index);
     return index;
-  }
-
-  private removeFromIndexes(id: string): void {
-    const row = this.allRows.get(id);
-    if (row) {
-      this.indexes.forEach((index) => index.delete(row));
-    }
   }
 }

@@ -2,7 +2,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-import { DAY_MS, DAYS_PER_WEEK } from './durations';
+import { DAY_MS, DAYS_PER_WEEK, MINUTE_MS } from './durations';
 
 /** A calendar date without a time zone, as YYYY-MM-DD. */
 export type LocalDate = string;
@@ -15,8 +15,22 @@ export interface DateRange {
 
 const LOCAL_DATE_FORMAT = 'yyyy-MM-dd';
 
+/** Returns the UTC date of an ISO instant. */
+export function getDatePart(instant: string): LocalDate {
+  return instant.slice(0, LOCAL_DATE_FORMAT.length);
+}
+
 export function toUtcDate(epochMs: number): LocalDate {
-  return new Date(epochMs).toISOString().slice(0, LOCAL_DATE_FORMAT.length);
+  return getDatePart(new Date(epochMs).toISOString());
+}
+
+/** Counts days from 1970-01-01. */
+export function toEpochDay(timeMs: number): number {
+  return Math.floor(timeMs / DAY_MS);
+}
+
+export function getMinuteOfDay(wallClockMs: number): number {
+  return Math.floor((wallClockMs - toEpochDay(wallClockMs) * DAY_MS) / MINUTE_MS);
 }
 
 export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {

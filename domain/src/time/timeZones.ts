@@ -1,7 +1,7 @@
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 import { DAY_MS, MINUTE_MS } from './durations';
-import { addDaysToDate, toUtcDate, type DateRange, type LocalDate } from './localDates';
+import { addDaysToDate, getMinuteOfDay, toEpochDay, toUtcDate, type DateRange, type LocalDate } from './localDates';
 import { listTimeZoneNames } from './timeZoneAliases';
 
 export interface LocalDateTime {
@@ -19,6 +19,8 @@ interface ZoneOffsetCache {
   /** The name under which this JavaScript engine knows the zone. */
   engineName: string;
   offsetsByEpochMs: Map<number, number>;
+  /** Holds only the UTC days that have no transition. */
+  offsetsByEpochDay: Map<number, number>;
 }
 
 const TIME_ZONE_NAME_PATTERN = /^[A-Z][\w+-]+(\/[A-Z][\w+-]+)*$/;
@@ -26,13 +28,16 @@ const TIME_ZONE_NAME_PATTERN = /^[A-Z][\w+-]+(\/[A-Z][\w+-]+)*$/;
 /** Offset transitions fall on this grid. */
 const TRANSITION_GRID_MS = 15 * MINUTE_MS;
 
+/** No zone reverts a transition within six days, so a span with equal ends has no transition. */
+const PROBE_SPANS_MS = [6 * DAY_MS, DAY_MS];
+
 const cachesByTimeZone = new Map<string, ZoneOffsetCache>();
 
 function findZoneCache(timeZone: string): ZoneOffsetCache | undefined {
   if (!cachesByTimeZone.has(timeZone)) {
     const engineName = listTimeZoneNames(timeZone).find((name) => !Number.isNaN(getTimezoneOffset(name)));
     if (engineName !== undefined) {
-      cachesByTimeZone.set(timeZone, { engineName, offsetsByEpochMs: new Map() });
+      cachesByTimeZone.set(timeZone, { engineName, offsetsByEpochMs: new Map(), offsetsByEpochDay: new Map() });
     }
   }
   return cachesByTimeZone.get(timeZone);
@@ -48,18 +53,27 @@ function readOffsetMs(cache: ZoneOffsetCache, epochMs: number): number {
   return offsetMs;
 }
 
-/** Calls Intl, which is slow on Hermes, once for each UTC day, and more often only on a transition day. */
-function getOffsetMs(epochMs: number, timeZone: string): number {
+/** Calls Intl, which is slow on Hermes, once for each probe span, and more often only near a transition. */
+function calculateOffsetMs(epochMs: number, timeZone: string): number {
   const cache = findZoneCache(timeZone);
   if (!cache) {
     throw new RangeError(`timeZone=${timeZone} is unknown to this JavaScript engine`);
   }
-  const dayStartMs = Math.floor(epochMs / DAY_MS) * DAY_MS;
-  const dayStartOffsetMs = readOffsetMs(cache, dayStartMs);
-  if (dayStartOffsetMs === readOffsetMs(cache, dayStartMs + DAY_MS)) {
-    return dayStartOffsetMs;
+  for (const spanMs of PROBE_SPANS_MS) {
+    const spanStartMs = Math.floor(epochMs / spanMs) * spanMs;
+    const offsetMs = readOffsetMs(cache, spanStartMs);
+    if (offsetMs === readOffsetMs(cache, spanStartMs + spanMs)) {
+      cache.offsetsByEpochDay.set(toEpochDay(epochMs), offsetMs);
+      return offsetMs;
+    }
   }
   return readOffsetMs(cache, Math.floor(epochMs / TRANSITION_GRID_MS) * TRANSITION_GRID_MS);
+}
+
+function getOffsetMs(epochMs: number, timeZone: string): number {
+  return (
+    cachesByTimeZone.get(timeZone)?.offsetsByEpochDay.get(toEpochDay(epochMs)) ?? calculateOffsetMs(epochMs, timeZone)
+  );
 }
 
 export function isValidTimeZone(timeZone: string): boolean {
@@ -87,8 +101,7 @@ export function toLocalDate(instant: string, timeZone: string): LocalDate {
 
 export function toLocalDateTime(instant: string, timeZone: string): LocalDateTime {
   const wallClockMs = toWallClockMs(Date.parse(instant), timeZone);
-  const date = toUtcDate(wallClockMs);
-  return { date, minuteOfDay: Math.floor((wallClockMs - Date.parse(date)) / MINUTE_MS) };
+  return { date: toUtcDate(wallClockMs), minuteOfDay: getMinuteOfDay(wallClockMs) };
 }
 
 export function toInstant({ date, minuteOfDay }: LocalDateTime, timeZone: string): string {

@@ -1,5 +1,5 @@
 import { memoizeByReference } from '../../common/memoizeByReference';
-import { toWallClockMs } from '../../time/timeZones';
+import { DAY_MS, HOUR_MS } from '../../time/durations';
 import type { EventOccurrence } from '../eventOccurrences';
 import type { CalendarEvent, EventException, EventRecurrence } from '../eventSchemas';
 import { isEventInRange, type EventRange } from '../eventTimes';
@@ -12,89 +12,100 @@ export interface EventSeries extends CalendarEvent {
 
 const MAX_SEARCHED_MONTHS = 120;
 
+/** UTC offsets range from -12:00 to +14:00. */
+const MAX_ZONE_DIFFERENCE_MS = 26 * HOUR_MS;
+
 export function isEventSeries(event: CalendarEvent): event is EventSeries {
   return event.recurrence !== null;
 }
 
-/** Builds the occurrences of one series a month at a time, and caches them. */
+/** Builds the occurrences of one series on demand, and caches them. Every number is a wall-clock time. */
 class SeriesExpansion {
   readonly schedule: SeriesSchedule;
   private readonly exceptionsByStartMs = new Map<number, EventException>();
-  private readonly occurrencesByMonthIndex = new Map<number, EventOccurrence[]>();
+  private readonly startsByMonthIndex = new Map<number, number[]>();
+  private readonly occurrencesByStartMs = new Map<number, EventOccurrence>();
+  /** Has every field of an occurrence, because a copy that adds fields is several times slower. */
+  private readonly template: EventOccurrence;
 
   constructor(private readonly series: EventSeries) {
     this.schedule = new SeriesSchedule(series, series.recurrence);
+    this.template = { key: series.id, originalStart: null, ...series };
     for (const [occurrenceKey, exception] of Object.entries(series.exceptions)) {
       this.exceptionsByStartMs.set(this.schedule.parseOccurrenceKey(occurrenceKey), exception);
     }
   }
 
   listOccurrences(range: EventRange): EventOccurrence[] {
-    const monthIndexes = new Set(this.listOverlappingMonths(range));
+    const starts = this.listNearbyStarts(range);
     for (const [startMs, { start, end, allDay = false }] of this.exceptionsByStartMs) {
-      if (start && end && isEventInRange({ start, end, allDay }, range)) {
-        monthIndexes.add(getMonthIndex(startMs));
+      const isMovedIntoRange = start && end && isEventInRange({ start, end, allDay }, range);
+      if (isMovedIntoRange && !starts.includes(startMs) && this.hasStart(startMs)) {
+        starts.push(startMs);
       }
     }
-    return [...monthIndexes].flatMap((monthIndex) =>
-      this.listMonthOccurrences(monthIndex).filter((occurrence) => isEventInRange(occurrence, range)),
-    );
-  }
-
-  /** Lists the occurrences whose original start is in the month, wherever they were moved. */
-  private listMonthOccurrences(monthIndex: number): EventOccurrence[] {
-    let occurrences = this.occurrencesByMonthIndex.get(monthIndex);
-    if (!occurrences) {
-      occurrences = this.schedule
-        .listStarts(monthIndex)
-        .filter((startMs) => !this.isCancelled(startMs))
-        .map((startMs) => this.buildOccurrence(startMs));
-      this.occurrencesByMonthIndex.set(monthIndex, occurrences);
-    }
-    return occurrences;
+    return starts
+      .map((startMs) => this.getOccurrence(startMs))
+      .filter((occurrence) => isEventInRange(occurrence, range));
   }
 
   findFirstOccurrence(): EventOccurrence | undefined {
     const firstMonthIndex = getMonthIndex(this.schedule.firstStartMs);
-    const monthIndex = listMonthIndexes(firstMonthIndex, firstMonthIndex + MAX_SEARCHED_MONTHS).find(
-      (index) => this.listMonthOccurrences(index).length > 0,
-    );
-    return this.listMonthOccurrences(monthIndex ?? firstMonthIndex)[0];
+    for (const monthIndex of listMonthIndexes(firstMonthIndex, firstMonthIndex + MAX_SEARCHED_MONTHS)) {
+      const [startMs] = this.listMonthStarts(monthIndex);
+      if (startMs !== undefined) {
+        return this.getOccurrence(startMs);
+      }
+    }
+    return undefined;
   }
 
   findOccurrence(originalStart: string): EventOccurrence | undefined {
     const startMs = this.schedule.parseOccurrenceKey(originalStart);
-    const key = this.getKey(startMs);
-    return this.listMonthOccurrences(getMonthIndex(startMs)).find((occurrence) => occurrence.key === key);
+    return this.hasStart(startMs) ? this.getOccurrence(startMs) : undefined;
   }
 
-  /** Lists the months in which an unmoved occurrence that overlaps `range` can start. */
-  private listOverlappingMonths(range: EventRange): number[] {
-    const { allDay, recurrence } = this.series;
-    const durationMs = getDurationMs(this.series);
-    if (allDay) {
-      return listMonthIndexes(
-        getMonthIndex(Date.parse(range.firstDate) - durationMs),
-        getMonthIndex(Date.parse(range.lastDate)),
-      );
+  /** Lists the starts from which an unmoved occurrence can overlap `range` in any time zone. */
+  private listNearbyStarts(range: EventRange): number[] {
+    const earliestMs = Date.parse(range.firstDate) - getDurationMs(this.series) - MAX_ZONE_DIFFERENCE_MS;
+    const latestMs = Date.parse(range.lastDate) + DAY_MS + MAX_ZONE_DIFFERENCE_MS;
+    const lastMonthIndex = getMonthIndex(latestMs);
+    const starts: number[] = [];
+    for (let monthIndex = getMonthIndex(earliestMs); monthIndex <= lastMonthIndex; monthIndex += 1) {
+      starts.push(...this.listMonthStarts(monthIndex));
     }
-    const earliestStartMs = toWallClockMs(Date.parse(range.start) - durationMs, recurrence.timeZone);
-    const latestStartMs = toWallClockMs(Date.parse(range.end) - 1, recurrence.timeZone);
-    return listMonthIndexes(getMonthIndex(earliestStartMs), getMonthIndex(latestStartMs));
+    return starts.filter((startMs) => startMs >= earliestMs && startMs <= latestMs);
   }
 
-  private isCancelled(startMs: number): boolean {
-    return this.exceptionsByStartMs.get(startMs)?.isCancelled === true;
+  /** Lists the original starts in the month, without the cancelled ones. */
+  private listMonthStarts(monthIndex: number): number[] {
+    let starts = this.startsByMonthIndex.get(monthIndex);
+    if (!starts) {
+      starts = this.schedule
+        .listStarts(monthIndex)
+        .filter((startMs) => !this.exceptionsByStartMs.get(startMs)?.isCancelled);
+      this.startsByMonthIndex.set(monthIndex, starts);
+    }
+    return starts;
   }
 
-  private getKey(startMs: number): string {
-    return `${this.series.id}:${startMs}`;
+  private hasStart(startMs: number): boolean {
+    return this.listMonthStarts(getMonthIndex(startMs)).includes(startMs);
+  }
+
+  private getOccurrence(startMs: number): EventOccurrence {
+    let occurrence = this.occurrencesByStartMs.get(startMs);
+    if (!occurrence) {
+      occurrence = this.buildOccurrence(startMs);
+      this.occurrencesByStartMs.set(startMs, occurrence);
+    }
+    return occurrence;
   }
 
   private buildOccurrence(startMs: number): EventOccurrence {
-    const times = moveTimesTo(this.series, startMs, this.series.recurrence.timeZone);
-    const exception = this.exceptionsByStartMs.get(startMs);
-    return { ...this.series, ...times, ...exception, key: this.getKey(startMs), originalStart: times.start };
+    const { start, end } = moveTimesTo(this.series, startMs, this.series.recurrence.timeZone);
+    const key = `${this.series.id}:${startMs}`;
+    return { ...this.template, start, end, key, originalStart: start, ...this.exceptionsByStartMs.get(startMs) };
   }
 }
 

@@ -1,8 +1,8 @@
 import ICAL from 'ical.js';
 import { DAY_MS, DAYS_PER_WEEK, HOUR_MS, MINUTE_MS } from '../../time/durations';
-import { getIsoWeekday, toUtcDate } from '../../time/localDates';
-import { getDayPattern, listPatternDays } from './dayPatterns';
+import { getIsoWeekday, toEpochDay, toUtcDate } from '../../time/localDates';
 import { isAnniversaryRule, WEEKDAY_CODES, type RecurrenceRule } from './recurrenceRule';
+import { listRuleDays } from './ruleDays';
 import { getMonthIndex, getMonthStartMs, getTimeOfDayMs, listMonthIndexes, MONTHS_PER_YEAR } from './wallClock';
 
 /** The weekday of 1970-01-01. */
@@ -15,7 +15,7 @@ const PERIOD_MARGIN_MONTHS = { DAILY: 0, WEEKLY: 1, MONTHLY: 0, YEARLY: MONTHS_P
 export function getPeriodIndex({ freq, wkst }: RecurrenceRule, wallClockMs: number): number {
   switch (freq) {
     case 'DAILY':
-      return Math.floor(wallClockMs / DAY_MS);
+      return toEpochDay(wallClockMs);
     case 'WEEKLY':
       return Math.floor((wallClockMs / DAY_MS + EPOCH_WEEKDAY - wkst) / DAYS_PER_WEEK);
     case 'MONTHLY':
@@ -33,7 +33,7 @@ function isMonthIncluded(rule: RecurrenceRule, anchorMs: number, monthIndex: num
   return !isAnniversaryRule(rule) || month === new Date(anchorMs).getUTCMonth();
 }
 
-/** Applies the BY parts that `getDayPattern` leaves out. */
+/** Applies the BY parts that `listRuleDays` leaves out. */
 function isDayIncluded({ parts: { BYDAY, BYMONTHDAY, BYWEEKNO }, wkst }: RecurrenceRule, dayMs: number): boolean {
   if (BYWEEKNO && !BYWEEKNO.includes(ICAL.Time.fromDateString(toUtcDate(dayMs)).weekNumber(wkst))) {
     return false;
@@ -61,7 +61,7 @@ function listCandidates(rule: RecurrenceRule, anchorMs: number, monthIndex: numb
   }
   const anchorPeriod = getPeriodIndex(rule, anchorMs);
   const timesOfDay = listTimesOfDay(rule, anchorMs);
-  return listPatternDays(getDayPattern(rule, toUtcDate(anchorMs)), monthIndex)
+  return listRuleDays(rule, anchorMs, monthIndex)
     .filter((dayMs) => (getPeriodIndex(rule, dayMs) - anchorPeriod) % rule.interval === 0 && isDayIncluded(rule, dayMs))
     .flatMap((dayMs) => timesOfDay.map((timeOfDayMs) => dayMs + timeOfDayMs));
 }

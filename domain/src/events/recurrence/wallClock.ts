@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../time/durations';
-import { toUtcDate } from '../../time/localDates';
+import { toEpochDay, toUtcDate } from '../../time/localDates';
 import { toEpochMs, toWallClockMs } from '../../time/timeZones';
 import { isLocalDate, type EventTimes } from '../eventTimes';
 
@@ -22,7 +22,7 @@ export function listMonthIndexes(firstIndex: number, lastIndex: number): number[
 }
 
 export function getDayStartMs(wallClockMs: number): number {
-  return Math.floor(wallClockMs / DAY_MS) * DAY_MS;
+  return toEpochDay(wallClockMs) * DAY_MS;
 }
 
 export function getTimeOfDayMs(wallClockMs: number): number {

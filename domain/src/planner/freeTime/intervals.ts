@@ -59,15 +59,15 @@ export function truncateIntervals(intervals: readonly Interval[], limitMs: numbe
 
 /** Keeps the order of `intervals`. `removedIntervals` may overlap each other and be in any order. */
 export function subtractIntervals(intervals: readonly Interval[], removedIntervals: readonly Interval[]): Interval[] {
-  const sortedRemovals = removedIntervals.filter(isNonEmpty).sort((left, right) => left.startMs - right.startMs);
   const remainders: Interval[] = [];
   for (const { startMs, endMs } of intervals) {
+    const overlappingRemovals = removedIntervals
+      .filter((removal) => removal.startMs < endMs && removal.endMs > startMs && isNonEmpty(removal))
+      .sort((left, right) => left.startMs - right.startMs);
     let cursorMs = startMs;
-    for (const removal of sortedRemovals) {
-      if (removal.startMs < endMs && removal.endMs > cursorMs) {
-        remainders.push({ startMs: cursorMs, endMs: removal.startMs });
-        cursorMs = removal.endMs;
-      }
+    for (const removal of overlappingRemovals) {
+      remainders.push({ startMs: cursorMs, endMs: removal.startMs });
+      cursorMs = Math.max(cursorMs, removal.endMs);
     }
     remainders.push({ startMs: cursorMs, endMs });
   }

@@ -1,12 +1,19 @@
-import { MINUTE_MS } from '../../time/durations';
+import { MINUTE_MS, MINUTES_PER_DAY } from '../../time/durations';
 import type { LocalDate } from '../../time/localDates';
 import { toInstantRange, toWallClockMs } from '../../time/timeZones';
 import type { WorkingHours } from '../../users/workingHours';
-import { GRID_MINUTES, parseInterval, subtractIntervals, type Interval } from './intervals';
+import {
+  countIntervalMinutes,
+  GRID_MINUTES,
+  parseInterval,
+  shrinkToGrid,
+  subtractIntervals,
+  type Interval,
+} from './intervals';
 
 /**
  * Returns the grid steps of `date` whose wall-clock time is between `startMinute` and `endMinute`, merged.
- * Each step is tested, because either boundary can be skipped or repeated by a daylight-saving transition.
+ * On the day of a daylight-saving transition each step is tested, because either boundary can be skipped or repeated.
  */
 export function listWorkingIntervals(
   date: LocalDate,
@@ -14,6 +21,10 @@ export function listWorkingIntervals(
   timeZone: string,
 ): Interval[] {
   const dayInterval = parseInterval(toInstantRange({ firstDate: date, lastDate: date }, timeZone));
+  if (countIntervalMinutes(dayInterval) === MINUTES_PER_DAY) {
+    const midnightMs = dayInterval.startMs;
+    return shrinkToGrid([{ startMs: midnightMs + startMinute * MINUTE_MS, endMs: midnightMs + endMinute * MINUTE_MS }]);
+  }
   const wallClockMidnightMs = Date.parse(date);
   const stepMs = GRID_MINUTES * MINUTE_MS;
   const nonWorkingSteps: Interval[] = [];

@@ -1,8 +1,9 @@
 import { expect, test, vi } from 'vitest';
-import { buildBoard, buildDataset, buildEvent, buildTask, MEMBER_ID, NOW, OWNER_ID } from '../../test/builders';
-import type { Dataset } from '../sync/Dataset';
-import { addDaysToDate, getMonthGridRange, getWeekRange } from '../time/localDates';
-import { filterAgendaByAssignee, listAgendaDays, type AgendaDay } from './agendaDays';
+import { buildBoard, buildDataset, buildEvent, buildTask, MEMBER_ID, NOW, OWNER_ID } from '../../../test/builders';
+import type { Dataset } from '../../sync/Dataset';
+import { addDaysToDate, getMonthGridRange, getWeekRange } from '../../time/localDates';
+import type { AgendaDay } from '../agendaItems';
+import { filterAgendaByAssignee, listAgendaDays } from './agendaDays';
 
 function listWeekDays(data: Dataset, date: string, timeZone = 'Europe/Berlin') {
   return listAgendaDays(data, { dateRange: getWeekRange(date), timeZone, now: NOW });

@@ -1,0 +1,23 @@
+interface CacheEntry<Value> {
+  dependencies: readonly unknown[];
+  value: Value;
+}
+
+/** Like React's `useMemo`, with one value for each `key`. A value is released together with its key. */
+export class DependencyCache<Value> {
+  private readonly entries = new WeakMap<object, CacheEntry<Value>>();
+
+  /** `dependencies` must hold everything that `computeValue` reads, except `key`, which must be immutable. */
+  getValue(key: object, dependencies: readonly unknown[], computeValue: () => Value): Value {
+    const entry = this.entries.get(key);
+    if (
+      entry?.dependencies.length === dependencies.length &&
+      entry.dependencies.every((dependency, index) => dependency === dependencies[index])
+    ) {
+      return entry.value;
+    }
+    const value = computeValue();
+    this.entries.set(key, { dependencies, value });
+    return value;
+  }
+}
