@@ -88,7 +88,7 @@ export class LocalDatabase {
     this.publish();
   }
 
-  /** Each mutation gets a new id, because the server would repeat the stored result of the old one. */
+  /** Each mutation gets a new id, because the server would return the stored result of the old one. */
   retryFailedChange({ rootEntry, dependentEntries }: FailedChange): void {
     for (const entry of [rootEntry, ...dependentEntries]) {
       this.queue.append({ ...entry, mutation: this.stampMutation(entry.mutation), failure: null });
@@ -147,7 +147,7 @@ export class LocalDatabase {
     };
   }
 
-  /** `updatedAt` is the corrected device time, and later than the edited row and the previous pending mutation. */
+  /** `updatedAt` is the corrected device time, and later than the target row and the previous pending mutation. */
   private stampMutation(input: MutationInput): Mutation {
     const targetRow = findTargetRow(this.data, input, this.options.user.id);
     const earlierWrites = [targetRow, this.queue.listPending().at(-1)?.mutation];
@@ -158,7 +158,7 @@ export class LocalDatabase {
     return { ...input, id: this.options.createId(), updatedAt: new Date(updatedAtMs).toISOString() };
   }
 
-  /** A failed write is reported through `hasStorageError`, and repeated with the next write. */
+  /** A failed write is reported through `hasStorageError`, and retried with the next write. */
   private async trackWrite(target: 'cache' | 'queue', write: Promise<void>): Promise<void> {
     await write.then(
       () => this.failedWriteTargets.delete(target),

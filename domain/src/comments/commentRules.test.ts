@@ -16,7 +16,7 @@ test('updateComment sets editedAt', () => {
   expect(data.comments.get(comment.id)).toMatchObject({ text: 'Changed', editedAt: LATER });
 });
 
-test('updateComment loses to a later edit', () => {
+test('updateComment loses to a later write', () => {
   const data = buildDataset({ tasks: [task], comments: [comment] });
   runMutation(data, { type: 'updateComment', args }, { writeTime: LATER });
 

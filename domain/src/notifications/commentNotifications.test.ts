@@ -48,7 +48,7 @@ test.each([
   expect(listDraftsForComment(`<@${userId}>`)).toMatchObject([{ userId: OWNER_ID }]);
 });
 
-test('an edit notifies only the newly mentioned member', () => {
+test('updateComment notifies only the newly mentioned member', () => {
   const comment = buildComment(buildTask(), { authorId: author.userId, text: `<@${OWNER_ID}>` });
   const data = buildDataset({ members: [author], comments: [comment] });
 

@@ -1,7 +1,7 @@
 import type { EntryContext } from './EntryContext';
-import { findScheduleToken, type EntrySchedule } from './findScheduleToken';
 import { maskIgnoredPhrases, maskSpans, removeSpans, sortSpans, type TextSpan, type Token } from './textSpans';
-import { findDurationToken } from './timeTokens';
+import { findScheduleToken, type EntrySchedule } from './tokens/findScheduleToken';
+import { findDurationToken } from './tokens/timeTokens';
 
 export interface ParsedEventEntry extends Pick<EntrySchedule, 'date' | 'minuteOfDay'> {
   title: string;

@@ -3,9 +3,9 @@ import type { TaskPriority } from '../tasks/taskSchemas';
 import { addDaysToDate } from '../time/localDates';
 import { toInstant, toLocalDateTime } from '../time/timeZones';
 import type { EntryContext } from './EntryContext';
-import { findScheduleToken } from './findScheduleToken';
-import { findAssigneeToken, findPriorityToken, type Assignee } from './taskTokens';
 import { maskIgnoredPhrases, maskSpans, removeSpans, type Token } from './textSpans';
+import { findScheduleToken } from './tokens/findScheduleToken';
+import { findAssigneeToken, findPriorityToken, type Assignee } from './tokens/taskTokens';
 
 export interface TaskEntryContext extends EntryContext {
   /** The board's current members. */

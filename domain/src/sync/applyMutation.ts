@@ -1,6 +1,6 @@
 import * as attachmentRules from '../attachments/attachmentRules';
-import * as boardRules from '../boards/boardRules';
-import * as memberRules from '../boards/memberRules';
+import * as boardRules from '../boards/rules/boardRules';
+import * as memberRules from '../boards/rules/memberRules';
 import * as checklistRules from '../checklists/checklistRules';
 import * as commentRules from '../comments/commentRules';
 import { DomainError } from '../common/DomainError';

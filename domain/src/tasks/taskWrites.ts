@@ -1,4 +1,6 @@
+import type { Member } from '../boards/boardSchemas';
 import { deriveId } from '../common/deriveId';
+import type { Dataset } from '../sync/Dataset';
 import type { RowWrite, RuleContext } from '../sync/rules';
 import type { Activity, Task } from './taskSchemas';
 
@@ -64,4 +66,12 @@ export function buildTaskUpdateWrites(context: ActivityContext, previousTask: Ta
       buildActivityWrite(context, nextTask, { kind, fromValue: previousTask[field], toValue: nextTask[field] }),
   );
   return [{ operation: 'update', collection: 'tasks', row: nextTask }, ...activityWrites];
+}
+
+/** Unassigns every task of `member` on that member's board. */
+export function buildUnassignmentWrites(data: Dataset, context: ActivityContext, member: Member): RowWrite[] {
+  return data.tasks
+    .listBy('boardId', member.boardId)
+    .filter((task) => task.assigneeId === member.userId)
+    .flatMap((task) => buildTaskUpdateWrites(context, task, { ...task, assigneeId: null }));
 }

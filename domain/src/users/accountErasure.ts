@@ -1,7 +1,7 @@
 import type { Member } from '../boards/boardSchemas';
 import type { Dataset } from '../sync/Dataset';
 import type { RowWrite } from '../sync/rules';
-import { buildTaskUpdateWrites, type ActivityContext } from '../tasks/taskWrites';
+import { buildUnassignmentWrites, type ActivityContext } from '../tasks/taskWrites';
 import { addMinutesToInstant, MINUTES_PER_DAY } from '../time/durations';
 
 /** A deletion request can be cancelled for this long. */
@@ -14,17 +14,13 @@ export function getErasureTime(deletionRequestedAt: string): string {
 }
 
 function buildAnonymizationWrites(data: Dataset, context: ActivityContext, member: Member): RowWrite[] {
-  const unassignmentWrites = data.tasks
-    .listBy('boardId', member.boardId)
-    .filter((task) => task.assigneeId === member.userId)
-    .flatMap((task) => buildTaskUpdateWrites(context, task, { ...task, assigneeId: null }));
   const row = {
     ...member,
     displayName: DELETED_USER_NAME,
     avatarUrl: null,
     leftAt: member.leftAt ?? context.writeTime,
   };
-  return [...unassignmentWrites, { operation: 'update', collection: 'members', row }];
+  return [...buildUnassignmentWrites(data, context, member), { operation: 'update', collection: 'members', row }];
 }
 
 /**

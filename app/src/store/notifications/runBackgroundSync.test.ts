@@ -82,17 +82,17 @@ test('a reminder’s text is in the account’s time zone, relative to its trigg
 test('an event that is edited and synced five times has one pending reminder after a restart', async () => {
   const { user, eventId, device } = await createDeviceWithReminder();
 
-  for (const editNumber of [1, 2, 3, 4, 5]) {
-    const start = getAfternoonInDays(3 + editNumber);
+  for (const mutationNumber of [1, 2, 3, 4, 5]) {
+    const start = getAfternoonInDays(3 + mutationNumber);
     await user.applyMutations({
       type: 'updateEvent',
-      args: { eventId, title: `Edit ${editNumber}`, start, end: start },
+      args: { eventId, title: `Title ${mutationNumber}`, start, end: start },
     });
     await runBackgroundSync(device);
   }
   await restartAndSync(device);
 
-  expect(await device.localNotifications.listScheduledNotifications()).toMatchObject([{ title: 'Edit 5' }]);
+  expect(await device.localNotifications.listScheduledNotifications()).toMatchObject([{ title: 'Title 5' }]);
 });
 
 test.each<[string, (eventId: string) => MutationInput]>([

@@ -45,10 +45,6 @@ export class MutationQueue {
     return [...this.entriesById.values()].filter((entry) => entry.failure === null);
   }
 
-  listUnsent(): QueueEntry[] {
-    return this.listPending().filter((entry) => !this.acceptedResultsById.has(entry.id));
-  }
-
   listFailedChanges(): FailedChange[] {
     return groupFailedEntries([...this.entriesById.values()]);
   }
@@ -113,6 +109,10 @@ export class MutationQueue {
   removeConfirmed(): void {
     this.confirmedIds.forEach((entryId) => this.storage.stageRemoval(entryId));
     this.confirmedIds = [];
+  }
+
+  private listUnsent(): QueueEntry[] {
+    return this.listPending().filter((entry) => !this.acceptedResultsById.has(entry.id));
   }
 
   private rejectWithDependents(rootEntry: QueueEntry, statusCode: number, code: string): void {

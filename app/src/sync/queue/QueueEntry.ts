@@ -22,7 +22,7 @@ export const queueEntrySchema = z.object({
   id: z.string(),
   sequence: z.number(),
   mutation: z.custom<Mutation>((value) => typeof value === 'object' && value !== null),
-  /** The name of the edited row when the mutation was made, to describe it after the row is gone. */
+  /** The name of the target row when the mutation was made, to describe it after the row is gone. */
   subjectName: z.string().nullable(),
   /** For a restore: the copy of the rows that it shows until the server sends them again. */
   deletedRows: z.array(z.custom<CollectionRow>()),

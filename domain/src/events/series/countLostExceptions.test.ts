@@ -1,6 +1,6 @@
 import { assert, expect, test } from 'vitest';
 import { buildSeries } from '../../../test/seriesBuilders';
-import type { EventFields } from '../eventForm';
+import type { EventFields } from '../form/eventForm';
 import { isEventSeries } from '../recurrence/SeriesExpansion';
 import { countLostExceptions } from './countLostExceptions';
 import { getSeriesPosition, type SeriesScope } from './SeriesPosition';

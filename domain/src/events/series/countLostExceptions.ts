@@ -1,4 +1,4 @@
-import type { EventFields } from '../eventForm';
+import type { EventFields } from '../form/eventForm';
 import { SeriesSchedule } from '../recurrence/SeriesSchedule';
 import { getMonthIndex } from '../recurrence/wallClock';
 import { omitExceptionFields } from './mergeException';

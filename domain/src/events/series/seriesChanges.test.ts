@@ -1,8 +1,8 @@
 import { assert, describe, expect, test } from 'vitest';
 import { buildDataset, createTestId, runMutation } from '../../../test/builders';
 import { BERLIN, buildSeries, formatBerlinStart, listBerlinOccurrences } from '../../../test/seriesBuilders';
-import type { EventFields } from '../eventForm';
 import type { CalendarEvent } from '../eventSchemas';
+import type { EventFields } from '../form/eventForm';
 import { isEventSeries } from '../recurrence/SeriesExpansion';
 import { buildSeriesDeletion } from './seriesDeletion';
 import { getSeriesPosition, type SeriesScope, type UndoableMutations } from './SeriesPosition';

@@ -1,6 +1,6 @@
-import type { EventFields } from '../eventForm';
 import type { EventRecurrence } from '../eventSchemas';
 import type { EventTimes } from '../eventTimes';
+import type { EventFields } from '../form/eventForm';
 import { moveRecurrence } from '../recurrence/recurrenceDraft';
 import { setRuleCount } from '../recurrence/recurrenceEnd';
 import { parseRecurrenceRule } from '../recurrence/recurrenceRule';

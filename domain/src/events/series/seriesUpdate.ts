@@ -1,10 +1,10 @@
-import { getChangedEventFields, pickEventFields, type EventFields } from '../eventForm';
 import {
   EVENT_EXCEPTION_FIELDS,
   type CalendarEvent,
   type EventException,
   type EventExceptionField,
 } from '../eventSchemas';
+import { getChangedEventFields, pickEventFields, type EventFields } from '../form/eventForm';
 import { findRecurrenceOptions } from '../recurrence/recurrenceDraft';
 import { hasTimeParts } from '../recurrence/recurrenceRule';
 import { omitExceptionFields } from './mergeException';

@@ -1,5 +1,5 @@
-import { isTooLongToRecur } from './eventRows';
-import { eventFieldsSchema, type CalendarEvent } from './eventSchemas';
+import { isTooLongToRecur } from '../eventRows';
+import { eventFieldsSchema, type CalendarEvent } from '../eventSchemas';
 import { toEventTimes, toLocalEventTimes, type LocalEventTimes } from './localEventTimes';
 
 /** The fields of an event that its owner edits. */

@@ -1,10 +1,10 @@
 import { parseISO } from 'date-fns/parseISO';
-import { localDateSchema } from '../common/fieldSchemas';
-import { getNextMonday } from '../tasks/dueDates';
-import { DAYS_PER_WEEK } from '../time/durations';
-import { addDaysToDate, type LocalDate } from '../time/localDates';
+import { localDateSchema } from '../../common/fieldSchemas';
+import { getNextMonday } from '../../tasks/dueDates';
+import { DAYS_PER_WEEK } from '../../time/durations';
+import { addDaysToDate, type LocalDate } from '../../time/localDates';
+import { getEndIndex, type TextSpan, type Token } from '../textSpans';
 import { DAY_NAMES, listChronoMatches, type ChronoMatch } from './chronoMatches';
-import { getEndIndex, type TextSpan, type Token } from './textSpans';
 
 export interface DateToken extends Token<LocalDate> {
   /** True for a weekday name without "this" or "next". */

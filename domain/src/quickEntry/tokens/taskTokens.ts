@@ -1,7 +1,7 @@
-import type { Member } from '../boards/boardSchemas';
-import { foldText } from '../common/text';
-import { TASK_PRIORITIES, type TaskPriority } from '../tasks/taskSchemas';
-import { hasWordBoundaries, type TextSpan, type Token } from './textSpans';
+import type { Member } from '../../boards/boardSchemas';
+import { foldText } from '../../common/text';
+import { TASK_PRIORITIES, type TaskPriority } from '../../tasks/taskSchemas';
+import { hasWordBoundaries, type TextSpan, type Token } from '../textSpans';
 
 export type Assignee = Pick<Member, 'userId' | 'displayName'>;
 

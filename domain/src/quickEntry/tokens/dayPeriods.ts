@@ -1,7 +1,7 @@
-import { MINUTES_PER_HOUR } from '../time/durations';
-import type { LocalDate } from '../time/localDates';
+import { MINUTES_PER_HOUR } from '../../time/durations';
+import type { LocalDate } from '../../time/localDates';
+import { getEndIndex, type TextSpan, type Token } from '../textSpans';
 import type { DateToken } from './findDateToken';
-import { getEndIndex, type TextSpan, type Token } from './textSpans';
 
 const DAY_PERIOD_HOURS: Record<string, number> = { morning: 9, afternoon: 14, evening: 18, night: 20, tonight: 20 };
 

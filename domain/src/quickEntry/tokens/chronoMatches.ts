@@ -1,5 +1,5 @@
 import { casual, Chrono, GB, type ParsedResult } from 'chrono-node/en';
-import { getEndIndex, hasWordBoundaries, TOKEN_MASK, type TextSpan } from './textSpans';
+import { getEndIndex, hasWordBoundaries, TOKEN_MASK, type TextSpan } from '../textSpans';
 
 export interface ChronoMatch {
   result: ParsedResult;

@@ -1,8 +1,8 @@
-import { deriveId } from '../common/deriveId';
-import { POSITION_STEP, sortByPosition } from '../common/positions';
-import type { RowWrite, RuleContext } from '../sync/rules';
-import { TASK_STATUSES, type Task } from '../tasks/taskSchemas';
-import { buildNewTask, buildTaskInsertWrites } from '../tasks/taskWrites';
+import { deriveId } from '../../common/deriveId';
+import { POSITION_STEP, sortByPosition } from '../../common/positions';
+import type { RowWrite, RuleContext } from '../../sync/rules';
+import { TASK_STATUSES, type Task } from '../../tasks/taskSchemas';
+import { buildNewTask, buildTaskInsertWrites } from '../../tasks/taskWrites';
 
 function buildChecklistCopyWrites({ data, writeTime }: RuleContext, sourceTaskId: string, task: Task): RowWrite[] {
   return sortByPosition(data.checklistItems.listBy('taskId', sourceTaskId)).map((sourceItem, index) => ({

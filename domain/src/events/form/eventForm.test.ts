@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { buildEvent } from '../../test/builders';
+import { buildEvent } from '../../../test/builders';
 import {
   findEventFieldErrors,
   getChangedEventFields,

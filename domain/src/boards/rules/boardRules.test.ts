@@ -9,10 +9,10 @@ import {
   NOW,
   OWNER_ID,
   runMutation,
-} from '../../test/builders';
-import type { Dataset } from '../sync/Dataset';
-import type { Board } from './boardSchemas';
-import { listCurrentMembers } from './members';
+} from '../../../test/builders';
+import type { Dataset } from '../../sync/Dataset';
+import type { Board } from '../boardSchemas';
+import { listCurrentMembers } from '../members';
 
 const NEW_BOARD_ID = createTestId();
 

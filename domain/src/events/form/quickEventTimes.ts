@@ -1,7 +1,7 @@
-import { addMinutesToInstant, MINUTES_PER_DAY } from '../time/durations';
-import type { LocalDate } from '../time/localDates';
-import { toInstant, toLocalDateTime, type LocalDateTime } from '../time/timeZones';
-import type { EventTimes } from './eventTimes';
+import { addMinutesToInstant, MINUTES_PER_DAY } from '../../time/durations';
+import type { LocalDate } from '../../time/localDates';
+import { toInstant, toLocalDateTime, type LocalDateTime } from '../../time/timeZones';
+import type { EventTimes } from '../eventTimes';
 
 /** A number of minutes, or the whole day. */
 export type QuickEventDuration = number | 'allDay';

@@ -1,7 +1,7 @@
-import { addMinutesToInstant, countMinutesBetween, MINUTES_PER_HOUR } from '../time/durations';
-import { addDaysToDate, countDaysBetween } from '../time/localDates';
-import { toInstant, toLocalDateTime, type LocalDateTime } from '../time/timeZones';
-import type { EventTimes } from './eventTimes';
+import { addMinutesToInstant, countMinutesBetween, MINUTES_PER_HOUR } from '../../time/durations';
+import { addDaysToDate, countDaysBetween } from '../../time/localDates';
+import { toInstant, toLocalDateTime, type LocalDateTime } from '../../time/timeZones';
+import type { EventTimes } from '../eventTimes';
 
 /** Wall-clock values for pickers. While `allDay` is true the minutes are unused, but kept for when it is turned off. */
 export interface LocalEventTimes {

@@ -1,12 +1,12 @@
-import { DomainError } from '../common/DomainError';
-import { assertCanOwnAnotherBoard } from '../plans/planLimits';
-import type { Dataset } from '../sync/Dataset';
-import type { MutationArgs } from '../sync/mutationSchemas';
-import type { RowWrite, RuleContext, RuleResult } from '../sync/rules';
-import { buildTaskUpdateWrites } from '../tasks/taskWrites';
-import type { Board, Member } from './boardSchemas';
-import { findCurrentMember } from './members';
-import { requireOwnedBoard, requireReadableBoard } from './permissions';
+import { DomainError } from '../../common/DomainError';
+import { assertCanOwnAnotherBoard } from '../../plans/planLimits';
+import type { Dataset } from '../../sync/Dataset';
+import type { MutationArgs } from '../../sync/mutationSchemas';
+import type { RowWrite, RuleContext, RuleResult } from '../../sync/rules';
+import { buildUnassignmentWrites } from '../../tasks/taskWrites';
+import type { Board, Member } from '../boardSchemas';
+import { findCurrentMember } from '../members';
+import { requireOwnedBoard, requireReadableBoard } from '../permissions';
 
 function requireCurrentMember(data: Dataset, boardId: string, userId: string): Member {
   const member = findCurrentMember(data, boardId, userId);
@@ -35,13 +35,9 @@ function endMembership(context: RuleContext, board: Board, userId: string): Rule
     throw new DomainError(409, 'owner_cannot_leave', `userId=${userId} owns boardId=${board.id}`);
   }
   const member = requireCurrentMember(data, board.id, userId);
-  const unassignmentWrites = data.tasks
-    .listBy('boardId', board.id)
-    .filter((task) => task.assigneeId === userId)
-    .flatMap((task) => buildTaskUpdateWrites(context, task, { ...task, assigneeId: null }));
   return {
     writes: [
-      ...unassignmentWrites,
+      ...buildUnassignmentWrites(data, context, member),
       ...buildCompletionSnapshotWrites(data, member),
       { operation: 'update', collection: 'members', row: { ...member, avatarUrl: null, leftAt: writeTime } },
     ],

@@ -1,8 +1,8 @@
 import type { ParsedResult } from 'chrono-node/en';
 import { parseISO } from 'date-fns/parseISO';
-import { DAYS_PER_WEEK, MINUTE_MS, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../time/durations';
+import { DAYS_PER_WEEK, MINUTE_MS, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../time/durations';
+import { getEndIndex, type Token } from '../textSpans';
 import { listChronoMatches, type ChronoMatch } from './chronoMatches';
-import { getEndIndex, type Token } from './textSpans';
 
 export interface ClockTime {
   minuteOfDay: number;

@@ -1,12 +1,12 @@
-import { DomainError } from '../common/DomainError';
-import { assertCanOwnAnotherBoard } from '../plans/planLimits';
-import { mergeFields } from '../sync/mergeFields';
-import type { MutationArgs } from '../sync/mutationSchemas';
-import type { RuleContext, RuleResult } from '../sync/rules';
-import type { Board } from './boardSchemas';
+import { DomainError } from '../../common/DomainError';
+import { assertCanOwnAnotherBoard } from '../../plans/planLimits';
+import { mergeFields } from '../../sync/mergeFields';
+import type { MutationArgs } from '../../sync/mutationSchemas';
+import type { RuleContext, RuleResult } from '../../sync/rules';
+import type { Board } from '../boardSchemas';
+import { buildMember } from '../members';
+import { assertNotArchived, requireOwnedBoard, requireReadableBoard } from '../permissions';
 import { buildTaskCopyWrites } from './buildTaskCopyWrites';
-import { buildMember } from './members';
-import { assertNotArchived, requireOwnedBoard, requireReadableBoard } from './permissions';
 
 export function createBoard(
   { data, actorId, writeTime, now }: RuleContext,

@@ -10,8 +10,8 @@ import {
   NOW,
   OWNER_ID,
   runMutation,
-} from '../../test/builders';
-import { findMember, listCurrentMembers } from './members';
+} from '../../../test/builders';
+import { findMember, listCurrentMembers } from '../members';
 
 const MEMBER_REFERENCE = { boardId: BOARD_ID, userId: MEMBER_ID };
 

@@ -9,13 +9,13 @@ import {
   NOW,
   OWNER_ID,
   runMutation,
-} from '../../test/builders';
-import { sortByPosition } from '../common/positions';
-import { listNotificationDrafts } from '../notifications/notificationDrafts';
-import type { Dataset } from '../sync/Dataset';
-import type { RuleResult } from '../sync/rules';
-import type { Task } from '../tasks/taskSchemas';
-import { listCurrentMembers } from './members';
+} from '../../../test/builders';
+import { sortByPosition } from '../../common/positions';
+import { listNotificationDrafts } from '../../notifications/notificationDrafts';
+import type { Dataset } from '../../sync/Dataset';
+import type { RuleResult } from '../../sync/rules';
+import type { Task } from '../../tasks/taskSchemas';
+import { listCurrentMembers } from '../members';
 
 const NEW_BOARD_ID = createTestId();
 

@@ -1,10 +1,10 @@
-import { addMinutesToInstant, DAYS_PER_WEEK, MINUTES_PER_HOUR } from '../time/durations';
-import { addDaysToDate, type LocalDate } from '../time/localDates';
-import { toLocalDateTime, type LocalDateTime } from '../time/timeZones';
+import { addMinutesToInstant, DAYS_PER_WEEK, MINUTES_PER_HOUR } from '../../time/durations';
+import { addDaysToDate, type LocalDate } from '../../time/localDates';
+import { toLocalDateTime, type LocalDateTime } from '../../time/timeZones';
+import type { EntryContext } from '../EntryContext';
+import { maskSpans, type TextSpan, type Token } from '../textSpans';
 import { findDayPeriodToken, findImpliedTodayToken, listDayPeriodSpans } from './dayPeriods';
-import type { EntryContext } from './EntryContext';
 import { findDateToken, type DateToken } from './findDateToken';
-import { maskSpans, type TextSpan, type Token } from './textSpans';
 import { findClockTimeToken, findTimeOffsetToken } from './timeTokens';
 
 /** Has only the parts that the text states. */
