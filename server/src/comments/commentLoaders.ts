@@ -1,4 +1,4 @@
-import { assertRowLimit, type commentArgsSchemas, type MutationArgs } from '@weeklane/domain';
+import { assertRowLimit, requireWritableTask, type commentArgsSchemas, type MutationArgs } from '@weeklane/domain';
 import { sql } from 'kysely';
 import type { MutationLoaders } from '../sync/MutationLoaders';
 import type { SyncTransaction } from '../sync/SyncTransaction';
@@ -27,6 +27,7 @@ export const commentLoaders: MutationLoaders<keyof typeof commentArgsSchemas> = 
   /** The rule cannot check the limit here, because the task's other comments are not loaded. */
   async createComment(transaction, actorId, args) {
     await loadComment(transaction, actorId, args);
-    assertRowLimit('commentsPerTask', (await countComments(transaction, args.taskId)) + 1);
+    const task = requireWritableTask(transaction.data, args, actorId);
+    assertRowLimit('commentsPerTask', (await countComments(transaction, task.id)) + 1);
   },
 };

@@ -12,6 +12,7 @@ import {
   type InviteCreationRequest,
 } from '@weeklane/domain';
 import { recordAttempt, type AttemptLimit } from '../auth/attemptLimits';
+import type { Database } from '../database/schema';
 import { enqueueJob } from '../jobs/Job';
 import type { ServerContext } from '../ServerContext';
 import { runSyncTransaction } from '../sync/SyncTransaction';
@@ -22,6 +23,15 @@ import { sendInviteEmailJob } from './inviteJobs';
 const CREATION_LIMIT: AttemptLimit = { name: 'invitesPerUser', maxCount: 300, windowMinutes: MINUTES_PER_HOUR };
 const SENDER_LIMIT: AttemptLimit = { name: 'inviteEmailsPerUser', maxCount: 50, windowMinutes: MINUTES_PER_DAY };
 const RECIPIENT_LIMIT: AttemptLimit = { name: 'inviteEmailsPerAddress', maxCount: 10, windowMinutes: MINUTES_PER_DAY };
+
+/** Must precede the insert: a later 429 would roll the count back, and still reveal that the code is free. */
+async function recordCreation(database: Database, userId: string, email?: string | null): Promise<void> {
+  await recordAttempt(database, CREATION_LIMIT, userId);
+  if (email) {
+    await recordAttempt(database, SENDER_LIMIT, userId);
+    await recordAttempt(database, RECIPIENT_LIMIT, email);
+  }
+}
 
 export function createInvite(
   context: ServerContext,
@@ -34,7 +44,7 @@ export function createInvite(
     const { data, database, now } = transaction;
     assertNotArchived(requireOwnedBoard(data, boardId, userId));
     assertCanAddMember(data, boardId, await getUser(database, userId), now);
-    await recordAttempt(database, CREATION_LIMIT, userId);
+    await recordCreation(database, userId, email);
 
     const expiresAt = addMinutesToInstant(now, INVITE_LIFETIME_DAYS * MINUTES_PER_DAY);
     const invite = await database
@@ -45,8 +55,6 @@ export function createInvite(
       .executeTakeFirstOrThrow(() => new DomainError(409, 'invite_code_taken', 'code belongs to another invite'));
 
     if (email) {
-      await recordAttempt(database, SENDER_LIMIT, userId);
-      await recordAttempt(database, RECIPIENT_LIMIT, email);
       await enqueueJob(database, sendInviteEmailJob, { inviteId: invite.id });
     }
     return invite;

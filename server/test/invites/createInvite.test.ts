@@ -85,6 +85,15 @@ test('the 11th invite e-mail to an address in one day is rejected with 429', asy
   await expect(createTestInvite(team, email)).rejects.toMatchObject({ statusCode: 429 });
 });
 
+test('a rate-limited request does not reveal that its code exists', async () => {
+  const team = await createTeam(server.url);
+  const { code } = await createTestInvite(team);
+  const email = createTestEmail();
+  await Promise.all(Array.from({ length: 10 }, () => createTestInvite(team, email)));
+
+  await expect(createInvite(team.owner.api, team.boardId, { code, email })).rejects.toMatchObject({ statusCode: 429 });
+});
+
 test('the cleanup job deletes only expired invites', async () => {
   const team = await createTeam(server.url);
   const [expiredInvite, openInvite] = await Promise.all([createTestInvite(team), createTestInvite(team)]);
