@@ -26,7 +26,7 @@ export const sendUnreadEmailJob: Job<Pick<InboxNotification, 'id' | 'userId'>> =
       await database
         .updateTable('notifications')
         .set({ emailedAt: sql`now()` })
-        .where('id', 'in', emailedIds)
+        .where(sql<boolean>`id = any(${emailedIds})`)
         .execute();
     });
   },
