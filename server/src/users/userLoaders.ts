@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import type { MutationLoaders } from '../sync/MutationLoaders';
-import { lockUserAndBoards } from './accounts';
+import { lockUser, lockUserAndBoards } from './accounts';
 
 export const userLoaders: MutationLoaders<'updateUser' | 'updateNotificationPrefs'> = {
-  async updateUser(transaction, actorId) {
-    await lockUserAndBoards(transaction, actorId);
+  async updateUser(transaction, actorId, { displayName }) {
+    await (displayName === undefined ? lockUser(transaction, actorId) : lockUserAndBoards(transaction, actorId));
   },
 
   async updateNotificationPrefs(transaction, actorId) {
