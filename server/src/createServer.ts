@@ -8,6 +8,7 @@ import { startJobRunner } from './jobs/startJobRunner';
 import { createLiveUpdates } from './live/createLiveUpdates';
 import { registerRoutes } from './routes';
 import type { ServerContext, ServerServices } from './ServerContext';
+import { prepareStorageDirectory } from './storage/storedFiles';
 
 export interface Server {
   api: Api;
@@ -19,6 +20,7 @@ export interface Server {
 }
 
 export async function createServer(config: ServerConfig, services: ServerServices): Promise<Server> {
+  await prepareStorageDirectory(config);
   const api = await createApi(config);
   const logger = api.log;
   const pool = await openPool(config.DATABASE_URL, (error) => logger.warn(error, 'Database connection lost'));

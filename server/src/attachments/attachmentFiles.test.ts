@@ -167,6 +167,15 @@ test('deleting a board removes the files of its tasks', async () => {
   await expect.poll(listFiles, POLL_OPTIONS).toEqual([]);
 });
 
+test('the download of an attachment without a stored file answers 404', async () => {
+  const { owner, task } = await createTeam(server.url);
+  const { id, storageKey } = await uploadAttachment(owner, task);
+
+  await rm(join(storageDirectory, storageKey));
+
+  await expect(owner.api.get(`/attachments/${id}`)).rejects.toMatchObject({ statusCode: 404 });
+});
+
 test('a restored task keeps its files', async () => {
   const { owner, task } = await createTeam(server.url);
   const { id } = await uploadAttachment(owner, task);

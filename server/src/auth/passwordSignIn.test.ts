@@ -69,6 +69,18 @@ test('logout ends the session', async () => {
   await expect(user.pullPage()).rejects.toMatchObject({ statusCode: 401 });
 });
 
+test.each(['application/json', 'application/x-www-form-urlencoded'])(
+  'logout accepts an empty body that is declared as %s',
+  async (contentType) => {
+    const { auth } = await TestUser.signUp(server.url);
+    const headers = { Authorization: `Bearer ${auth.token}`, 'Content-Type': contentType };
+
+    const response = await fetch(`${server.url}/auth/logout`, { method: 'POST', headers });
+
+    expect(response.status).toBe(204);
+  },
+);
+
 test('an expired session is rejected', async () => {
   const user = await TestUser.signUp(server.url);
 

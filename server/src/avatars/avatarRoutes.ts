@@ -1,5 +1,4 @@
-import multipart from '@fastify/multipart';
-import { avatarResponseSchema, idSchema, MAX_AVATAR_BYTES } from '@weeklane/domain';
+import { avatarResponseSchema, idSchema } from '@weeklane/domain';
 import { z } from 'zod';
 import type { Api } from '../http/createApi';
 import { NO_CONTENT_RESPONSE } from '../http/responseSchemas';
@@ -14,17 +13,19 @@ const AVATAR_HEADERS = {
 };
 
 export function registerAvatarRoutes(api: Api, context: ServerContext): void {
-  // The plugin scope limits the multipart parser to this route.
-  api.register(async (uploadApi) => {
-    await uploadApi.register(multipart, { limits: { fileSize: MAX_AVATAR_BYTES, files: 1, fields: 0 } });
-    uploadApi.put(
-      '/me/avatar',
-      { schema: { summary: 'Add or replace the avatar', response: { 200: avatarResponseSchema } } },
-      async (request) => ({
-        avatarUrl: await saveAvatar(context, request.session.userId, await readAvatarUpload(request)),
-      }),
-    );
-  });
+  api.put(
+    '/me/avatar',
+    {
+      schema: {
+        summary: 'Add or replace the avatar',
+        consumes: ['multipart/form-data'],
+        response: { 200: avatarResponseSchema },
+      },
+    },
+    async (request) => ({
+      avatarUrl: await saveAvatar(context, request.session.userId, await readAvatarUpload(request)),
+    }),
+  );
 
   api.delete(
     '/me/avatar',
@@ -37,7 +38,10 @@ export function registerAvatarRoutes(api: Api, context: ServerContext): void {
 
   api.get(
     '/avatars/:avatarId',
-    { config: { isPublic: true }, schema: { summary: 'Download an avatar', params: z.object({ avatarId: idSchema }) } },
+    {
+      config: { isPublic: true },
+      schema: { summary: 'Download an avatar', produces: ['image/jpeg'], params: z.object({ avatarId: idSchema }) },
+    },
     async ({ params }, reply) => {
       const content = await getAvatarContent(context.database, params.avatarId);
       return reply.headers(AVATAR_HEADERS).send(content);

@@ -1,23 +1,15 @@
-import { AVATAR_SIZE_PIXELS, DomainError } from '@weeklane/domain';
+import { AVATAR_SIZE_PIXELS, DomainError, MAX_AVATAR_BYTES } from '@weeklane/domain';
 import type { FastifyRequest } from 'fastify';
+import { consumeUploadedFile } from '../http/consumeUploadedFile';
 import { readJpegDimensions } from './readJpegDimensions';
-
-async function readFileField(request: FastifyRequest): Promise<Buffer | undefined> {
-  try {
-    return await (await request.file())?.toBuffer();
-  } catch (error) {
-    // The parser reports a malformed body without a status code, which the error handler would answer with 500.
-    if (error instanceof Error && 'statusCode' in error) {
-      throw error;
-    }
-    throw new DomainError(400, 'invalid_input', `The multipart body is malformed: ${String(error)}`);
-  }
-}
 
 /** Checks the content and ignores the declared MIME type. */
 export async function readAvatarUpload(request: FastifyRequest): Promise<Buffer> {
-  const content = await readFileField(request);
-  const dimensions = content && readJpegDimensions(content);
+  const content = await consumeUploadedFile(request, MAX_AVATAR_BYTES, (part) => part.toBuffer());
+  if (content.length > MAX_AVATAR_BYTES) {
+    throw new DomainError(413, 'payload_too_large', `file: Expected at most ${MAX_AVATAR_BYTES} bytes`);
+  }
+  const dimensions = readJpegDimensions(content);
   if (!dimensions) {
     throw new DomainError(400, 'invalid_avatar', 'file: Expected a JPEG image');
   }

@@ -9,13 +9,15 @@ const EXPORT_LIMIT: AttemptLimit = { name: 'exportsPerUser', maxCount: 10, windo
 export function registerExportRoute(api: Api, context: ServerContext): void {
   api.get(
     '/me/export',
-    { exposeHeadRoute: false, schema: { summary: "Download a zip of the user's data and uploaded files" } },
+    {
+      exposeHeadRoute: false,
+      schema: { summary: "Download a zip of the user's data and uploaded files", produces: ['application/zip'] },
+    },
     async ({ session }, reply) => {
       await recordAttempt(context.database, EXPORT_LIMIT, session.userId);
       return reply
         .type('application/zip')
         .header('Content-Disposition', 'attachment; filename="weeklane-export.zip"')
-        .header('Cache-Control', 'no-store')
         .send(createZipStream(generateExportEntries(context, session.userId)));
     },
   );

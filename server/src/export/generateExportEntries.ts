@@ -1,9 +1,7 @@
-import { open } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import type { Attachment, RowSet } from '@weeklane/domain';
-import { getErrorCode } from '../http/getErrorCode';
 import type { ServerContext } from '../ServerContext';
-import { getStoragePath } from '../storage/getStoragePath';
+import { openStoredFile } from '../storage/storedFiles';
 import type { ZipEntry } from './createZipStream';
 import { selectBoardRows, selectReadableBoards, selectUserRows } from './exportQueries';
 import { serializeEvents } from './serializeEvents';
@@ -23,25 +21,13 @@ function buildJsonEntry(path: string, rows: RowSet): ZipEntry {
   return buildTextEntry(path, JSON.stringify(rows, omitInternalField, 2));
 }
 
-/** Returns null for a missing file, whose attachment can have been removed since its row was read. */
-async function openAttachment({ config, logger }: ServerContext, attachment: Attachment): Promise<Readable | null> {
-  try {
-    const fileHandle = await open(getStoragePath(config, attachment.storageKey));
-    return fileHandle.createReadStream();
-  } catch (error) {
-    if (getErrorCode(error) !== 'ENOENT') {
-      throw error;
-    }
-    logger.warn({ attachmentId: attachment.id }, 'Export skipped an attachment without a stored file');
-    return null;
-  }
-}
-
 async function* generateFileEntries(context: ServerContext, attachments: Attachment[]): AsyncGenerator<ZipEntry> {
   for (const attachment of attachments) {
-    const content = await openAttachment(context, attachment);
+    const content = await openStoredFile(context.config, attachment.storageKey);
     if (content) {
       yield { path: `files/${attachment.id}/${toPathSegment(attachment.fileName)}`, content, isCompressible: false };
+    } else {
+      context.logger.warn({ attachmentId: attachment.id }, 'Export skipped an attachment without a stored file');
     }
   }
 }

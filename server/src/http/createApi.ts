@@ -3,7 +3,14 @@ import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import type { ServerOptions } from 'node:https';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
-import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import multipart from '@fastify/multipart';
+import { MINUTE_MS } from '@weeklane/domain';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type onRequestHookHandler,
+} from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { ServerConfig } from '../config';
 import { StartupError } from '../StartupError';
@@ -17,6 +24,22 @@ export type Api = FastifyInstance<Server, IncomingMessage, ServerResponse, Fasti
 const MAX_BODY_BYTES = 1_000_000;
 const MIN_COMPRESSED_BYTES = 4096;
 const FASTEST_GZIP_LEVEL = 1;
+/** Releases the socket and the partial file of a device that lost its network during an upload. */
+const SOCKET_IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
+
+/** Many clients send their default Content-Type also without a body, which Fastify would reject. */
+const dropContentTypeOfEmptyBody: onRequestHookHandler = ({ raw: { headers } }, _reply, done) => {
+  if (!headers['transfer-encoding'] && !Number(headers['content-length'])) {
+    delete headers['content-type'];
+  }
+  done();
+};
+
+/** A device's HTTP cache would keep a response after sign-out. A route may replace the header. */
+const forbidCaching: onRequestHookHandler = (_request, reply, done) => {
+  reply.header('Cache-Control', 'no-store');
+  done();
+};
 
 function readTlsOptions({ TLS_CERT_FILE, TLS_KEY_FILE }: ServerConfig): ServerOptions | null {
   if (!TLS_CERT_FILE || !TLS_KEY_FILE) {
@@ -34,6 +57,7 @@ export async function createApi(config: ServerConfig): Promise<Api> {
     https: readTlsOptions(config),
     trustProxy: config.TRUST_PROXY ?? false,
     bodyLimit: MAX_BODY_BYTES,
+    connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
     logger: { level: config.LOG_LEVEL, serializers: logSerializers },
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: handleError,
@@ -47,8 +71,11 @@ export async function createApi(config: ServerConfig): Promise<Api> {
     request.log.info({ req: request, res: reply, responseTime: reply.elapsedTime }, 'Request completed');
     done();
   });
+  api.addHook('onRequest', dropContentTypeOfEmptyBody);
+  api.addHook('onRequest', forbidCaching);
   await registerOpenApi(api);
   await api.register(helmet);
+  await api.register(multipart);
   await api.register(compress, {
     encodings: ['gzip'],
     threshold: MIN_COMPRESSED_BYTES,

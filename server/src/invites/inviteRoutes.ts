@@ -36,9 +36,8 @@ export function registerInviteRoutes(api: Api, context: ServerContext): void {
   api.get(
     '/boards/:boardId/invites',
     { schema: { summary: 'List the open invites', params: boardReferenceSchema, response: { 200: inviteListSchema } } },
-    async ({ session, params }, reply) => {
+    async ({ session, params }) => {
       const invites = await listOpenInvites(database, session.userId, params.boardId);
-      reply.header('Cache-Control', 'no-store');
       return { invites: invites.map((invite) => buildInviteLink(config, invite)) };
     },
   );

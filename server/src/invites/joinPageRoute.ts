@@ -32,11 +32,15 @@ export function registerJoinPageRoute(api: Api, config: ServerConfig): void {
     '/join/:code',
     {
       config: { isPublic: true },
-      schema: { summary: 'Show the page of an invite link', params: z.object({ code: z.string() }) },
+      schema: {
+        summary: 'Show the page of an invite link',
+        produces: ['text/html'],
+        params: z.object({ code: z.string() }),
+      },
     },
     ({ params }, reply) => {
       const code = normalizeInviteCode(params.code);
-      reply.type('text/html; charset=utf-8').header('Cache-Control', 'no-store');
+      reply.type('text/html; charset=utf-8');
       if (!isValidInviteCode(code)) {
         return reply.code(404).send(renderJoinPageLayout(MALFORMED_LINK_HTML));
       }

@@ -1,7 +1,8 @@
-import { mkdir, readdir, rm, stat, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, open, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import type { ServerConfig } from '../config';
 import { getErrorCode } from '../http/getErrorCode';
+import { StartupError } from '../StartupError';
 import { getStoragePath } from './getStoragePath';
 
 function ignoreMissingFile(error: unknown): undefined {
@@ -10,12 +11,29 @@ function ignoreMissingFile(error: unknown): undefined {
   }
 }
 
+/** Creates STORAGE_DIRECTORY if it is missing. Throws a StartupError unless this process can write to it. */
+export async function prepareStorageDirectory({
+  STORAGE_DIRECTORY,
+}: Pick<ServerConfig, 'STORAGE_DIRECTORY'>): Promise<void> {
+  try {
+    await mkdir(STORAGE_DIRECTORY, { recursive: true });
+    await access(STORAGE_DIRECTORY, constants.W_OK);
+  } catch (error) {
+    throw new StartupError(`Set STORAGE_DIRECTORY to a writable directory (${String(error)}).`);
+  }
+}
+
 /** Resolves to the file's size in bytes after it is flushed to disk. After a failure a partial file may remain. */
 export async function writeStoredFile(config: ServerConfig, storageKey: string, content: Readable): Promise<number> {
   const path = getStoragePath(config, storageKey);
-  await mkdir(config.STORAGE_DIRECTORY, { recursive: true });
   await writeFile(path, content, { flush: true });
   return (await stat(path)).size;
+}
+
+/** Resolves to undefined when the file does not exist, as after a removal since its row was read. */
+export async function openStoredFile(config: ServerConfig, storageKey: string): Promise<Readable | undefined> {
+  const fileHandle = await open(getStoragePath(config, storageKey)).catch(ignoreMissingFile);
+  return fileHandle?.createReadStream();
 }
 
 /** Succeeds when the file does not exist. */

@@ -1,5 +1,4 @@
-import { deletedTaskListSchema, DomainError, idSchema } from '@weeklane/domain';
-import { z } from 'zod';
+import { boardReferenceSchema, deletedTaskListSchema, DomainError } from '@weeklane/domain';
 import type { Database } from '../database/schema';
 import type { Api } from '../http/createApi';
 import type { ServerContext } from '../ServerContext';
@@ -20,20 +19,20 @@ async function assertCurrentMember(database: Database, boardId: string, userId: 
 
 export function registerDeletedTaskRoutes(api: Api, { database }: ServerContext): void {
   api.get(
-    '/boards/:id/deleted-tasks',
+    '/boards/:boardId/deleted-tasks',
     {
       schema: {
         summary: 'List the restorable tasks of a board, most recently deleted first',
-        params: z.object({ id: idSchema }),
+        params: boardReferenceSchema,
         response: { 200: deletedTaskListSchema },
       },
     },
     async ({ session, params }) => {
-      await assertCurrentMember(database, params.id, session.userId);
+      await assertCurrentMember(database, params.boardId, session.userId);
       return database
         .selectFrom('tasks')
         .selectAll()
-        .where('boardId', '=', params.id)
+        .where('boardId', '=', params.boardId)
         .where(isRestorable)
         .orderBy('deletedAt', 'desc')
         .$narrowType<{ deletedAt: string }>()

@@ -95,12 +95,15 @@ const SESSION_ROUTE_CASES: Record<string, RouteCase> = {
     ({ api }, { boardId, inviteId }) => api.delete(`/boards/${boardId}/invites/${inviteId}`),
   ],
 
-  'GET /boards/:id/deleted-tasks': [
+  'GET /boards/:boardId/deleted-tasks': [
     MEMBERS_ONLY,
     ({ api }, { boardId }) => api.get(`/boards/${boardId}/deleted-tasks`),
   ],
-  'GET /attachments/:id': [MEMBERS_ONLY, ({ api }, { attachmentId }) => api.get(`/attachments/${attachmentId}`)],
-  'POST /tasks/:id/attachments': [
+  'GET /attachments/:attachmentId': [
+    MEMBERS_ONLY,
+    ({ api }, { attachmentId }) => api.get(`/attachments/${attachmentId}`),
+  ],
+  'POST /tasks/:taskId/attachments': [
     MEMBERS_ONLY,
     ({ api }, { taskId }) =>
       api.post(`/tasks/${taskId}/attachments?attachmentId=${randomUUID()}&fileName=photo.jpg`, buildImageForm()),
@@ -120,14 +123,14 @@ function recordRoutes(message: unknown): void {
 }
 
 subscribe('fastify.initialization', recordRoutes);
+const server = await startServerForFile();
+unsubscribe('fastify.initialization', recordRoutes);
+
 function buildFileForm(content: string): FormData {
   const form = new FormData();
   form.append('file', new Blob([content]), 'export');
   return form;
 }
-
-const server = await startServerForFile();
-unsubscribe('fastify.initialization', recordRoutes);
 
 function buildImageForm(): FormData {
   const form = new FormData();

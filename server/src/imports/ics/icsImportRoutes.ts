@@ -1,16 +1,13 @@
 import { importResultSchema, type ImportResult } from '@weeklane/domain';
-import { recordAttempt, type AttemptLimit } from '../../auth/attemptLimits';
 import type { Api } from '../../http/createApi';
 import type { ServerContext } from '../../ServerContext';
 import { runSyncTransaction } from '../../sync/SyncTransaction';
-import { readImportFile, registerImportRoutes } from '../importUpload';
+import { readImportFile } from '../readImportFile';
 import { convertEvents } from './conversion/convertEvents';
 import { loadImportOwner } from './eventIdentity';
 import { ImportWarnings } from './ImportWarnings';
 import { parseCalendarFile } from './parsing/parseCalendarFile';
 import { saveImportedEvents } from './saveImportedEvents';
-
-const IMPORT_LIMIT: AttemptLimit = { name: 'calendarImportsPerUser', maxCount: 120, windowMinutes: 60 };
 
 async function importCalendarFile(context: ServerContext, userId: string, content: Buffer): Promise<ImportResult> {
   const { timeZone } = await context.database
@@ -27,15 +24,18 @@ async function importCalendarFile(context: ServerContext, userId: string, conten
 }
 
 export function registerIcsImportRoutes(api: Api, context: ServerContext): void {
-  registerImportRoutes(api, (uploadApi) => {
-    uploadApi.post(
-      '/imports/ics',
-      { schema: { summary: 'Import an iCalendar file, or a zip of them', response: { 200: importResultSchema } } },
-      async (request) => {
-        const content = await readImportFile(request);
-        await recordAttempt(context.database, IMPORT_LIMIT, request.session.userId);
-        return importCalendarFile(context, request.session.userId, content);
+  api.post(
+    '/imports/ics',
+    {
+      schema: {
+        summary: 'Import an iCalendar file, or a zip of them',
+        consumes: ['multipart/form-data'],
+        response: { 200: importResultSchema },
       },
-    );
-  });
+    },
+    async (request) => {
+      const content = await readImportFile(context.database, request);
+      return importCalendarFile(context, request.session.userId, content);
+    },
+  );
 }

@@ -102,3 +102,11 @@ test('a board with more cards than tasksPerBoard is rejected', async () => {
 
   await expect(convertExport({ cards })).rejects.toThrow('This board has more than 20,000 open cards.');
 });
+
+test('a board with more than 200,000 checklist items is rejected', async () => {
+  const cards = Array.from({ length: 401 }, (_, index) => ({ id: `card${index}` }));
+  const checkItems = Array.from({ length: 500 }, () => ({ name: 'Item' }));
+  const checklists = cards.map((card) => ({ idCard: card.id, checkItems }));
+
+  await expect(convertExport({ cards, checklists })).rejects.toThrow('more than 200,000 checklist items');
+});

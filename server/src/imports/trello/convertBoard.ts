@@ -15,6 +15,8 @@ import { listCardWarnings, listSkippedCardWarnings } from './trelloWarnings';
 
 /** Keeps the `listStatuses` query parameter within the 16 KB that Node.js allows for a request's head. */
 const MAX_OPEN_LIST_COUNT = 1000;
+/** Bounds the memory of the one transaction that stores the board. */
+const MAX_CHILD_ROW_COUNT = 200_000;
 const MAX_PREVIEW_LIST_NAME_LENGTH = 100;
 
 export interface BoardDraft {
@@ -41,9 +43,9 @@ function groupByKey<Item, Key>(items: Item[], getKey: (item: Item) => Key): Map<
   return groups;
 }
 
-function assertOpenCount(pluralNoun: string, count: number, maxCount: number): void {
+function assertRecordCount(pluralNoun: string, count: number, maxCount: number): void {
   if (count > maxCount) {
-    const limit = `${maxCount.toLocaleString('en-GB')} open ${pluralNoun}`;
+    const limit = `${maxCount.toLocaleString('en-GB')} ${pluralNoun}`;
     throw new ImportFileError(`This board has more than ${limit}. Archive some in Trello and export it again.`, 413);
   }
 }
@@ -52,8 +54,8 @@ function listOpenLists({ lists, cards }: TrelloExport, listStatuses?: TaskStatus
   const listsById = new Map(lists.filter((list) => !list.closed).map((list) => [list.id, list]));
   const openLists = sortByTrelloPosition([...listsById.values()]);
   const openCards = sortByTrelloPosition(cards.filter((card) => !card.closed && listsById.has(card.idList)));
-  assertOpenCount('lists', openLists.length, MAX_OPEN_LIST_COUNT);
-  assertOpenCount('cards', openCards.length, ROW_LIMITS.tasksPerBoard);
+  assertRecordCount('open lists', openLists.length, MAX_OPEN_LIST_COUNT);
+  assertRecordCount('open cards', openCards.length, ROW_LIMITS.tasksPerBoard);
 
   const statuses = listStatuses ?? guessListStatuses(openLists.map((list) => list.name));
   if (statuses.length !== openLists.length) {
@@ -95,6 +97,9 @@ export function convertBoard(trelloExport: TrelloExport, listStatuses?: TaskStat
       }),
     ),
   );
+
+  const childRowCount = tasks.reduce((sum, task) => sum + task.checklistItems.length + task.comments.length, 0);
+  assertRecordCount('checklist items and comments on its cards', childRowCount, MAX_CHILD_ROW_COUNT);
 
   const name = fitBoardName(trelloExport);
   const warnings = [...listSkippedCardWarnings(trelloExport), ...listCardWarnings(tasks)];
