@@ -1,9 +1,10 @@
 import { DomainError, HOUR_MS, type EmailChangeRequest, type PasswordChangeRequest, type User } from '@weeklane/domain';
 import type { Database } from '../database/schema';
 import type { ServerContext } from '../ServerContext';
-import { runSyncTransaction, type SyncTransaction } from '../sync/SyncTransaction';
-import { getUser, lockUser, rejectTakenEmail, saveUser } from '../users/accounts';
+import { runSyncTransaction } from '../sync/SyncTransaction';
+import { getUser, rejectTakenEmail, saveUser } from '../users/accounts';
 import { consumeEmailCode } from './emailCodes';
+import { lockUserOfSession } from './lockUserOfSession';
 import { checkPassword, savePasswordHash } from './passwords';
 import { hashSecret } from './secrets';
 import { endSessions, type Session } from './sessions';
@@ -25,17 +26,6 @@ async function assertReauthenticated(
   if (!currentPassword || !(await checkPassword(database, user.email, currentPassword))) {
     throw new DomainError(403, 'wrong_password', 'currentPassword is missing or wrong');
   }
-}
-
-/** A session can be ended between its request's authentication and this lock; it must then change nothing. */
-async function lockUserOfSession(transaction: SyncTransaction, session: Session): Promise<User> {
-  const user = await lockUser(transaction, session.userId);
-  await transaction.database
-    .selectFrom('sessions')
-    .select('id')
-    .where('id', '=', session.id)
-    .executeTakeFirstOrThrow(() => new DomainError(401, 'session_invalid', `sessionId=${session.id} has ended`));
-  return user;
 }
 
 /** Ends the user's other sessions. */

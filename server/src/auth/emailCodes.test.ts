@@ -82,6 +82,15 @@ test('a code sign-in to an unverified account clears its password', async () => 
   await expect(TestUser.signIn(server.url, email)).rejects.toMatchObject({ code: 'invalid_credentials' });
 });
 
+test('a code sign-in to an unverified account revokes its feed URL', async () => {
+  const registrant = await TestUser.signUp(server.url);
+  await registrant.api.put('/me/feed');
+
+  const auth = await signInWithCode(api, registrant.email, await waitForEmailCode(server.url, registrant.email));
+
+  expect((await new TestUser(server.url, auth).api.get('/me/feed')).data).toEqual({ url: null });
+});
+
 test('verifying from inside the account keeps its session and its password', async () => {
   const user = await TestUser.signUp(server.url);
 

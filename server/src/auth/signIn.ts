@@ -1,4 +1,5 @@
 import { DomainError, type AuthResponse, type CodeVerificationResponse, type User } from '@weeklane/domain';
+import { deleteFeed } from '../feed/feedQueries';
 import { enqueueJob } from '../jobs/Job';
 import type { ServerContext } from '../ServerContext';
 import { runSyncTransaction, type SyncTransaction } from '../sync/SyncTransaction';
@@ -42,9 +43,10 @@ export async function signInWithPassword(
   });
 }
 
-/** Whoever registered an unverified address may not own it, so their sessions and their password end here. */
+/** Whoever registered an unverified address may not own it, so their sessions, feed URL and password are revoked. */
 async function claimUnverifiedAccount(transaction: SyncTransaction, user: User): Promise<User> {
   await endSessions(transaction, user.id, null);
+  await deleteFeed(transaction.database, user.id);
   return savePasswordHash(transaction, { ...user, emailVerified: true }, null);
 }
 

@@ -122,3 +122,11 @@ test('the feed omits the deadlines of other members', async () => {
 
   expect(await readFeedLines(member)).not.toContain('BEGIN:VEVENT');
 });
+
+test('the response that holds the feed URL forbids caching', async () => {
+  const { owner } = await createTeam(server.url);
+
+  const { headers } = await owner.api.get('/me/feed');
+
+  expect(headers['cache-control']).toBe('no-store');
+});
