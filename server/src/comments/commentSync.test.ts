@@ -106,7 +106,7 @@ test('a deleted comment leaves the inbox', async () => {
   expect(await listInboxKinds(owner)).toEqual([]);
 });
 
-test('a mention that an edit adds replaces the comment’s inbox entry', async () => {
+test('a mention that updateComment adds replaces the comment’s inbox entry', async () => {
   const { owner, member, task } = await createTeam(server.url);
   const comment = await addComment(member, task, 'Looks good');
   await waitForDueJobs(database);

@@ -4,11 +4,11 @@ import { TestUser } from '@weeklane/dev/testing/TestUser';
 import { uploadAttachment } from '@weeklane/dev/testing/uploadAttachment';
 import { DomainError } from '@weeklane/domain';
 
-type Role = 'owner' | 'member' | 'removedMember' | 'stranger' | 'signedOut';
+type Role = 'owner' | 'member' | 'removedMember' | 'nonMember' | 'signedOut';
 type Actors = Record<Role, TestUser>;
 export type StatusCodes = Record<Role, number>;
 
-export const OWNER_ONLY: StatusCodes = { owner: 200, member: 403, removedMember: 404, stranger: 404, signedOut: 401 };
+export const OWNER_ONLY: StatusCodes = { owner: 200, member: 403, removedMember: 404, nonMember: 404, signedOut: 401 };
 export const MEMBERS_ONLY: StatusCodes = { ...OWNER_ONLY, member: 200 };
 
 /** Rows of the owner. The events are private; everything else is on the board. */
@@ -26,16 +26,16 @@ export interface Resources {
 }
 
 export function allowSignedInUsers(statusCode: number): StatusCodes {
-  return { owner: statusCode, member: statusCode, removedMember: statusCode, stranger: statusCode, signedOut: 401 };
+  return { owner: statusCode, member: statusCode, removedMember: statusCode, nonMember: statusCode, signedOut: 401 };
 }
 
 /** The owner and the member have Pro, so that no plan limit hides a permission. */
 export async function createActors(apiUrl: string): Promise<Actors> {
   const signUp = () => TestUser.signUp(apiUrl);
-  const [owner, member, removedMember, stranger] = await Promise.all([signUp(), signUp(), signUp(), signUp()]);
+  const [owner, member, removedMember, nonMember] = await Promise.all([signUp(), signUp(), signUp(), signUp()]);
   await Promise.all([owner, member].map((user) => user.api.post('/me/plan', { plan: 'pro' })));
-  const signedOut = new TestUser(apiUrl, { ...stranger.auth, token: '' });
-  return { owner, member, removedMember, stranger, signedOut };
+  const signedOut = new TestUser(apiUrl, { ...nonMember.auth, token: '' });
+  return { owner, member, removedMember, nonMember, signedOut };
 }
 
 export async function createResources({ owner, member, removedMember }: Actors): Promise<Resources> {
@@ -88,7 +88,7 @@ export async function collectStatusCodes(
   const [resources, ownerResources] = await Promise.all([createResources(actors), createResources(actors)]);
   return {
     signedOut: await sendRequest(actors.signedOut, resources),
-    stranger: await sendRequest(actors.stranger, resources),
+    nonMember: await sendRequest(actors.nonMember, resources),
     removedMember: await sendRequest(actors.removedMember, resources),
     member: await sendRequest(actors.member, resources),
     owner: await sendRequest(actors.owner, ownerResources),

@@ -160,7 +160,7 @@ test.each(Object.entries(SESSION_ROUTE_CASES))('%s checks the role', async (_rou
   expect(statusCodes).toEqual(expectedCodes);
 });
 
-test.each(['removedMember', 'stranger'] as const)('a sync as %s holds nothing of the board', async (role) => {
+test.each(['removedMember', 'nonMember'] as const)('a sync as %s holds nothing of the board', async (role) => {
   const actors = await createActors(server.url);
   const { boardId } = await createResources(actors);
 
@@ -181,9 +181,9 @@ test('a sync as member holds no event of the owner', async () => {
 test('revoking answers 404 for the inviteId of another board', async () => {
   const actors = await createActors(server.url);
   const { inviteId } = await createResources(actors);
-  const ownBoardId = await actors.stranger.createBoard();
+  const ownBoardId = await actors.nonMember.createBoard();
 
-  const request = actors.stranger.api.delete(`/boards/${ownBoardId}/invites/${inviteId}`);
+  const request = actors.nonMember.api.delete(`/boards/${ownBoardId}/invites/${inviteId}`);
 
   await expect(request).rejects.toMatchObject({ statusCode: 404 });
 });
