@@ -54,7 +54,7 @@ test('sign up and first run', async ({ page }) => {
 
 test('expired session', async ({ page }) => {
   const user = await TestUser.signUp(getTestApiUrl());
-  await user.api.post('/auth/logout');
+  await user.api.post('/auth/logout', {});
   await openApp(page, user);
   await expect(page.getByText('You’ve been signed out')).toBeVisible();
   await captureScreen(page, 'auth-session-expired');

@@ -1,4 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { FAKE_TOKEN_KEY } from '../../dev/app/fakes/createFakeTokenStorage';
 import { getTestApiUrl } from '../../dev/testing/spawnTestServer';
 import { TestUser } from '../../dev/testing/TestUser';
 import { getButton, openApp, openTab } from '../support/app';
@@ -27,14 +28,14 @@ test('an unreadable queue entry and full storage', async ({ page, context }) => 
 
 // React logs the error that the boundary catches, so this test runs without the console check.
 baseTest('the error boundary', async ({ page }) => {
-  await page.addInitScript(() => {
-    Storage.prototype.getItem = function (this: Storage) {
-      if (this === localStorage) {
+  await page.addInitScript((tokenKey) => {
+    Storage.prototype.getItem = (key) => {
+      if (key === tokenKey) {
         throw new Error('Simulated read failure');
       }
       return null;
     };
-  });
+  }, FAKE_TOKEN_KEY);
   await openApp(page);
   await expect(getButton(page, 'Restart Weeklane')).toBeVisible();
   await captureScreen(page, 'error-boundary');

@@ -35,3 +35,8 @@ textarea {
 div:has(+ input[role='switch']:checked) {
   background-color: #ffffff !important;
 }
+
+/* The browser would scroll a sheet's container to reveal an input that is focused while the sheet slides in. */
+[style*='overflow: hidden']:has([role='dialog']) {
+  overflow: clip !important;
+}

@@ -13,7 +13,7 @@ export function PasswordField({ isNewPassword, ...fieldProps }: PasswordFieldPro
   return (
     <TextField
       secureTextEntry={!isRevealed}
-      placeholder={isNewPassword ? `At least ${MIN_PASSWORD_LENGTH} characters` : undefined}
+      placeholder={isNewPassword ? `${MIN_PASSWORD_LENGTH}+ characters` : undefined}
       autoComplete={isNewPassword ? 'new-password' : 'current-password'}
       textContentType={isNewPassword ? 'newPassword' : 'password'}
       autoCapitalize="none"

@@ -53,7 +53,7 @@ export function ScrollContent({ children, footer, scrollRef }: ScrollContentProp
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     content: { gap: spacing.lg, padding: spacing.gutter },
-    footerBackground: { backgroundColor: colors.background },
-    footer: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+    footerBackground: { borderTopWidth: 1, borderTopColor: colors.outline, backgroundColor: colors.surface },
+    footer: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingTop: spacing.md, paddingBottom: spacing.sm },
   });
 }

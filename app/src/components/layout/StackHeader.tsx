@@ -53,6 +53,6 @@ export function StackHeader({ title, subtitle, isModal, action }: StackHeaderPro
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: 54, paddingHorizontal: 6 },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: spacing.xs },
   action: { minWidth: MIN_TOUCH_TARGET },
 });

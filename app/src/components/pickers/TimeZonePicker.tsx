@@ -1,13 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { searchTimeZones } from '../../services/formatting/timeZoneOptions';
+import { useThemedStyles } from '../../context/ThemeContext';
+import { searchTimeZones, type TimeZoneOption } from '../../services/formatting/timeZoneOptions';
+import type { Theme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { EmptyState } from '../feedback/EmptyState';
 import { TextField } from '../forms/TextField';
+import { Icon } from '../primitives/Icon';
 import { OptionRow } from '../rows/OptionRow';
+import { RowDivider } from '../rows/RowDivider';
 
 interface TimeZonePickerProps {
   value: string;
@@ -16,8 +20,15 @@ interface TimeZonePickerProps {
 
 /** A searchable list that fills its screen. */
 export function TimeZonePicker({ value, onChange }: TimeZonePickerProps): ReactElement {
+  const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');
+  const listRef = useRef<FlashListRef<TimeZoneOption>>(null);
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.container}>
@@ -25,17 +36,25 @@ export function TimeZonePicker({ value, onChange }: TimeZonePickerProps): ReactE
         <TextField
           label="Search time zones"
           isLabelHidden
-          placeholder="Search by city or country"
+          placeholder="City or country"
           value={query}
-          onChangeText={setQuery}
+          onChangeText={changeQuery}
           autoCorrect={false}
           returnKeyType="search"
+          trailing={
+            <View style={styles.searchIcon}>
+              <Icon name="magnify" size={22} />
+            </View>
+          }
         />
       </View>
       <FlashList
+        ref={listRef}
         data={searchTimeZones(query, value)}
         keyExtractor={(option) => option.timeZone}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ItemSeparatorComponent={RowDivider}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: insets.bottom }}
         renderItem={({ item }) => (
@@ -54,7 +73,10 @@ export function TimeZonePicker({ value, onChange }: TimeZonePickerProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-  search: { padding: spacing.gutter, paddingBottom: spacing.sm },
-});
+function createStyles({ colors }: Theme) {
+  return StyleSheet.create({
+    container: { flex: 1, backgroundColor: colors.surface },
+    search: { padding: spacing.gutter, paddingBottom: spacing.sm },
+    searchIcon: { paddingRight: spacing.md },
+  });
+}

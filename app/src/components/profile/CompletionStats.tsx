@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../context/ThemeContext';
 import { useCompletionSummary } from '../../hooks/profile/useCompletionSummary';
 import type { Theme } from '../../styles/theme';
-import { COMPACT_MAX_FONT_SCALE, spacing } from '../../styles/tokens';
+import { spacing } from '../../styles/tokens';
 import { Text } from '../primitives/Text';
 import { CompletionChart } from './CompletionChart';
 
@@ -11,7 +11,7 @@ function PeriodCount({ label, taskCount }: { label: string; taskCount: number })
   const styles = useThemedStyles(createStyles);
   return (
     <View accessible aria-label={`${label}, ${taskCount} completed`} style={styles.period}>
-      <Text variant="title" isCentered isTabular maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+      <Text variant="title" isCentered isTabular>
         {taskCount}
       </Text>
       <Text variant="detail" color="onSurfaceVariant" isCentered>

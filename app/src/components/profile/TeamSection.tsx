@@ -46,7 +46,7 @@ export function TeamSection(): ReactElement {
           <ListRow
             icon="account-multiple-outline"
             label="Just you so far"
-            detail="Invite someone to a board and they’ll appear here."
+            detail="People you invite to a board appear here"
           />
         </RowGroup>
       </Section>

@@ -22,7 +22,7 @@ export function ListRow({ value, trailing, onPress, hasChevron = true, ...conten
   const accessibilityLabel = [content.label, value, content.detail].filter(Boolean).join(', ');
   const isStacked = useIsLargeFontScale() && value !== undefined;
   const valueText = value !== undefined && (
-    <Text color="onSurfaceVariant" numberOfLines={isStacked ? undefined : 1} style={styles.value}>
+    <Text color="onSurfaceVariant" numberOfLines={isStacked ? 3 : 1} style={styles.value}>
       {value}
     </Text>
   );
@@ -49,5 +49,5 @@ export function ListRow({ value, trailing, onPress, hasChevron = true, ...conten
 
 const styles = StyleSheet.create({
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '58%' },
-  value: { flexShrink: 1 },
+  value: { flexShrink: 1, minWidth: 0 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../context/ThemeContext';
 import type { Theme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
+import { RowDivider } from './RowDivider';
 
 /** A card of rows with a divider between them. It supplies the rows' horizontal padding. */
 export function RowGroup({ children }: { children: ReactNode }): ReactElement {
@@ -13,7 +14,7 @@ export function RowGroup({ children }: { children: ReactNode }): ReactElement {
         .filter((child) => isValidElement(child))
         .map((row, index) => (
           <Fragment key={row.key}>
-            {index > 0 && <View style={styles.divider} />}
+            {index > 0 && <RowDivider />}
             {row}
           </Fragment>
         ))}
@@ -21,9 +22,8 @@ export function RowGroup({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-function createStyles({ colors, card }: Theme) {
+function createStyles({ card }: Theme) {
   return StyleSheet.create({
     group: { ...card, paddingHorizontal: spacing.md },
-    divider: { height: 1, backgroundColor: colors.surfaceVariant },
   });
 }

@@ -13,7 +13,7 @@ export function DataSection(): ReactElement {
         <ListRow
           icon="calendar-import"
           label="Import a calendar"
-          detail="From Google, Apple, Outlook and others"
+          detail="From Google, Apple or Outlook"
           onPress={() => navigation.navigate('CalendarImport')}
         />
         <ListRow

@@ -12,7 +12,7 @@ export function SignUpScreen({ navigation, route }: AuthScreenProps<'SignUp'>): 
   return (
     <AuthLayout
       title="Create your account"
-      subtitle="One place for your calendar and your boards. Free to start."
+      subtitle="Your calendar and boards, free to start"
       onBack={() => navigation.goBack()}
     >
       <CredentialFields form={form} isNewPassword onSubmit={form.createAccount} />

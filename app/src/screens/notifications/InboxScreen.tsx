@@ -60,7 +60,7 @@ export function InboxScreen({ navigation }: StackScreenProps<'Inbox'>): ReactEle
               <EmptyState
                 icon="bell-check-outline"
                 title="You’re all caught up"
-                message="New assignments, comments, mentions, near deadlines and moves of your tasks will appear here."
+                message="Assignments, comments and reminders about your tasks will appear here."
               >
                 <Button
                   label="Go to Boards"
