@@ -8,11 +8,6 @@ import type { Task } from '../tasks/taskSchemas';
 import { toLocalDate, type InstantRange } from '../time/timeZones';
 import { getPlanningRange } from './freeTime/availability';
 
-/** Lists the open tasks that are assigned to `userId` on active boards. */
-export function listPlannableTasks(data: Dataset, userId: string): Task[] {
-  return listAssignedTasks(data, userId);
-}
-
 /** Creates a selector of the open tasks of `userId` that have an estimate and a deadline from `start` to `end`, inclusive. */
 export function createDueTaskSelector(userId: string, { start, end }: InstantRange): (data: Dataset) => Task[] {
   const filterDueTasks = memoizeByReference((tasks: readonly Task[]) =>

@@ -1,8 +1,7 @@
 import {
   getPlanningRange,
-  listEventOccurrences,
-  resolveTimeBlocks,
-  toInstantRange,
+  listPlanningOccurrences,
+  listStoredBlocks,
   type CalendarEvent,
   type PlanningCalendar,
 } from '@weeklane/domain';
@@ -31,13 +30,8 @@ export function usePlanningCalendar(): PlanningCalendarState {
   const hasCompleteCopy = useSyncStatus((status) => status.hasCompleteCopy);
   const { events: deviceEvents, isLoaded, isUnavailable } = useDeviceEvents(getPlanningRange(today));
 
-  // Occurrences are expanded outside the selector, so that a change to any other table does not repeat that work.
-  const storedEvents = useData((data) => data.events.listAll());
-  const occurrences = useMemo(
-    () => listEventOccurrences(storedEvents, toInstantRange(getPlanningRange(today), timeZone), timeZone),
-    [storedEvents, today, timeZone],
-  );
-  const activeOccurrences = useData((data) => resolveTimeBlocks(data, occurrences, timeZone, now));
+  const storedEvents = useData(listStoredBlocks);
+  const activeOccurrences = useData((data) => listPlanningOccurrences(data, now, timeZone));
   const calendar = useMemo(
     () => ({ now, timeZone, workingHours, excludedDates, events: [...activeOccurrences, ...deviceEvents] }),
     [now, timeZone, workingHours, excludedDates, activeOccurrences, deviceEvents],

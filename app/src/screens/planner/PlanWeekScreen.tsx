@@ -1,4 +1,4 @@
-import { getPlanningRange, listPlannableTasks } from '@weeklane/domain';
+import { getPlanningRange, listAssignedTasks } from '@weeklane/domain';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/controls/IconButton';
 import { Skeleton } from '../../components/feedback/Skeleton';
@@ -15,7 +15,7 @@ import { useWeekPlan } from '../../hooks/planner/useWeekPlan';
 export function PlanWeekScreen(): ReactElement {
   const { userId } = useSession();
   const { today, formatter } = useAccountTime();
-  const tasks = useData((data) => listPlannableTasks(data, userId));
+  const tasks = useData((data) => listAssignedTasks(data, userId));
   const { plan, isDeviceCalendarUnavailable } = useWeekPlan(tasks);
   const [isEditingHours, setIsEditingHours] = useState(false);
 

@@ -3,6 +3,7 @@ import {
   countBlockedMinutes,
   countMinutesBetween,
   isBlockAfterDeadline,
+  listStoredBlocks,
   listTaskBlocks,
   type TaskBlock,
 } from '@weeklane/domain';
@@ -45,7 +46,7 @@ export function TaskTimeRows({ task, isReadOnly, onOpenSheet }: TaskTimeRowsProp
   const isOpen = !isReadOnly && task.status !== 'done';
   const hasActiveBlocks = isOpen && task.assigneeId === userId;
   const canBlockTime = hasActiveBlocks || (isOpen && task.assigneeId === null);
-  const blocks = useData((data) => (hasActiveBlocks ? listTaskBlocks(data.events.listAll(), task.id) : []));
+  const blocks = useData((data) => (hasActiveBlocks ? listTaskBlocks(listStoredBlocks(data), task.id) : []));
   const blockedMinutes = countBlockedMinutes(task, blocks, now);
 
   return (
