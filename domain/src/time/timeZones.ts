@@ -1,4 +1,3 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 import { DAY_MS, MINUTE_MS } from './durations';
 import { addDaysToDate, getMinuteOfDay, toEpochDay, toUtcDate, type DateRange, type LocalDate } from './localDates';
@@ -16,8 +15,7 @@ export interface InstantRange {
 }
 
 interface ZoneOffsetCache {
-  /** The name under which this JavaScript engine knows the zone. */
-  engineName: string;
+  wallClockFormat: Intl.DateTimeFormat;
   offsetsByEpochMs: Map<number, number>;
   /** Holds only the UTC days that have no transition. */
   offsetsByEpochDay: Map<number, number>;
@@ -31,23 +29,43 @@ const TRANSITION_GRID_MS = 15 * MINUTE_MS;
 /** No zone reverts a transition within six days, so a span with equal ends has no transition. */
 const PROBE_SPANS_MS = [6 * DAY_MS, DAY_MS];
 
+const WALL_CLOCK_OPTIONS: Intl.DateTimeFormatOptions = {
+  year: 'numeric',
+  month: 'numeric',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hour12: false,
+};
+
 const cachesByTimeZone = new Map<string, ZoneOffsetCache>();
 
 function findZoneCache(timeZone: string): ZoneOffsetCache | undefined {
   if (!cachesByTimeZone.has(timeZone)) {
     const engineName = listTimeZoneNames(timeZone).find((name) => !Number.isNaN(getTimezoneOffset(name)));
     if (engineName !== undefined) {
-      cachesByTimeZone.set(timeZone, { engineName, offsetsByEpochMs: new Map(), offsetsByEpochDay: new Map() });
+      const wallClockFormat = new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK_OPTIONS, timeZone: engineName });
+      cachesByTimeZone.set(timeZone, { wallClockFormat, offsetsByEpochMs: new Map(), offsetsByEpochDay: new Map() });
     }
   }
   return cachesByTimeZone.get(timeZone);
 }
 
+/** getTimezoneOffset would read `epochMs` as wall-clock time, and formatInTimeZone would bundle all of date-fns. */
+function queryOffsetMs(wallClockFormat: Intl.DateTimeFormat, epochMs: number): number {
+  const parts = wallClockFormat.formatToParts(epochMs);
+  const readPart = (type: Intl.DateTimeFormatPartTypes) => Number(parts.find((part) => part.type === type)?.value);
+  const wallClock = new Date(0);
+  wallClock.setUTCFullYear(readPart('year'), readPart('month') - 1, readPart('day'));
+  // Some engines format midnight as hour 24.
+  wallClock.setUTCHours(readPart('hour') % 24, readPart('minute'));
+  return wallClock.getTime() - epochMs;
+}
+
 function readOffsetMs(cache: ZoneOffsetCache, epochMs: number): number {
   let offsetMs = cache.offsetsByEpochMs.get(epochMs);
   if (offsetMs === undefined) {
-    // getTimezoneOffset(zone, date) reads `date` as wall-clock time, so it is only used to parse "+01:00".
-    offsetMs = getTimezoneOffset(formatInTimeZone(epochMs, cache.engineName, 'xxx'));
+    offsetMs = queryOffsetMs(cache.wallClockFormat, epochMs);
     cache.offsetsByEpochMs.set(epochMs, offsetMs);
   }
   return offsetMs;
