@@ -18,6 +18,7 @@ async function openEventEditor(page: Page, recurrence: EventRecurrence): Promise
     start: '2027-01-12T09:00:00Z',
     end: '2027-01-12T10:00:00Z',
     recurrence,
+    exceptions: { '2027-08-17': { isCancelled: true } },
   });
   await page.clock.install({ time: '2027-08-10T09:41:00+02:00' });
   await openApp(page, user);

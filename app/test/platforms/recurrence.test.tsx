@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createTeam } from '@weeklane/dev/testing/createTeam';
 import { TestUser } from '@weeklane/dev/testing/TestUser';
+import type { CalendarEvent } from '@weeklane/domain';
 import { pickDateOrTime, pressButton, pressControl, typeText } from '../support/actions';
 import { startFakeClock, stopFakeClock } from '../support/fakeClock';
 import { API_URL, createDevice, renderApp } from '../support/renderApp';
@@ -12,11 +13,11 @@ beforeEach(() => startFakeClock('2027-01-12T09:41:00+01:00'));
 afterEach(stopFakeClock);
 
 /** Opens today's occurrence of a series that began a week ago, or a single event if `rule` is omitted. */
-async function openEventEditor(rule?: string): Promise<TestUser> {
+async function openEventEditor(rule?: string, exceptions: CalendarEvent['exceptions'] = {}): Promise<TestUser> {
   const user = await TestUser.signUp(API_URL);
   const seriesTimes = { start: '2027-01-05T14:00:00Z', end: '2027-01-05T15:00:00Z' };
   await user.createEvent(
-    rule ? { ...seriesTimes, recurrence: { rule, timeZone: 'Europe/Berlin', extraStarts: [] } } : {},
+    rule ? { ...seriesTimes, exceptions, recurrence: { rule, timeZone: 'Europe/Berlin', extraStarts: [] } } : {},
   );
   await renderApp(createDevice(user));
   await pressButton(EVENT_ROW_NAME);
@@ -71,6 +72,17 @@ test('renaming all events keeps a rule that the picker cannot express', async ()
   await pressButton('Save changes');
 
   await expectSyncedEvent(user, { title: 'Hygienist', recurrence: { rule: 'FREQ=MONTHLY;BYMONTHDAY=5,12' } });
+});
+
+test('moving all events to another day warns that a changed occurrence is reset', async () => {
+  await openEventEditor('FREQ=WEEKLY', { '2027-01-19': { title: 'Hygienist' } });
+  await pressButton(/^Start date/);
+  await pickDateOrTime('2027-01-13');
+  await pressButton('Save');
+
+  await pressControl('radio', 'All events');
+
+  expect(screen.getByText('This resets 1 event that you changed or deleted separately.')).toBeVisible();
 });
 
 test('Undo reverts a change to this and following', async () => {

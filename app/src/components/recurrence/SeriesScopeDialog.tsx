@@ -2,6 +2,7 @@ import type { SeriesScope } from '@weeklane/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ScopePrompt } from '../../hooks/events/useEventEditor';
+import { Banner } from '../feedback/Banner';
 import { Dialog } from '../overlays/Dialog';
 import { OptionRow } from '../rows/OptionRow';
 import type { RowContentProps } from '../rows/RowLayout';
@@ -17,9 +18,10 @@ const ACTION_CONTENT = {
   delete: { title: 'Delete repeating event', label: 'Delete', variant: 'destructive' },
 } as const;
 
-export function SeriesScopeDialog({ action, scopes, onSelect, onClose }: ScopePrompt): ReactElement {
+export function SeriesScopeDialog({ action, scopes, getWarning, onSelect, onClose }: ScopePrompt): ReactElement {
   const [selectedScope, setSelectedScope] = useState(scopes[0] ?? 'this');
   const { title, label, variant } = ACTION_CONTENT[action];
+  const warning = getWarning(selectedScope);
   return (
     <Dialog
       title={title}
@@ -37,6 +39,11 @@ export function SeriesScopeDialog({ action, scopes, onSelect, onClose }: ScopePr
           />
         ))}
       </View>
+      {warning !== null && (
+        <View accessible role="alert">
+          <Banner tone="warning" icon="alert" title={warning} />
+        </View>
+      )}
     </Dialog>
   );
 }

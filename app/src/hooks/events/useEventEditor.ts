@@ -2,14 +2,17 @@ import {
   buildEventDeletion,
   buildSeriesDeletion,
   buildSeriesUpdate,
+  countLostExceptions,
   listDeletionScopes,
   listUpdateScopes,
+  type EventFields,
   type SeriesPosition,
   type SeriesScope,
 } from '@weeklane/domain';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
+import { formatCount } from '../../services/formatting/formatCount';
 import { useEditorExit, type EditorExit } from './useEditorExit';
 import { useEventActions } from './useEventActions';
 import { useEventForm, type EventForm } from './useEventForm';
@@ -18,6 +21,8 @@ import type { EditedOccurrence } from './useLastKnownOccurrence';
 export interface ScopePrompt {
   action: 'update' | 'delete';
   scopes: SeriesScope[];
+  /** Returns what the user would lose with `scope` apart from the change itself, or null. */
+  getWarning: (scope: SeriesScope) => string | null;
   onSelect: (scope: SeriesScope) => void;
   onClose: () => void;
 }
@@ -28,6 +33,16 @@ interface EventEditor extends Pick<EditorExit, 'isClosing' | 'discardPrompt'> {
   scopePrompt: ScopePrompt | null;
   saveEvent: () => void;
   deleteEvent: () => void;
+}
+
+function getUpdateWarning(position: SeriesPosition, changes: Partial<EventFields>, scope: SeriesScope): string | null {
+  if (changes.recurrence === null) {
+    return `This event stays, and the ${scope === 'all' ? 'others' : 'later ones'} are removed.`;
+  }
+  const lostCount = countLostExceptions(position, changes, scope);
+  return lostCount > 0
+    ? `This resets ${formatCount(lostCount, 'event')} that you changed or deleted separately.`
+    : null;
 }
 
 export function useEventEditor({ occurrence, position }: EditedOccurrence, isDeleted: boolean): EventEditor {
@@ -88,6 +103,7 @@ export function useEventEditor({ occurrence, position }: EditedOccurrence, isDel
     return {
       action: pendingAction,
       scopes: isUpdate ? listUpdateScopes(position, form.changedFields) : listDeletionScopes(position),
+      getWarning: (scope) => (isUpdate ? getUpdateWarning(position, form.changedFields, scope) : null),
       onSelect: (scope) => (isUpdate ? updateSeries(position, scope) : deleteFromSeries(position, scope)),
       onClose: () => setPendingAction(null),
     };
