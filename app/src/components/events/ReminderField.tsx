@@ -1,6 +1,7 @@
-import { REMINDER_MINUTES, type ReminderMinutes } from '@weeklane/domain';
+import { ALL_DAY_REMINDER_MINUTE, REMINDER_MINUTES, type ReminderMinutes } from '@weeklane/domain';
 import { useState, type ReactElement } from 'react';
 import { REMINDER_LABELS } from '../../config/eventLabels';
+import { useAccountTime } from '../../context/TimeContext';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { PermissionBanner } from '../notifications/PermissionBanner';
 import { OptionSheet } from '../overlays/OptionSheet';
@@ -20,6 +21,7 @@ function getReminderLabel(reminderMin: ReminderMinutes | null): string {
 const REMINDER_OPTIONS = [null, ...REMINDER_MINUTES].map((value) => ({ value, label: getReminderLabel(value) }));
 
 export function ReminderField({ value, isAllDay, onChange }: ReminderFieldProps): ReactElement {
+  const { formatter } = useAccountTime();
   const permission = useNotificationPermission();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasReminder = value !== null;
@@ -38,7 +40,9 @@ export function ReminderField({ value, isAllDay, onChange }: ReminderFieldProps)
           label="Reminder"
           icon={hasReminder ? 'bell-ring-outline' : 'bell-outline'}
           value={getReminderLabel(value)}
-          detail={hasReminder && isAllDay ? 'Counted from 9:00' : undefined}
+          detail={
+            hasReminder && isAllDay ? `Counted from ${formatter.formatMinuteOfDay(ALL_DAY_REMINDER_MINUTE)}` : undefined
+          }
           onPress={() => setIsSheetOpen(true)}
         />
       </RowGroup>
