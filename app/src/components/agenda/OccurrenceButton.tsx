@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../context/ThemeContext';
 import { useAccountTime } from '../../context/TimeContext';
+import { useLineLimit } from '../../hooks/layout/useLineLimit';
 import { describeEventItem } from '../../services/formatting/agendaText';
 import type { IconName } from '../../styles/icons';
 import { spacing } from '../../styles/tokens';
@@ -30,6 +31,8 @@ export function OccurrenceButton(props: OccurrenceButtonProps): ReactElement {
   const { item, detail, leading, trailing, source, accessibilityHint, onPress } = props;
   const rowStyles = useThemedStyles(createAgendaRowStyles);
   const { formatter } = useAccountTime();
+  const titleLineLimit = useLineLimit(2);
+  const detailLineLimit = useLineLimit(1);
   const { title, color } = item.occurrence;
   const label = [describeEventItem(item, formatter), source?.label].filter(Boolean).join(', ');
 
@@ -38,20 +41,20 @@ export function OccurrenceButton(props: OccurrenceButtonProps): ReactElement {
       {leading}
       <View style={rowStyles.summary}>
         <View style={styles.line}>
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.lineText}>
+          <Text variant="bodyStrong" numberOfLines={titleLineLimit} style={styles.lineText}>
             {title}
           </Text>
           {isRecurringItem(item) && <Icon name="repeat" size={15} />}
         </View>
         {detail !== '' && (
-          <Text variant="detail" color="onSurfaceVariant" numberOfLines={1} isTabular>
+          <Text variant="detail" color="onSurfaceVariant" numberOfLines={detailLineLimit} isTabular>
             {detail}
           </Text>
         )}
         {source && (
           <View style={[styles.line, styles.source]}>
             <Icon name={source.icon} size={14} color={color} />
-            <Text variant="captionStrong" color={color} numberOfLines={1} style={styles.lineText}>
+            <Text variant="captionStrong" color={color} numberOfLines={detailLineLimit} style={styles.lineText}>
               {source.label}
             </Text>
           </View>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { PRIORITY_BADGES } from '../../config/taskLabels';
 import { useThemedStyles } from '../../context/ThemeContext';
 import { useAccountTime, useNow } from '../../context/TimeContext';
+import { useLineLimit } from '../../hooks/layout/useLineLimit';
 import { describeAgendaTask } from '../../services/formatting/agendaText';
 import { spacing } from '../../styles/tokens';
 import { Icon } from '../primitives/Icon';
@@ -27,6 +28,7 @@ export function TaskButton({ agendaTask, badge, trailing }: TaskButtonProps): Re
   const rowStyles = useThemedStyles(createAgendaRowStyles);
   const { formatter } = useAccountTime();
   const now = useNow();
+  const titleLineLimit = useLineLimit(2);
   const { task, board } = agendaTask;
   const isDone = task.status === 'done';
 
@@ -41,7 +43,7 @@ export function TaskButton({ agendaTask, badge, trailing }: TaskButtonProps): Re
         <Text
           variant="bodyStrong"
           color={isDone ? 'onSurfaceVariant' : 'onSurface'}
-          numberOfLines={2}
+          numberOfLines={titleLineLimit}
           style={isDone && styles.doneTitle}
         >
           {task.title}

@@ -16,6 +16,7 @@ export function CalendarAccessDenied(): ReactElement {
     <>
       <EmptyState
         icon="calendar-lock-outline"
+        tone="warning"
         title="Calendar access is off"
         message="Weeklane can’t show this phone’s calendars until you allow it."
       >

@@ -16,7 +16,7 @@ export function FeedPlaceholder({ errorMessage, onRetry }: FeedPlaceholderProps)
       {errorMessage === null ? (
         <Skeleton />
       ) : (
-        <EmptyState icon="cloud-off-outline" title="Your feed couldn’t be loaded" message={errorMessage}>
+        <EmptyState icon="cloud-off-outline" tone="warning" title="Your feed couldn’t be loaded" message={errorMessage}>
           <Button label="Try again" variant="secondary" isCompact onPress={onRetry} />
         </EmptyState>
       )}

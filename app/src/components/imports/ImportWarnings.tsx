@@ -4,7 +4,7 @@ import { spacing } from '../../styles/tokens';
 import { Button } from '../controls/Button';
 import { Banner } from '../feedback/Banner';
 import { Section } from '../layout/Section';
-import { Icon } from '../primitives/Icon';
+import { FirstLineIcon } from '../primitives/FirstLineIcon';
 import { Text } from '../primitives/Text';
 import { RowGroup } from '../rows/RowGroup';
 
@@ -20,7 +20,7 @@ export function ImportWarnings({ warnings }: { warnings: string[] }): ReactEleme
       <RowGroup>
         {warnings.slice(0, visibleCount).map((warning, index) => (
           <View key={index} style={styles.row}>
-            <Icon name="information-outline" color="warning" />
+            <FirstLineIcon textVariant="body" name="information-outline" color="warning" />
             <Text style={styles.text}>{warning}</Text>
           </View>
         ))}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../context/ThemeContext';
+import { useIsLargeFontScale } from '../../hooks/layout/useIsLargeFontScale';
 import type { Theme } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 import { Button } from '../controls/Button';
@@ -10,10 +11,12 @@ import { Button } from '../controls/Button';
 export function PlanWeekButton(): ReactElement {
   const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
+  const isLargeFontScale = useIsLargeFontScale();
   return (
     <View style={styles.container}>
       <Button
-        label="Plan my week"
+        label={isLargeFontScale ? 'Plan' : 'Plan my week'}
+        accessibilityLabel="Plan my week"
         icon="calendar-clock"
         onPress={() => navigation.navigate('PlanWeek')}
         style={styles.button}

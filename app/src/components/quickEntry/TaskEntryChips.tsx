@@ -53,5 +53,5 @@ export function TaskEntryChips({ entry }: { entry: TaskEntry }): ReactElement | 
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0 },
-  row: { gap: spacing.xs },
+  row: { gap: spacing.sm },
 });

@@ -2,11 +2,10 @@ import { addMonthsToDate, MAX_RECURRENCE_COUNT, type RecurrenceEnd, type Recurre
 import type { ReactElement } from 'react';
 import { formatCount } from '../../services/formatting/formatCount';
 import { SegmentedControl } from '../controls/SegmentedControl';
+import { DateTimeRow } from '../events/DateTimeRow';
 import { FieldError } from '../forms/FieldError';
 import { Section } from '../layout/Section';
-import { DateTimeChip } from '../pickers/DateTimeChip';
 import { RowGroup } from '../rows/RowGroup';
-import { RowLayout } from '../rows/RowLayout';
 import type { RecurrenceOptionsProps } from './RecurrenceOptionsProps';
 import { StepperRow } from './StepperRow';
 
@@ -42,14 +41,12 @@ export function RecurrenceEndFields({ options, startDate, onChange }: Recurrence
       {end.kind === 'date' && (
         <>
           <RowGroup>
-            <RowLayout label="Last day">
-              <DateTimeChip
-                label="Last day"
-                mode="date"
-                value={{ date: end.date, minuteOfDay: 0 }}
-                onChange={({ date }) => setEnd({ kind: 'date', date })}
-              />
-            </RowLayout>
+            <DateTimeRow
+              label="Last day"
+              hasTime={false}
+              value={{ date: end.date, minuteOfDay: 0 }}
+              onChange={({ date }) => setEnd({ kind: 'date', date })}
+            />
           </RowGroup>
           <FieldError message={end.date < startDate ? 'That is before the event starts, so it won’t repeat.' : null} />
         </>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme, useThemedStyles } from '../../context/ThemeContext';
 import { useAccountTime, useNow } from '../../context/TimeContext';
-import { formatEventSpan } from '../../services/formatting/agendaText';
+import { formatDayNumber, formatEventSpan } from '../../services/formatting/agendaText';
 import type { DateFormatter } from '../../services/formatting/DateFormatter';
 import type { Theme } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
@@ -50,7 +50,7 @@ export function TimelineItem({ item }: { item: AgendaItem }): ReactElement {
         {item.kind !== 'deadline' ? (
           <EventButton
             item={item}
-            detail={formatEventSpan(item.span, formatter)}
+            detail={item.occurrence.allDay ? (formatDayNumber(item.span) ?? '') : formatEventSpan(item.span, formatter)}
             trailing={
               item.kind === 'event' && item.occurrence.reminderMin !== null && <Icon name="bell-outline" size={17} />
             }

@@ -2,6 +2,7 @@ import { listMissingTerms } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../context/ThemeContext';
+import { useLineLimit } from '../../hooks/layout/useLineLimit';
 import type { Theme } from '../../styles/theme';
 import { spacing, type TextVariant } from '../../styles/tokens';
 import { Icon } from '../primitives/Icon';
@@ -31,6 +32,7 @@ export function ResultCard({
   onPress,
 }: ResultCardProps): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const lineLimit = useLineLimit(2);
   const bodyTerms = listMissingTerms(title, terms);
   const detailParts = details.filter(Boolean);
 
@@ -38,11 +40,17 @@ export function ResultCard({
     <Touchable label={[title, ...detailParts].join(', ')} onPress={onPress} style={styles.card}>
       {leading}
       <View style={styles.lines}>
-        <HighlightedText text={title} terms={terms} variant={titleVariant} numberOfLines={2} />
+        <HighlightedText text={title} terms={terms} variant={titleVariant} numberOfLines={lineLimit} />
         {body && bodyTerms.length > 0 ? (
-          <HighlightedText text={body} terms={bodyTerms} variant="detail" color="onSurfaceVariant" numberOfLines={2} />
+          <HighlightedText
+            text={body}
+            terms={bodyTerms}
+            variant="detail"
+            color="onSurfaceVariant"
+            numberOfLines={lineLimit}
+          />
         ) : null}
-        <Text variant="detail" color="onSurfaceVariant" numberOfLines={2}>
+        <Text variant="detail" color="onSurfaceVariant" numberOfLines={lineLimit}>
           {detailParts.join(' · ')}
         </Text>
       </View>

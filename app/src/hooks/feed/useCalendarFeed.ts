@@ -14,7 +14,7 @@ interface CalendarFeedState {
   deleteFeed: () => Promise<void>;
 }
 
-/** The URL is a secret, so the device never stores it. A failed load is repeated when the connection changes. */
+/** The URL is a secret, so the device never stores it. A failed load is retried when the connection changes. */
 export function useCalendarFeed(): CalendarFeedState {
   const { api } = useSession();
   const connection = useSyncStatus((status) => status.connection);

@@ -22,6 +22,7 @@ export function DeviceCalendarsScreen(): ReactElement {
         {status === 'error' && (
           <EmptyState
             icon="calendar-alert-outline"
+            tone="warning"
             title="Couldn’t read your calendars"
             message="Something went wrong on this phone. Your Weeklane events aren’t affected."
           >

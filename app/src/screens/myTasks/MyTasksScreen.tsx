@@ -24,7 +24,7 @@ export function MyTasksScreen({ navigation }: StackScreenProps<'MyTasks'>): Reac
       title="Nothing to do"
       message="Open tasks that are assigned to you appear here, from all your boards."
     >
-      <Button label="Add a task" variant="link" onPress={() => setIsSheetOpen(true)} />
+      <Button label="Add a task" icon="plus" variant="secondary" isCompact onPress={() => setIsSheetOpen(true)} />
     </EmptyState>
   ) : (
     <EmptyState icon="view-column-outline" title="No active boards" message="Create or join a board to add tasks.">
@@ -33,7 +33,11 @@ export function MyTasksScreen({ navigation }: StackScreenProps<'MyTasks'>): Reac
   );
 
   return (
-    <Screen header={<StackHeader title="My tasks" subtitle={formatCount(taskCount, 'open task')} />}>
+    <Screen
+      header={
+        <StackHeader title="My tasks" subtitle={taskCount > 0 ? formatCount(taskCount, 'open task') : undefined} />
+      }
+    >
       <AssignedTaskList rows={rows} emptyState={emptyState} />
       {targetBoard && <FloatingAddButton label="New task" onPress={() => setIsSheetOpen(true)} />}
       {targetBoard && isSheetOpen && <NewTaskSheet board={targetBoard} onClose={() => setIsSheetOpen(false)} />}

@@ -36,7 +36,7 @@ function formatSpanTimes({ startMinute, endMinute }: EventDaySpan, formatter: Da
   return endMinute === null ? `From ${startText}` : `${startText} – ${formatter.formatMinuteOfDay(endMinute)}`;
 }
 
-function formatDayNumber({ dayNumber, dayCount }: EventDaySpan): string | null {
+export function formatDayNumber({ dayNumber, dayCount }: EventDaySpan): string | null {
   return dayCount > 1 ? `Day ${dayNumber} of ${dayCount}` : null;
 }
 

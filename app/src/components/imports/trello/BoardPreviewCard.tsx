@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { STATUS_COLORS, STATUS_LABELS } from '../../../config/taskLabels';
 import { useTheme, useThemedStyles } from '../../../context/ThemeContext';
+import { useIsLargeFontScale } from '../../../hooks/layout/useIsLargeFontScale';
 import { formatCount } from '../../../services/formatting/formatCount';
 import { getToneBackground, type Theme } from '../../../styles/theme';
 import { radius, spacing } from '../../../styles/tokens';
@@ -14,6 +15,7 @@ import { STATUS_TONES } from './statusTones';
 export function BoardPreviewCard({ preview: { boardName, lists } }: { preview: TrelloPreview }): ReactElement {
   const theme = useTheme();
   const styles = useThemedStyles(createStyles);
+  const isLargeFontScale = useIsLargeFontScale();
   return (
     <View style={styles.card}>
       <Text variant="section" role="heading">
@@ -27,7 +29,11 @@ export function BoardPreviewCard({ preview: { boardName, lists } }: { preview: T
           <View
             key={status}
             accessible
-            style={[styles.column, { backgroundColor: getToneBackground(theme, STATUS_TONES[status]) }]}
+            style={[
+              styles.column,
+              isLargeFontScale && styles.halfWidthColumn,
+              { backgroundColor: getToneBackground(theme, STATUS_TONES[status]) },
+            ]}
           >
             <Text variant="section" color={STATUS_COLORS[status]} isTabular>
               {countCards(lists.filter((list) => list.status === status))}
@@ -47,5 +53,6 @@ function createStyles({ card }: Theme) {
     card: { ...card, padding: spacing.lg, borderRadius: radius.large },
     columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.md },
     column: { flexGrow: 1, minWidth: 60, alignItems: 'center', padding: spacing.sm, borderRadius: radius.medium },
+    halfWidthColumn: { flexBasis: '45%', paddingHorizontal: spacing.xs },
   });
 }

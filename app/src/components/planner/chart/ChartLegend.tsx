@@ -19,9 +19,11 @@ function LegendEntry({ label, color }: { label: string; color: ColorName }): Rea
 export function ChartLegend(): ReactElement {
   return (
     <View style={styles.legend}>
-      <LegendEntry label="Events" color="onSurfaceVariant" />
-      <LegendEntry label="Task time" color="accent" />
-      <Text variant="caption" color="onSurfaceVariant" style={styles.hint}>
+      <View style={styles.entries}>
+        <LegendEntry label="Events" color="onSurfaceVariant" />
+        <LegendEntry label="Task time" color="accent" />
+      </View>
+      <Text variant="caption" color="onSurfaceVariant">
         Tap a day to leave it out
       </Text>
     </View>
@@ -30,6 +32,6 @@ export function ChartLegend(): ReactElement {
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, marginTop: spacing.xs },
+  entries: { flexGrow: 1, flexDirection: 'row', gap: spacing.md },
   entry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  hint: { marginLeft: 'auto' },
 });

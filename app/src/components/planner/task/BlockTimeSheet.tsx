@@ -2,6 +2,7 @@ import { getPlanningWindow, toLocalDate, type InstantRange } from '@weeklane/dom
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAccountTime, useNow } from '../../../context/TimeContext';
+import { useIsLargeFontScale } from '../../../hooks/layout/useIsLargeFontScale';
 import { useAddBlocks } from '../../../hooks/planner/useAddBlocks';
 import { useFreeSlots } from '../../../hooks/planner/useFreeSlots';
 import { formatDuration } from '../../../services/formatting/formatDuration';
@@ -25,12 +26,17 @@ function SlotRow({ slot, onPress }: { slot: InstantRange; onPress: () => void })
   const date = toLocalDate(slot.start, timeZone);
   const dayName = formatter.findRelativeDayName(date) ?? formatter.formatWeekday(date);
   const times = formatSlotTimes(slot, accountTime);
+  const isLargeFontScale = useIsLargeFontScale();
+  const timesText = (
+    <Text variant="bodyStrong" isTabular>
+      {times}
+    </Text>
+  );
+
   return (
     <Touchable label={`Block ${dayName} ${times}`} onPress={onPress}>
-      <RowLayout label={dayName}>
-        <Text variant="bodyStrong" isTabular>
-          {times}
-        </Text>
+      <RowLayout label={dayName} footer={isLargeFontScale && timesText}>
+        {!isLargeFontScale && timesText}
         <Icon name="plus-circle" size={24} color="accent" />
       </RowLayout>
     </Touchable>

@@ -52,6 +52,7 @@ export function PlanStatusCard({ status, onEditWorkingHours }: PlanStatusCardPro
       return (
         <EmptyState
           icon="calendar-remove-outline"
+          tone="warning"
           title="No free time"
           message="There’s no working time left in the next seven days. Move an event, or add days or hours."
         >

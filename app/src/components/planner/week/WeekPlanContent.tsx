@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { getPlanStatus, type WeekPlan } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { useAddBlocks } from '../../../hooks/planner/useAddBlocks';
@@ -25,6 +26,7 @@ export function WeekPlanContent({
   isDeviceCalendarUnavailable,
   onEditWorkingHours,
 }: WeekPlanContentProps): ReactElement {
+  const navigation = useNavigation();
   const selection = useSuggestionSelection(plan.suggestions);
   const addBlocks = useAddBlocks();
   const blockCount = selection.selectedBlocks.length;
@@ -44,7 +46,8 @@ export function WeekPlanContent({
           tone="neutral"
           icon="calendar-alert"
           title="Your phone’s calendars can’t be read"
-          message="This plan may overlap their events. Check calendar access in Settings."
+          message="This plan may overlap their events."
+          actions={[{ label: 'Check access', onPress: () => navigation.navigate('DeviceCalendars') }]}
         />
       )}
       <LoadChart plan={plan} selectedSlots={selection.selectedBlocks.map(({ slot }) => slot)} />
