@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildSystemEvent } from '@weeklane/dev/app/deviceCalendars/buildSystemEvent';
 import { listSampleEvents, SAMPLE_CALENDARS } from '@weeklane/dev/app/deviceCalendars/sampleCalendars';
 import type { FakeServices } from '@weeklane/dev/app/fakes/createFakeServices';
@@ -21,6 +21,10 @@ afterEach(stopFakeClock);
 
 function emitForegroundEvent() {
   return act(() => addAppStateListener.mock.calls.forEach(([, listener]) => listener('active')));
+}
+
+function emitRefreshEvent() {
+  return fireEvent(screen.getByRole('button', { name: DEVICE_EVENT_LABEL }), 'refresh');
 }
 
 function createDeviceWithCalendars(user: TestUser) {
@@ -75,12 +79,15 @@ describe('device calendars', () => {
     expect(screen.getByRole('link', { name: 'https://meet.example/sprint-review' })).toBeVisible();
   });
 
-  test('events are read again on foreground', async () => {
+  test.each([
+    ['on foreground', emitForegroundEvent],
+    ['on pull-to-refresh', emitRefreshEvent],
+  ])('events are read again %s', async (_triggerName, emitEvent) => {
     const device = await renderHomeWithWorkCalendar();
     const times = { start: '2027-01-12T12:00:00.000Z', end: '2027-01-12T13:00:00.000Z' };
     device.deviceCalendars.events.push(buildSystemEvent({ calendarId: 'work', title: 'Interview', ...times }));
 
-    await emitForegroundEvent();
+    await emitEvent();
 
     expect(await screen.findByRole('button', { name: 'Interview, 13:00 – 14:00, Work' })).toBeVisible();
   });
@@ -128,7 +135,7 @@ describe('device calendars', () => {
     expect(await screen.findByRole('switch', { name: 'Work' })).toBeVisible();
   });
 
-  test('Try again repeats a failed read', async () => {
+  test('Try again retries a failed read', async () => {
     const device = createDeviceWithCalendars(await TestUser.signUp(API_URL));
     device.deviceCalendars.permission = 'granted';
     device.deviceCalendars.isFailing = true;

@@ -4,11 +4,9 @@ import { View } from 'react-native';
 import { useSession } from '../../context/SessionContext';
 import { useThemedStyles } from '../../context/ThemeContext';
 import { useAccountTime, useNow } from '../../context/TimeContext';
-import { useToggleCompletion } from '../../hooks/calendar/useToggleCompletion';
 import { Avatar } from '../primitives/Avatar';
-import { Icon } from '../primitives/Icon';
-import { Touchable } from '../primitives/Touchable';
 import { createAgendaRowStyles } from './agendaRowStyles';
+import { CompletionCheckbox } from './CompletionCheckbox';
 import { RowTime } from './RowTime';
 import { TaskButton } from './TaskButton';
 
@@ -16,27 +14,6 @@ interface AgendaTaskRowProps {
   agendaTask: AgendaTask;
   /** For a list whose tasks are due on different days. */
   isDateShown?: boolean;
-}
-
-function CompletionCheckbox({ task }: { task: Task }): ReactElement {
-  const rowStyles = useThemedStyles(createAgendaRowStyles);
-  const toggleCompletion = useToggleCompletion();
-  const isDone = task.status === 'done';
-  return (
-    <Touchable
-      label={`Complete ${task.title}`}
-      role="checkbox"
-      aria-checked={isDone}
-      onPress={() => toggleCompletion(task)}
-      style={rowStyles.leading}
-    >
-      <Icon
-        name={isDone ? 'check-circle' : 'circle-outline'}
-        size={24}
-        color={isDone ? 'accent' : 'onSurfaceVariant'}
-      />
-    </Touchable>
-  );
 }
 
 function DueTime({ agendaTask: { task, due }, isDateShown }: AgendaTaskRowProps): ReactElement | null {

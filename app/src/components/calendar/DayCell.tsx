@@ -18,6 +18,7 @@ interface DayCellProps {
   onSelect: (date: LocalDate) => void;
 }
 
+export const DAY_CELL_HEIGHT = MIN_TOUCH_TARGET;
 const CIRCLE_SIZE = 32;
 const DOT_SIZE = 5;
 
@@ -67,7 +68,7 @@ export const DayCell = memo(function DayCell(props: DayCellProps): ReactElement 
 });
 
 const styles = StyleSheet.create({
-  cell: { alignSelf: 'stretch', alignItems: 'center', gap: 2, height: MIN_TOUCH_TARGET, paddingTop: 2 },
+  cell: { alignSelf: 'stretch', alignItems: 'center', gap: 2, height: DAY_CELL_HEIGHT, paddingTop: 2 },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,

@@ -2,7 +2,6 @@ import type { AgendaDay, LocalDate } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DayCell } from './DayCell';
-import { WeekdayLabels } from './WeekdayLabels';
 
 interface WeekStripProps {
   days: AgendaDay[];
@@ -12,16 +11,13 @@ interface WeekStripProps {
 
 export function WeekStrip({ days, selectedDate, onSelect }: WeekStripProps): ReactElement {
   return (
-    <>
-      <WeekdayLabels />
-      <View style={styles.row}>
-        {days.map((day) => (
-          <View key={day.date} style={styles.column}>
-            <DayCell day={day} isSelected={day.date === selectedDate} onSelect={onSelect} />
-          </View>
-        ))}
-      </View>
-    </>
+    <View style={styles.row}>
+      {days.map((day) => (
+        <View key={day.date} style={styles.column}>
+          <DayCell day={day} isSelected={day.date === selectedDate} onSelect={onSelect} />
+        </View>
+      ))}
+    </View>
   );
 }
 

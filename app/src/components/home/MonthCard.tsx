@@ -1,14 +1,17 @@
-import { getWeekRange, isDateInRange, type AgendaDay } from '@weeklane/domain';
+import { DAYS_PER_WEEK, getMonthStart, getWeekRange, isDateInRange, type AgendaDay } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useThemedStyles } from '../../context/ThemeContext';
 import { useAccountTime } from '../../context/TimeContext';
 import { useMonthCollapse } from '../../hooks/calendar/useMonthCollapse';
 import type { DateSelection } from '../../hooks/calendar/useSelectedDate';
 import type { Theme } from '../../styles/theme';
 import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_TARGET, radius, spacing } from '../../styles/tokens';
+import { DAY_CELL_HEIGHT } from '../calendar/DayCell';
 import { PeriodControls } from '../calendar/PeriodControls';
 import { SwipePager } from '../calendar/SwipePager';
+import { WeekdayLabels } from '../calendar/WeekdayLabels';
 import { WeekStrip } from '../calendar/WeekStrip';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
@@ -21,9 +24,12 @@ export function MonthCard({ days, selection }: { days: AgendaDay[]; selection: D
   const { formatter, today } = useAccountTime();
   const [isCollapsed, setIsCollapsed] = useMonthCollapse();
   const { selectedDate, selectDate } = selection;
+  const periodName = isCollapsed ? 'week' : 'month';
   const changePeriod = isCollapsed ? selection.changeWeek : selection.changeMonth;
   const weekRange = getWeekRange(selectedDate);
   const title = formatter.formatMonth(selectedDate);
+  const gridHeight = (isCollapsed ? 1 : days.length / DAYS_PER_WEEK) * DAY_CELL_HEIGHT;
+  const gridStyle = useAnimatedStyle(() => ({ height: withTiming(gridHeight) }));
 
   return (
     <View style={styles.card}>
@@ -40,23 +46,30 @@ export function MonthCard({ days, selection }: { days: AgendaDay[]; selection: D
           <Icon name={isCollapsed ? 'menu-down' : 'menu-up'} size={22} />
         </Touchable>
         <PeriodControls
-          periodName={isCollapsed ? 'week' : 'month'}
+          periodName={periodName}
           hasTodayButton={selectedDate !== today}
           onTodayPress={() => selectDate(today)}
           onPageChange={changePeriod}
         />
       </View>
-      <SwipePager onPageChange={changePeriod}>
-        {isCollapsed ? (
-          <WeekStrip
-            days={days.filter((day) => isDateInRange(day.date, weekRange))}
-            selectedDate={selectedDate}
-            onSelect={selectDate}
-          />
-        ) : (
-          <MonthGrid days={days} selectedDate={selectedDate} onSelect={selectDate} />
-        )}
-      </SwipePager>
+      <WeekdayLabels />
+      <Animated.View style={gridStyle}>
+        <SwipePager
+          key={periodName}
+          pageDate={isCollapsed ? weekRange.firstDate : getMonthStart(selectedDate)}
+          onPageChange={changePeriod}
+        >
+          {isCollapsed ? (
+            <WeekStrip
+              days={days.filter((day) => isDateInRange(day.date, weekRange))}
+              selectedDate={selectedDate}
+              onSelect={selectDate}
+            />
+          ) : (
+            <MonthGrid days={days} selectedDate={selectedDate} onSelect={selectDate} />
+          )}
+        </SwipePager>
+      </Animated.View>
     </View>
   );
 }
@@ -65,7 +78,7 @@ function createStyles({ card }: Theme) {
   return StyleSheet.create({
     card: {
       ...card,
-      paddingVertical: 2,
+      paddingBottom: 6,
       paddingHorizontal: spacing.xs,
       borderRadius: radius.large,
       overflow: 'hidden',

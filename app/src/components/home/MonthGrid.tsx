@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { Calendar, type CalendarProps, type DateData } from 'react-native-calendars';
 import { useRequiredContext } from '../../context/useRequiredContext';
 import { DayCell } from '../calendar/DayCell';
-import { WeekdayLabels } from '../calendar/WeekdayLabels';
 
 interface MonthGridProps {
   /** The whole weeks that cover the month of `selectedDate`. */
@@ -37,6 +36,10 @@ function MonthGridDay({ date }: { date?: DateData }): ReactElement | null {
   );
 }
 
+function EmptyHeader(): null {
+  return null;
+}
+
 export function MonthGrid(props: MonthGridProps): ReactElement {
   const monthStart = getMonthStart(props.selectedDate);
   return (
@@ -47,7 +50,7 @@ export function MonthGrid(props: MonthGridProps): ReactElement {
         current={monthStart}
         firstDay={MONDAY}
         theme={CALENDAR_THEME}
-        customHeader={WeekdayLabels}
+        customHeader={EmptyHeader}
         dayComponent={MonthGridDay}
         style={styles.calendar}
       />

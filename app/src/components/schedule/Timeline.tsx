@@ -1,9 +1,9 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import type { LocalDate, TimelineRow } from '@weeklane/domain';
 import { useImperativeHandle, useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import Animated, { FadeIn, useReducedMotion } from 'react-native-reanimated';
+import type { Agenda } from '../../hooks/calendar/useAgendaDays';
 import { VirtualList } from '../lists/VirtualList';
 import { CurrentTimeLine } from './CurrentTimeLine';
 import { TimelineDayHeader } from './TimelineDayHeader';
@@ -18,6 +18,7 @@ interface TimelineProps {
   ref: Ref<TimelineHandle>;
   rows: TimelineRow[];
   initialDate: LocalDate;
+  pullToRefresh: Agenda['pullToRefresh'];
   /** Receives the date at the top of the list while the user scrolls, but not during `scrollToDate`. */
   onTopDateChange: (date: LocalDate) => void;
   onNextWeekPress: () => void;
@@ -38,11 +39,17 @@ function findHeaderIndex(rows: TimelineRow[], date: LocalDate): number {
   return rows.findIndex((row) => row.date === date);
 }
 
-export function Timeline({ ref, rows, initialDate, onTopDateChange, onNextWeekPress }: TimelineProps): ReactElement {
+export function Timeline({
+  ref,
+  rows,
+  initialDate,
+  pullToRefresh,
+  onTopDateChange,
+  onNextWeekPress,
+}: TimelineProps): ReactElement {
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
   const isUserScrollRef = useRef(false);
   const isMotionReduced = useReducedMotion();
-  const pullToRefresh = usePullToRefresh();
   const [listHeight, setListHeight] = useState(useWindowDimensions().height);
   const [initialIndex] = useState(() => findHeaderIndex(rows, initialDate));
   const headerIndices = useMemo(() => rows.flatMap((row, index) => (row.kind === 'dayHeader' ? [index] : [])), [rows]);
@@ -62,7 +69,11 @@ export function Timeline({ ref, rows, initialDate, onTopDateChange, onNextWeekPr
   }
 
   return (
-    <View style={styles.container} onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}>
+    <Animated.View
+      entering={FadeIn}
+      style={styles.container}
+      onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
+    >
       <VirtualList
         {...pullToRefresh}
         ref={listRef}
@@ -78,7 +89,7 @@ export function Timeline({ ref, rows, initialDate, onTopDateChange, onNextWeekPr
         onScroll={reportTopDate}
         ListFooterComponent={<TimelineFooter rows={rows} listHeight={listHeight} onNextWeekPress={onNextWeekPress} />}
       />
-    </View>
+    </Animated.View>
   );
 }
 

@@ -1,25 +1,17 @@
-import {
-  filterAgendaByAssignee,
-  listTimelineRows,
-  type AgendaDay,
-  type DateRange,
-  type TimelineRow,
-} from '@weeklane/domain';
+import { filterAgendaByAssignee, listTimelineRows, type DateRange, type TimelineRow } from '@weeklane/domain';
 import { useMemo } from 'react';
 import { z } from 'zod';
 import { useSession } from '../../context/SessionContext';
 import { useAccountTime, useNow } from '../../context/TimeContext';
 import type { Preference } from '../../store/PreferenceStore';
 import { usePreference } from '../data/usePreference';
-import { useAgendaDays } from './useAgendaDays';
+import { useAgendaDays, type Agenda } from './useAgendaDays';
 
 const deadlineFilterSchema = z.enum(['all', 'own']);
 type DeadlineFilter = z.output<typeof deadlineFilterSchema>;
 
-interface WeekSchedule {
-  days: AgendaDay[];
+interface WeekSchedule extends Agenda {
   rows: TimelineRow[];
-  areDeviceEventsLoaded: boolean;
   deadlineFilter: DeadlineFilter;
   setDeadlineFilter: (deadlineFilter: DeadlineFilter) => void;
 }
@@ -35,7 +27,7 @@ export function useWeekSchedule(weekRange: DateRange): WeekSchedule {
   const { timeZone } = useAccountTime();
   const now = useNow();
   const [deadlineFilter, setDeadlineFilter] = usePreference(DEADLINE_FILTER_PREFERENCE);
-  const { days: unfilteredDays, areDeviceEventsLoaded } = useAgendaDays(weekRange);
+  const { days: unfilteredDays, ...agenda } = useAgendaDays(weekRange);
 
   const days = useMemo(
     () => (deadlineFilter === 'own' ? filterAgendaByAssignee(unfilteredDays, userId) : unfilteredDays),
@@ -43,5 +35,5 @@ export function useWeekSchedule(weekRange: DateRange): WeekSchedule {
   );
   const rows = useMemo(() => listTimelineRows(days, now, timeZone), [days, now, timeZone]);
 
-  return { days, rows, areDeviceEventsLoaded, deadlineFilter, setDeadlineFilter };
+  return { ...agenda, days, rows, deadlineFilter, setDeadlineFilter };
 }

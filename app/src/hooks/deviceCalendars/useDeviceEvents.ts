@@ -13,6 +13,7 @@ interface DeviceEventState {
   isLoaded: boolean;
   /** True when calendars are selected, but the permission is missing or the read failed. */
   isUnavailable: boolean;
+  refreshEvents: () => void;
 }
 
 const NO_EVENTS: DeviceEvent[] = [];
@@ -26,11 +27,12 @@ export function useDeviceEvents({ firstDate, lastDate }: DateRange): DeviceEvent
     () => readDeviceEvents(deviceCalendars, { calendarIds, dateRange: { firstDate, lastDate }, timeZone }),
     [deviceCalendars, calendarIds, firstDate, lastDate, timeZone],
   );
-  const { status, result } = useForegroundQuery(readEvents, calendarIds.length > 0);
+  const { status, result, rerunQuery } = useForegroundQuery(readEvents, calendarIds.length > 0);
 
   return {
     events: result?.events ?? NO_EVENTS,
     isLoaded: status !== 'loading',
     isUnavailable: status === 'error' || (result !== null && result.permission !== 'granted'),
+    refreshEvents: rerunQuery,
   };
 }

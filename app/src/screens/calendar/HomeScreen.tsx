@@ -7,20 +7,18 @@ import { FLOATING_BUTTON_CLEARANCE, FloatingAddButton } from '../../components/c
 import { CalendarAccessBanner } from '../../components/deviceCalendars/CalendarAccessBanner';
 import { QuickEventSheet } from '../../components/events/QuickEventSheet';
 import { DayHeading } from '../../components/home/DayHeading';
+import { DeadlineBanners } from '../../components/home/DeadlineBanners';
 import { EmptyDay } from '../../components/home/EmptyDay';
 import { MonthCard } from '../../components/home/MonthCard';
-import { OverdueBanner } from '../../components/home/OverdueBanner';
 import { TimeZoneBanner } from '../../components/home/TimeZoneBanner';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { VirtualList } from '../../components/lists/VirtualList';
 import { InboxButton } from '../../components/notifications/InboxButton';
-import { AtRiskBanner } from '../../components/planner/AtRiskBanner';
 import { SearchButton } from '../../components/search/SearchButton';
 import { useAccountTime } from '../../context/TimeContext';
 import { useAgendaDays } from '../../hooks/calendar/useAgendaDays';
 import { useSelectedDate } from '../../hooks/calendar/useSelectedDate';
-import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
 import { spacing } from '../../styles/tokens';
 
 function renderAgendaItem({ item }: { item: AgendaItem }): ReactElement {
@@ -31,9 +29,8 @@ export function HomeScreen(): ReactElement {
   const { formatter, today } = useAccountTime();
   const selection = useSelectedDate();
   const { selectedDate, selectDate } = selection;
-  const { days, areDeviceEventsUnavailable } = useAgendaDays(getMonthGridRange(selectedDate));
+  const { days, areDeviceEventsUnavailable, pullToRefresh } = useAgendaDays(getMonthGridRange(selectedDate));
   const items = days.find((day) => day.date === selectedDate)?.items ?? [];
-  const pullToRefresh = usePullToRefresh();
   const [isAddingEvent, setIsAddingEvent] = useState(false);
 
   const headerActions = (
@@ -58,8 +55,7 @@ export function HomeScreen(): ReactElement {
             <TimeZoneBanner />
             {areDeviceEventsUnavailable && <CalendarAccessBanner />}
             <MonthCard days={days} selection={selection} />
-            <OverdueBanner />
-            <AtRiskBanner />
+            <DeadlineBanners />
             <DayHeading date={selectedDate} items={items} />
           </View>
         }

@@ -3,6 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PeriodControls } from '../../components/calendar/PeriodControls';
 import { SwipePager } from '../../components/calendar/SwipePager';
+import { WeekdayLabels } from '../../components/calendar/WeekdayLabels';
 import { WeekStrip } from '../../components/calendar/WeekStrip';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { Skeleton } from '../../components/feedback/Skeleton';
@@ -26,7 +27,8 @@ export function ScheduleScreen(): ReactElement {
   const { formatter, today } = useAccountTime();
   const { selectedDate, selectDate, changeWeek } = useSelectedDate();
   const weekRange = getWeekRange(selectedDate);
-  const { days, rows, areDeviceEventsLoaded, deadlineFilter, setDeadlineFilter } = useWeekSchedule(weekRange);
+  const { days, rows, areDeviceEventsLoaded, pullToRefresh, deadlineFilter, setDeadlineFilter } =
+    useWeekSchedule(weekRange);
   const hasCompleteCopy = useSyncStatus((status) => status.hasCompleteCopy);
   const timelineRef = useRef<TimelineHandle>(null);
   // Timeline computes its initial scroll index once, so the rows before `selectedDate` must be final when it mounts.
@@ -51,7 +53,8 @@ export function ScheduleScreen(): ReactElement {
       header={<TabHeader title="Schedule" subtitle={formatter.formatDateRange(weekRange)} actions={weekControls} />}
     >
       <View style={styles.controls}>
-        <SwipePager onPageChange={changeWeek}>
+        <SwipePager pageDate={weekRange.firstDate} onPageChange={changeWeek}>
+          <WeekdayLabels />
           <WeekStrip days={days} selectedDate={selectedDate} onSelect={showDate} />
         </SwipePager>
         <SegmentedControl
@@ -66,6 +69,7 @@ export function ScheduleScreen(): ReactElement {
           key={`${weekRange.firstDate}:${deadlineFilter}`}
           ref={timelineRef}
           rows={rows}
+          pullToRefresh={pullToRefresh}
           initialDate={selectedDate}
           onTopDateChange={selectDate}
           onNextWeekPress={() => changeWeek(1)}
