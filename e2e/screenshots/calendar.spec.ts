@@ -101,3 +101,33 @@ test('long text and deletion on another device', async ({ page }) => {
   await expect(getButton(page, 'Save as a new event')).toBeVisible();
   await captureScreen(page, 'event-deleted-remotely');
 });
+
+test('first download', async ({ page }) => {
+  await page.route(/\/sync\b/, () => undefined);
+  await openApp(page, await signInSeededUser('mira'));
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'home-skeleton');
+
+  await openTab(page, 'Schedule');
+  await captureScreen(page, 'schedule-skeleton');
+
+  await getButton(page, 'Plan my week').click();
+  await captureScreen(page, 'planner-skeleton');
+});
+
+test.describe('on a device in the United States', () => {
+  test.use({ locale: 'en-US' });
+
+  test('12-hour clock while offline', async ({ page, context }) => {
+    await openApp(page, await signInSeededUser('mira'));
+    await expect(getButton(page, /^Dentist, 3:00 PM/)).toBeVisible();
+    await context.setOffline(true);
+    await captureScreen(page, 'home-12-hour-offline');
+
+    await openTab(page, 'Schedule');
+    await captureScreen(page, 'schedule-12-hour-offline');
+
+    await getButton(page, /^Dentist/).click();
+    await captureScreen(page, 'event-12-hour-offline');
+  });
+});

@@ -94,3 +94,21 @@ test('custom estimate', async ({ page }) => {
   await getButton(page, 'Save estimate').click();
   await captureScreen(page, 'planner-custom-estimate');
 });
+
+test('past block and block after the deadline', async ({ page }) => {
+  const { owner, task } = await createPlannerTeam(getTestApiUrl());
+  await owner.createEvent({ taskId: task.taskId, start: '2027-08-09T07:00:00.000Z', end: '2027-08-09T08:00:00.000Z' });
+  await owner.createEvent({ taskId: task.taskId, start: '2027-08-12T07:00:00.000Z', end: '2027-08-12T08:00:00.000Z' });
+  await openPlanner(page, owner);
+  await getButton(page, /^Remove, /).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'planner-past-blocks');
+});
+
+test('unreadable device calendars', async ({ page }) => {
+  const { owner } = await createPlannerTeam(getTestApiUrl());
+  await openApp(page, owner);
+  const preferenceKey = `user:${owner.id}:preference:selectedDeviceCalendarIds`;
+  await page.evaluate((key) => localStorage.setItem(key, '["work"]'), preferenceKey);
+  await openPlanner(page, owner);
+  await captureScreen(page, 'planner-calendars-unreadable');
+});
