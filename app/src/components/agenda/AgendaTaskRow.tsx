@@ -1,4 +1,4 @@
-import { isTaskOverdue, type AgendaTask, type Task } from '@weeklane/domain';
+import { isTaskOverdue, type AgendaTask } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSession } from '../../context/SessionContext';

@@ -2,8 +2,8 @@ import type { TaskPlan } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { useAccountTime } from '../../../context/TimeContext';
 import type { SuggestionSelection } from '../../../hooks/planner/useSuggestionSelection';
+import { CheckboxIcon } from '../../checklist/CheckboxIcon';
 import { Section } from '../../layout/Section';
-import { Icon } from '../../primitives/Icon';
 import { Touchable } from '../../primitives/Touchable';
 import { RowGroup } from '../../rows/RowGroup';
 import { formatSlot } from '../plannerText';
@@ -23,11 +23,6 @@ function SuggestionRow({ suggestion: { task, slots }, selection }: SuggestionRow
   const accountTime = useAccountTime();
   const slotTexts = slots.map((slot) => formatSlot(slot, accountTime));
   const isSelected = selection.isTaskSelected(task.id);
-  const checkbox = isSelected ? (
-    <Icon name="checkbox-marked" size={24} color="accent" />
-  ) : (
-    <Icon name="checkbox-blank-outline" size={24} />
-  );
 
   return (
     <Touchable
@@ -36,7 +31,7 @@ function SuggestionRow({ suggestion: { task, slots }, selection }: SuggestionRow
       aria-checked={isSelected}
       onPress={() => selection.toggleTask(task.id)}
     >
-      <TaskSummary task={task} detail={slotTexts.join('\n')} leading={checkbox} />
+      <TaskSummary task={task} detail={slotTexts.join('\n')} leading={<CheckboxIcon isChecked={isSelected} />} />
     </Touchable>
   );
 }

@@ -43,7 +43,7 @@ export function WeekPlanContent({
     <ScrollContent footer={addButton}>
       {isDeviceCalendarUnavailable && (
         <Banner
-          tone="neutral"
+          tone="warning"
           icon="calendar-alert"
           title="Your phone’s calendars can’t be read"
           message="This plan may overlap their events."
