@@ -1,3 +1,4 @@
+export * from './convertHtmlToText';
 export * from './deriveId';
 export * from './DomainError';
 export * from './fieldSchemas';

@@ -1,8 +1,7 @@
-import type { DeviceEvent } from '@weeklane/domain';
+import { convertHtmlToText, type DeviceEvent } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAccountTime } from '../../context/TimeContext';
-import { stripHtml } from '../../services/deviceCalendars/stripHtml';
 import { formatEventTimes } from '../../services/formatting/agendaText';
 import { IconButton } from '../controls/IconButton';
 import { Section } from '../layout/Section';
@@ -33,7 +32,7 @@ export function DeviceEventSheet({ event, onClose }: { event: DeviceEvent; onClo
       </View>
       {event.notes !== null && (
         <Section label="Notes">
-          <LinkedText text={stripHtml(event.notes)} selectable />
+          <LinkedText text={convertHtmlToText(event.notes)} selectable />
         </Section>
       )}
     </Sheet>

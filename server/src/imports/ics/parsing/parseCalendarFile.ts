@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
+import { convertHtmlToText } from '@weeklane/domain';
 import { assertEventCount } from '../assertEventCount';
 import type { ImportWarnings } from '../ImportWarnings';
 import { createZoneResolver } from '../zones/createZoneResolver';
-import { convertHtmlToText } from './convertHtmlToText';
 import { parseEvent, type IcsEvent } from './parseEvent';
 import { readCalendarTexts } from './readCalendarTexts';
 import { splitCalendar } from './splitCalendar';
