@@ -50,7 +50,7 @@ test('a transfer to a Free member who owns three boards is rejected', async () =
 
   const results = await owner.pushMutations({ type: 'transferOwnership', args: { boardId, userId: member.id } });
 
-  expect(results).toMatchObject([BOARD_LIMIT_REJECTION]);
+  expect(results).toMatchObject([{ statusCode: 402, error: { code: 'recipient_board_limit' } }]);
 });
 
 test('of a concurrent transfer and createBoard at two boards, only one succeeds', async () => {
