@@ -4,7 +4,7 @@ import { waitForDueJobs } from '../testing/jobQueue';
 
 /**
  * The seed mutations are backdated, but their notifications are delivered now. This gives each the time of its cause,
- * and marks the assignments as read, so that none is e-mailed. It must run before any device has synced.
+ * and marks assignments and mentions as read, so that none is e-mailed. It must run before any device has synced.
  */
 export async function seedInboxes(database: Database): Promise<void> {
   await waitForDueJobs(database);
@@ -17,5 +17,8 @@ export async function seedInboxes(database: Database): Promise<void> {
   await sql`
     update notifications set "createdAt" = value::timestamptz - interval '24 hours' where kind = 'dueSoon'
   `.execute(database);
-  await sql`update notifications set "readAt" = "createdAt" where kind = 'assigned'`.execute(database);
+  await sql`
+    update notifications set "createdAt" = comments."createdAt" from comments where comments.id::text = value
+  `.execute(database);
+  await sql`update notifications set "readAt" = "createdAt" where kind in ('assigned', 'mention')`.execute(database);
 }
