@@ -8,6 +8,7 @@ import { dragChecklistItem, openTask } from '../support/taskDetail';
 
 const VIEWPORT = { width: 360, height: 640 };
 const KEYBOARD_HEIGHT = 280;
+const ABOVE_COMMENT_COMPOSER_Y = 540;
 
 test.use({ viewport: VIEWPORT });
 
@@ -30,8 +31,9 @@ test('a touch drag on the handle reorders a checklist item', async ({ page }) =>
 
 test('holding a checklist item at the bottom edge scrolls the screen', async ({ page }) => {
   await openChecklist(page, 15);
+  const pointer = await dragChecklistItem(page, 'Item 1', 20);
 
-  await dragChecklistItem(page, 'Item 1', 100);
+  await pointer.moveTo({ y: ABOVE_COMMENT_COMPOSER_Y });
 
   await expect(getButton(page, 'Edit Item 15')).toBeInViewport();
 });

@@ -48,9 +48,9 @@ export const ROW_ANIMATION = { duration: 150 };
 /** Below the scroll view's own threshold, so that a pan on the handle drags the row instead of scrolling. */
 const ACTIVATION_DISTANCE = 4;
 
-/** Fractions of the window height. The top one includes the header. */
+/** Fractions of the window height. The top one includes the header, and the bottom one the comment composer. */
 const TOP_SCROLL_EDGE = 0.25;
-const BOTTOM_SCROLL_EDGE = 0.87;
+const BOTTOM_SCROLL_EDGE = 0.79;
 const SCROLL_POINTS_PER_MS = 0.5;
 
 /** Runs one drag on the UI thread. The rows keep their offsets after `onDrop`, so the caller must then remount. */
