@@ -59,7 +59,7 @@ test('the composer offers to show a new task that the filter hides', async () =>
 test('an archived board is read-only', async () => {
   const { user, boardId } = await openNewWorkspace([{ title: 'A' }, { title: 'B' }]);
   await user.applyMutations({ type: 'updateBoard', args: { boardId, archived: true } });
-  await screen.findByText('This board is archived and read-only');
+  await screen.findByText('Archived, read-only');
 
   await dragCard('A', { rowCount: 1 });
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../context/ThemeContext';
 import type { BoardAccess } from '../../hooks/boards/useBoardAccess';
 import { useBoardActions } from '../../hooks/boardSettings/useBoardActions';
+import { useIsLargeFontScale } from '../../hooks/layout/useIsLargeFontScale';
 import type { Theme } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 import { BoardBadge } from '../boards/BoardBadge';
@@ -18,9 +19,10 @@ export function BoardIdentitySection({ access }: { access: BoardAccess }): React
   const styles = useThemedStyles(createStyles);
   const { setColor } = useBoardActions(board);
   const [isRenaming, setIsRenaming] = useState(false);
+  const isLargeFontScale = useIsLargeFontScale();
   const heading = (
     <>
-      <BoardBadge board={board} size={52} />
+      {!isLargeFontScale && <BoardBadge board={board} size={52} />}
       <View style={styles.titles}>
         <Text variant="section">{board.name}</Text>
         <Text variant="detail" color="onSurfaceVariant">

@@ -36,13 +36,7 @@ export function InviteCodeSection({ invites, boardName }: { invites: OpenInvites
   return (
     <View>
       <InviteCodeCard key={link.invite.id} link={link} boardName={boardName} />
-      <Button
-        label="New code for someone else"
-        variant="link"
-        icon="plus"
-        isBusy={request.isBusy}
-        onPress={createCode}
-      />
+      <Button label="Create another code" variant="link" icon="plus" isBusy={request.isBusy} onPress={createCode} />
       <FieldError message={request.errorMessage} />
     </View>
   );

@@ -62,14 +62,11 @@ export function TaskFields({ task, isReadOnly }: TaskSectionProps): ReactElement
 
   return (
     <View style={styles.fields}>
-      <SegmentedControl
-        label="Status"
-        options={STATUS_OPTIONS}
-        value={task.status}
-        isDisabled={isReadOnly}
-        onChange={setStatus}
-      />
+      {!isReadOnly && (
+        <SegmentedControl label="Status" options={STATUS_OPTIONS} value={task.status} onChange={setStatus} />
+      )}
       <RowGroup>
+        {isReadOnly && <ListRow label="Status" icon="view-column-outline" value={STATUS_LABELS[task.status]} />}
         <ListRow
           label="Assignee"
           icon="account-outline"

@@ -24,9 +24,7 @@ export function BoardToolbar({ board, view, pager }: BoardToolbarProps): ReactEl
   return (
     <View>
       <View style={styles.top}>
-        {board.archived && (
-          <Banner tone="warning" icon="archive-outline" title="This board is archived and read-only" />
-        )}
+        {board.archived && <Banner tone="warning" icon="archive-outline" title="Archived, read-only" />}
         <SegmentedControl label="Column" options={statusOptions} value={pager.status} onChange={pager.showStatus} />
       </View>
       <FilterBar boardId={board.id} filter={view.filter} onChange={view.setFilter} />

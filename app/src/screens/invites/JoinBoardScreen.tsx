@@ -15,6 +15,9 @@ import type { StackScreenProps } from '../../navigation/routes';
 import type { Theme } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 
+/** At a larger scale a code of wide letters does not fit the field of a small device. */
+const CODE_MAX_FONT_SCALE = 1.1;
+
 export function JoinBoardScreen({ route }: StackScreenProps<'JoinBoard'>): ReactElement {
   const styles = useThemedStyles(createStyles);
   const linkCode = route.params?.code;
@@ -24,11 +27,8 @@ export function JoinBoardScreen({ route }: StackScreenProps<'JoinBoard'>): React
     <Screen header={<StackHeader title="Join a board" isModal />}>
       <ScrollContent footer={<Button label="Join board" isBusy={form.isBusy} onPress={form.submitCode} />}>
         <View style={styles.card}>
-          <Text variant="section" role="heading" isCentered>
+          <Text variant="section" role="heading" isCentered style={styles.heading}>
             {linkCode ? 'You’re invited to a board' : 'Enter your invite code'}
-          </Text>
-          <Text color="onSurfaceVariant" isCentered style={styles.introduction}>
-            The board’s members will see your name and photo. Your calendar stays private.
           </Text>
           <CodeField
             label="Invite code"
@@ -37,6 +37,7 @@ export function JoinBoardScreen({ route }: StackScreenProps<'JoinBoard'>): React
             value={form.text}
             onChangeText={form.changeText}
             errorMessage={form.errorMessage}
+            maxFontSizeMultiplier={CODE_MAX_FONT_SCALE}
             autoFocus={!linkCode}
             autoCapitalize="characters"
             textContentType="none"
@@ -60,6 +61,9 @@ export function JoinBoardScreen({ route }: StackScreenProps<'JoinBoard'>): React
               {form.codeLength}/{INVITE_CODE_LENGTH}
             </Text>
           </View>
+          <Text variant="detail" color="onSurfaceVariant" isCentered>
+            The board’s members will see your name and photo. Your calendar stays private.
+          </Text>
         </View>
         <Banner
           tone="info"
@@ -79,10 +83,10 @@ function createStyles({ card }: Theme) {
       gap: spacing.xs,
       paddingHorizontal: spacing.lg,
       paddingTop: spacing.xl,
-      paddingBottom: spacing.sm,
+      paddingBottom: spacing.lg,
       borderRadius: radius.large,
     },
-    introduction: { marginBottom: spacing.md },
+    heading: { marginBottom: spacing.md },
     fieldFooter: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
     pasteButton: { flexShrink: 1 },
   });

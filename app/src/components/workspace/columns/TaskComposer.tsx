@@ -1,6 +1,7 @@
 import { getEntryLengthLimit, MAX_TASK_TITLE_LENGTH, type TaskFilter, type TaskStatus } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeFontScale } from '../../../hooks/layout/useIsLargeFontScale';
 import { useTaskComposer } from '../../../hooks/workspace/useTaskComposer';
 import { spacing } from '../../../styles/tokens';
 import { IconButton } from '../../controls/IconButton';
@@ -18,6 +19,7 @@ interface TaskComposerProps {
 /** Sits below the column's list, so that it stays above the keyboard and keeps its focus while cards are added. */
 export function TaskComposer({ boardId, status, filter, onClearFilter }: TaskComposerProps): ReactElement {
   const form = useTaskComposer(boardId, status, filter);
+  const isLargeFontScale = useIsLargeFontScale();
 
   return (
     <View style={styles.composer}>
@@ -33,7 +35,7 @@ export function TaskComposer({ boardId, status, filter, onClearFilter }: TaskCom
       <TextField
         label="New task title"
         isLabelHidden
-        placeholder="e.g. Send draft fri @me !high"
+        placeholder={isLargeFontScale ? 'New task' : 'e.g. Send draft fri @me !high'}
         value={form.text}
         onChangeText={form.setText}
         lengthLimit={getEntryLengthLimit(form.text, form.entry.fields.title, MAX_TASK_TITLE_LENGTH)}
