@@ -13,6 +13,13 @@ test('board list', async ({ page, context }) => {
   await captureScreen(page, 'boards-offline');
 });
 
+test('board list during the first download', async ({ page }) => {
+  await page.route(/\/sync\b/, () => undefined);
+  await openApp(page, await signInSeededUser('mira'));
+  await openTab(page, 'Boards');
+  await captureScreen(page, 'boards-skeleton');
+});
+
 test('first board', async ({ page }) => {
   await openApp(page, await signInSeededUser('sam'));
   await openTab(page, 'Boards');
