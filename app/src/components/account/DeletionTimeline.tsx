@@ -1,8 +1,8 @@
 import { ERASURE_DELAY_DAYS } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { Section } from '../layout/Section';
+import { FactRow } from '../rows/FactRow';
 import { RowGroup } from '../rows/RowGroup';
-import { FactRow } from '../settings/FactRow';
 
 export function DeletionTimeline({ erasureDateText }: { erasureDateText: string }): ReactElement {
   return (

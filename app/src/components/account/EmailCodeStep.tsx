@@ -1,7 +1,7 @@
 import { EMAIL_CODE_LIFETIME_MINUTES } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { EmailCodeForm } from '../auth/EmailCodeForm';
-import { ScreenIntro } from './ScreenIntro';
+import { ScreenIntro } from '../layout/ScreenIntro';
 
 interface EmailCodeStepProps {
   /** The address to which a code has already been sent. */

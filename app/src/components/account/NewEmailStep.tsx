@@ -3,7 +3,7 @@ import type { TextInput } from 'react-native';
 import type { ChangeEmailForm } from '../../hooks/account/useChangeEmailForm';
 import { EmailField } from '../forms/EmailField';
 import { PasswordField } from '../forms/PasswordField';
-import { ScreenIntro } from './ScreenIntro';
+import { ScreenIntro } from '../layout/ScreenIntro';
 
 export function NewEmailStep({ form }: { form: ChangeEmailForm }): ReactElement {
   const passwordInputRef = useRef<TextInput>(null);

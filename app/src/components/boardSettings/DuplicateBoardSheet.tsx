@@ -7,7 +7,7 @@ import { formatCount } from '../../services/formatting/formatCount';
 import { Button } from '../controls/Button';
 import { TextField } from '../forms/TextField';
 import { Sheet } from '../overlays/Sheet';
-import { FactRow } from '../settings/FactRow';
+import { FactRow } from '../rows/FactRow';
 
 interface DuplicateBoardSheetProps {
   board: Board;

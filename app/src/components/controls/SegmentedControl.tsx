@@ -14,7 +14,6 @@ interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
-  isDisabled?: boolean;
 }
 
 const FADE_DURATION_MS = 140;
@@ -36,7 +35,6 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
-  isDisabled,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useThemedStyles(createStyles);
   return (
@@ -49,7 +47,6 @@ export function SegmentedControl<Value extends string>({
             label={option.label}
             role="radio"
             aria-checked={isSelected}
-            disabled={isDisabled}
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScreenIntro } from '../account/ScreenIntro';
 import { Button } from '../controls/Button';
+import { ScreenIntro } from '../layout/ScreenIntro';
+import { FactRow } from '../rows/FactRow';
 import { RowGroup } from '../rows/RowGroup';
-import { FactRow } from '../settings/FactRow';
 
 /** Explains the permission before the system prompt shows. */
 export function CalendarAccessIntro({ onContinue }: { onContinue: () => void }): ReactElement {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useRequest } from '../../hooks/feedback/useRequest';
-import { ScreenIntro } from '../account/ScreenIntro';
 import { Button } from '../controls/Button';
 import { FieldError } from '../forms/FieldError';
+import { ScreenIntro } from '../layout/ScreenIntro';
 import { ScrollContent } from '../layout/ScrollContent';
+import { FactRow } from '../rows/FactRow';
 import { RowGroup } from '../rows/RowGroup';
-import { FactRow } from '../settings/FactRow';
 
 export function InactiveFeed({ onCreate }: { onCreate: () => Promise<void> }): ReactElement {
   const request = useRequest();

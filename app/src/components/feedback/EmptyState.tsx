@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../context/ThemeContext';
 import type { Theme } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
-import { ScreenIntro, type ScreenIntroProps } from '../account/ScreenIntro';
+import { ScreenIntro, type ScreenIntroProps } from '../layout/ScreenIntro';
 
 interface EmptyStateProps extends ScreenIntroProps {
   /** Buttons for the next action. */

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ImportResult } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { formatCount } from '../../services/formatting/formatCount';
-import { ScreenIntro } from '../account/ScreenIntro';
 import { Button } from '../controls/Button';
+import { ScreenIntro } from '../layout/ScreenIntro';
 import { ScrollContent } from '../layout/ScrollContent';
 import { ImportWarnings } from './ImportWarnings';
 

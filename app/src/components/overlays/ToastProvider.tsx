@@ -13,8 +13,11 @@ import { Touchable } from '../primitives/Touchable';
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 
-/** Clears the tab bar, a footer button and the floating button of a stack screen. */
-const BOTTOM_CLEARANCE = 84;
+/** Clears the tab bar and the floating button above it, so that a second tap on "+" never lands on Undo. */
+const BOTTOM_CLEARANCE = 136;
+
+/** Clears a composer that sits on the keyboard. */
+const KEYBOARD_CLEARANCE = 84;
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useThemedStyles(createStyles);
@@ -39,7 +42,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     <ToastContext value={setToast}>
       {children}
       <KeyboardStickyView
-        offset={{ opened: insets.bottom }}
+        offset={{ opened: insets.bottom + BOTTOM_CLEARANCE - KEYBOARD_CLEARANCE }}
         style={[styles.host, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}
       >
         {toast && (

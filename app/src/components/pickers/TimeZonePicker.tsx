@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -9,6 +9,7 @@ import type { Theme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { EmptyState } from '../feedback/EmptyState';
 import { TextField } from '../forms/TextField';
+import { VirtualList } from '../lists/VirtualList';
 import { Icon } from '../primitives/Icon';
 import { OptionRow } from '../rows/OptionRow';
 import { RowDivider } from '../rows/RowDivider';
@@ -48,14 +49,14 @@ export function TimeZonePicker({ value, onChange }: TimeZonePickerProps): ReactE
           }
         />
       </View>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={searchTimeZones(query, value)}
         keyExtractor={(option) => option.timeZone}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ItemSeparatorComponent={RowDivider}
-        maintainVisibleContentPosition={{ disabled: true }}
+        isAnimated
         contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: insets.bottom }}
         renderItem={({ item }) => (
           <OptionRow

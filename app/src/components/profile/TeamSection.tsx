@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { listTeamMembers, type TeamMember } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { useData } from '../../hooks/data/useData';
 import { formatCount } from '../../services/formatting/formatCount';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../../styles/tokens';
 import { Section } from '../layout/Section';
+import { VirtualList } from '../lists/VirtualList';
 import { Avatar } from '../primitives/Avatar';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -56,10 +56,10 @@ export function TeamSection(): ReactElement {
   return (
     <Section label="Team" trailingLabel={formatCount(members.length, 'person', 'people')}>
       <View style={card}>
-        <FlashList
+        <VirtualList
           horizontal
           showsHorizontalScrollIndicator={false}
-          maintainVisibleContentPosition={{ disabled: true }}
+          isAnimated
           data={members}
           contentContainerStyle={styles.list}
           keyExtractor={(member) => member.userId}

@@ -1,9 +1,9 @@
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
-import { ScreenIntro } from '../../components/account/ScreenIntro';
 import { Button } from '../../components/controls/Button';
 import { PasswordField } from '../../components/forms/PasswordField';
 import { Screen } from '../../components/layout/Screen';
+import { ScreenIntro } from '../../components/layout/ScreenIntro';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { Text } from '../../components/primitives/Text';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { EmailCodeStep } from '../../components/account/EmailCodeStep';
-import { ScreenIntro } from '../../components/account/ScreenIntro';
 import { Button } from '../../components/controls/Button';
 import { FieldError } from '../../components/forms/FieldError';
 import { Screen } from '../../components/layout/Screen';
+import { ScreenIntro } from '../../components/layout/ScreenIntro';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useEmailVerification } from '../../hooks/account/useEmailVerification';

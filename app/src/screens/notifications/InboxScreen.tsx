@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { InboxEntry } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { VirtualList } from '../../components/lists/VirtualList';
 import { InboxRow } from '../../components/notifications/InboxRow';
 import { PermissionBanner } from '../../components/notifications/PermissionBanner';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
@@ -43,7 +43,7 @@ export function InboxScreen({ navigation }: StackScreenProps<'Inbox'>): ReactEle
         />
       }
     >
-      <FlashList
+      <VirtualList
         {...pullToRefresh}
         data={items}
         keyExtractor={({ notification }) => notification.id}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { ScreenIntro } from '../../components/account/ScreenIntro';
 import { Screen } from '../../components/layout/Screen';
+import { ScreenIntro } from '../../components/layout/ScreenIntro';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Section } from '../../components/layout/Section';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { Text } from '../../components/primitives/Text';
+import { FactRow } from '../../components/rows/FactRow';
 import { RowGroup } from '../../components/rows/RowGroup';
-import { FactRow } from '../../components/settings/FactRow';
 import { PRIVACY_TOPICS } from '../../config/privacyTopics';
 import { useServices } from '../../context/ServicesContext';
 

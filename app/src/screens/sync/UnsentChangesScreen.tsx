@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { VirtualList } from '../../components/lists/VirtualList';
 import { StorageWarnings } from '../../components/sync/StorageWarnings';
 import { UnsentChangeListItem } from '../../components/sync/UnsentChangeListItem';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
@@ -20,12 +20,12 @@ export function UnsentChangesScreen({ navigation }: StackScreenProps<'UnsentChan
 
   return (
     <Screen header={<StackHeader title="Unsent changes" />}>
-      <FlashList
+      <VirtualList
         {...pullToRefresh}
         data={rows}
         keyExtractor={(row) => (row.kind === 'heading' ? row.label : row.entry.id)}
         getItemType={(row) => row.kind}
-        maintainVisibleContentPosition={{ disabled: true }}
+        isAnimated
         contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter + bottomInset }}
         renderItem={({ item }) => <UnsentChangeListItem row={item} />}
         ListHeaderComponent={StorageWarnings}

@@ -1,6 +1,6 @@
 import { MAX_IMPORT_MEGABYTES } from '@weeklane/domain';
 import type { ReactElement } from 'react';
-import { ScreenIntro } from '../../account/ScreenIntro';
+import { ScreenIntro } from '../../layout/ScreenIntro';
 import { FileStepLayout, type FileStepProps } from '../FileStepLayout';
 import type { HelpGuide } from '../HelpCard';
 

@@ -4,8 +4,8 @@ import { useTheme } from '../../context/ThemeContext';
 import type { IconName } from '../../styles/icons';
 import { getToneBackground, getToneForeground, type Tone } from '../../styles/theme';
 import { radius } from '../../styles/tokens';
-import { Headline } from '../layout/Headline';
 import { Icon } from '../primitives/Icon';
+import { Headline } from './Headline';
 
 export interface ScreenIntroProps {
   icon: IconName;

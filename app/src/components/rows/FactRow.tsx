@@ -4,7 +4,7 @@ import type { IconName } from '../../styles/icons';
 import type { ColorName } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { Text } from '../primitives/Text';
-import { IconTile } from '../rows/IconTile';
+import { IconTile } from './IconTile';
 
 interface FactRowProps {
   icon: IconName;
