@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS } from '@weeklane/domain';
+import { batchQuery } from '../database/batchQuery';
 import { runStatement } from '../database/runStatement';
 import type { Database } from '../database/schema';
 import type { SyncTransaction } from '../sync/SyncTransaction';
@@ -10,9 +11,9 @@ const TOKEN_BYTE_COUNT = 32;
 /** A session expires after this long without a request. */
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
 
-const FIND_SESSION_SQL = `
-  select id, "userId", "signInMethod", "createdAt", "expiresAt" from sessions
-  where "tokenHash" = $1 and "expiresAt" > now()`;
+const SESSIONS_SQL = `
+  select id, "userId", "signInMethod", "createdAt", "expiresAt", "tokenHash" from sessions
+  where "tokenHash" = any($1) and "expiresAt" > now()`;
 
 export interface Session {
   id: string;
@@ -20,6 +21,13 @@ export interface Session {
   signInMethod: 'password' | 'code';
   createdAt: string;
 }
+
+type SessionRow = Session & { expiresAt: string; tokenHash: string };
+
+const selectSession = batchQuery(async (database, tokenHashes: readonly string[]) => {
+  const { rows } = await runStatement<SessionRow>(database, SESSIONS_SQL, [tokenHashes]);
+  return tokenHashes.map((tokenHash) => rows.find((row) => row.tokenHash === tokenHash));
+});
 
 function getNextExpiry(): string {
   return new Date(Date.now() + SESSION_LIFETIME_MS).toISOString();
@@ -41,9 +49,7 @@ export async function createSession(
 
 /** Extends the session that it finds, at most once a day. */
 export async function findSession(database: Database, token: string): Promise<Session | undefined> {
-  const {
-    rows: [session],
-  } = await runStatement<Session & { expiresAt: string }>(database, FIND_SESSION_SQL, [hashKey(token)]);
+  const session = await selectSession(database, hashKey(token));
   if (session && Date.parse(session.expiresAt) - Date.now() < SESSION_LIFETIME_MS - DAY_MS) {
     await database.updateTable('sessions').set({ expiresAt: getNextExpiry() }).where('id', '=', session.id).execute();
   }

@@ -3,10 +3,11 @@ import { createTeam } from '@weeklane/dev/testing/createTeam';
 import { insertTasks } from '@weeklane/dev/testing/insertTasks';
 import { TestUser } from '@weeklane/dev/testing/TestUser';
 import { startServerForFile } from '@weeklane/dev/testing/vitestFixtures';
-import { parseMutation } from '@weeklane/domain';
+import { parseMutation, syncPageSchema } from '@weeklane/domain';
 import { expect, test } from 'vitest';
 import { runMutation } from '../runMutation';
 import { runSyncTransaction } from '../SyncTransaction';
+import { pullChanges } from './pullChanges';
 
 const server = await startServerForFile();
 
@@ -148,4 +149,38 @@ test('a malformed cursor is rejected', async () => {
   const user = await TestUser.signUp(server.url);
 
   await expect(user.pullPage('not-a-cursor')).rejects.toMatchObject({ statusCode: 400, code: 'invalid_cursor' });
+});
+
+test('pulls that share one query each get only their own changes', async () => {
+  const [deletingTeam, renamingTeam, idleTeam] = await Promise.all([
+    createSyncedTeam(),
+    createSyncedTeam(),
+    createSyncedTeam(),
+  ]);
+  await deletingTeam.owner.applyMutations({ type: 'deleteTask', args: deletingTeam.task });
+  await renamingTeam.owner.applyMutations({ type: 'updateTask', args: { ...renamingTeam.task, title: 'Renamed' } });
+
+  const pages = await Promise.all(
+    [deletingTeam, renamingTeam, idleTeam].map(({ member, cursor }) =>
+      pullChanges(server.context.database, member.id, cursor),
+    ),
+  );
+
+  expect(pages.map((pageJson) => syncPageSchema.parse(JSON.parse(pageJson)).changes)).toEqual([
+    { tasks: [{ id: deletingTeam.task.taskId, boardId: deletingTeam.boardId, deleted: true }] },
+    { tasks: [expect.objectContaining({ id: renamingTeam.task.taskId })] },
+    {},
+  ]);
+});
+
+test('first downloads that share one query each leave out the children of their own deleted task', async () => {
+  const teams = await Promise.all([createTeam(server.url), createTeam(server.url)]);
+  await Promise.all(teams.map(({ owner, task }) => owner.applyMutations({ type: 'deleteTask', args: task })));
+
+  const pages = await Promise.all(teams.map(({ owner }) => pullChanges(server.context.database, owner.id)));
+
+  expect(pages.map((pageJson) => syncPageSchema.parse(JSON.parse(pageJson)).changes.activities)).toEqual([
+    undefined,
+    undefined,
+  ]);
 });

@@ -36,10 +36,10 @@ function serializePage(
 export async function pullChanges(database: Database, userId: string, since?: string | null): Promise<string> {
   const cursor = since ? decodeCursor(since) : null;
   if (cursor) {
-    const pageRow = await selectPage(database, userId, cursor.versions);
+    const pageRow = await selectPage(database, { userId, seenVersions: cursor.versions });
     if (isCursorUsable(cursor, pageRow, userId)) {
       return serializePage(pageRow, userId, cursor.versions, false);
     }
   }
-  return serializePage(await selectPage(database, userId, {}), userId, {}, cursor !== null);
+  return serializePage(await selectPage(database, { userId, seenVersions: {} }), userId, {}, cursor !== null);
 }

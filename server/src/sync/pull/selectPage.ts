@@ -1,6 +1,6 @@
 import { COLLECTIONS, type Collection } from '@weeklane/domain';
+import { batchQuery } from '../../database/batchQuery';
 import { runStatement } from '../../database/runStatement';
-import type { Database } from '../../database/schema';
 import {
   buildSelectList,
   getScopeColumn,
@@ -10,6 +10,11 @@ import {
   listSyncedColumns,
 } from '../syncedTables';
 import type { Cursor } from './cursor';
+
+interface PageRequest {
+  userId: string;
+  seenVersions: Cursor['versions'];
+}
 
 /** Each collection's value is its changes as comma-separated JSON, which Node.js passes on without parsing. */
 export type PageRow = Record<Collection, string | null> & {
@@ -75,17 +80,16 @@ const ROW_SIZES_SQL = [
   buildRowSizeSql('tombstones', 'scopeId'),
 ].join(' union all ');
 
-/** $1 is the user's id; $2 and $3 are the scope ids and the versions that the device has seen. */
+/** The page of one row of `requests` in PAGES_SQL. */
 const PAGE_SQL = `
   with readable_scopes as (
-    select id as scope_id, version as last_version from scopes
-    where id = any($1::uuid || array(select "boardId" from members where "userId" = $1 and "leftAt" is null))
+    select id as scope_id, coalesce((seen_versions ->> id::text)::bigint, 0) as after_version, version as last_version
+    from scopes
+    where id = any(user_id || array(select "boardId" from members where "userId" = user_id and "leftAt" is null))
   ),
   unseen_ranges as (
-    select scope_id, coalesce(seen_version, 0) as after_version, last_version,
-      row_number() over (order by scope_id <> $1, scope_id) as range_number
-    from readable_scopes left join unnest($2::uuid[], $3::bigint[]) as seen (scope_id, seen_version) using (scope_id)
-    where coalesce(seen_version, 0) < last_version
+    select *, row_number() over (order by scope_id <> user_id, scope_id) as range_number
+    from readable_scopes where after_version < last_version
   ),
   page_end as (
     select range_number as end_range_number, version as end_version from (
@@ -118,16 +122,14 @@ const PAGE_SQL = `
     (select coalesce(json_object_agg(scope_id, last_version), '{}') from ranges) as "pageVersions",
     ${COLLECTIONS.map(buildCollectionSql).join(', ')}`;
 
+const PAGES_SQL = `
+  select page.*
+  from unnest($1::uuid[], $2::jsonb[]) with ordinality as requests (user_id, seen_versions, request_number),
+    lateral (${PAGE_SQL}) page
+  order by request_number`;
+
 /** One statement reads the memberships and the rows, so both come from one snapshot. */
-export async function selectPage(
-  database: Database,
-  userId: string,
-  seenVersions: Cursor['versions'],
-): Promise<PageRow> {
-  const parameters = [userId, Object.keys(seenVersions), Object.values(seenVersions)];
-  const [pageRow] = (await runStatement<PageRow>(database, PAGE_SQL, parameters)).rows;
-  if (!pageRow) {
-    throw new Error(`The page query returned no row for userId=${userId}`);
-  }
-  return pageRow;
-}
+export const selectPage = batchQuery(async (database, requests: readonly PageRequest[]) => {
+  const parameters = [requests.map(({ userId }) => userId), requests.map(({ seenVersions }) => seenVersions)];
+  return (await runStatement<PageRow>(database, PAGES_SQL, parameters)).rows;
+});

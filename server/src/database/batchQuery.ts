@@ -1,0 +1,24 @@
+import { memoizeByReference } from '@weeklane/domain';
+import DataLoader from 'dataloader';
+import type { Database } from './schema';
+
+/** Bounds how long one key waits for the others of its batch. */
+const MAX_BATCH_SIZE = 16;
+
+/**
+ * Merges the calls of one event-loop turn into one query, as when every member of a board pulls after a signal.
+ * `selectResults` must return one result for each key, in order. Nothing is cached.
+ */
+export function batchQuery<Key, Result>(
+  selectResults: (database: Database, keys: readonly Key[]) => Promise<Result[]>,
+): (database: Database, key: Key) => Promise<Result> {
+  const getLoader = memoizeByReference(
+    (database: Database) =>
+      new DataLoader<Key, Result>((keys) => selectResults(database, keys), {
+        cache: false,
+        maxBatchSize: MAX_BATCH_SIZE,
+        batchScheduleFn: (dispatchBatch) => setImmediate(dispatchBatch),
+      }),
+  );
+  return (database, key) => getLoader(database).load(key);
+}
