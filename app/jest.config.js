@@ -39,5 +39,6 @@ export default {
   globalSetup: '<rootDir>/test/support/globalSetup.ts',
   globalTeardown: '<rootDir>/test/support/globalTeardown.ts',
   testTimeout: 90_000,
+  maxWorkers: 3,
   projects: [createProject('ios', '**/*.test.tsx'), createProject('android', '{acceptance,platforms}/**/*.test.tsx')],
 };

@@ -11,7 +11,7 @@ import { operationArbitrary } from './operations';
 import { Simulation } from './Simulation';
 
 const OPERATIONS_PER_RUN = 1000;
-const OPERATION_COUNT = Number(process.env.SIMULATION_OPERATION_COUNT ?? 3000);
+const OPERATION_COUNT = Number(process.env.SIMULATION_OPERATION_COUNT ?? 5000);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const TIMEOUT_MS_PER_OPERATION = 60;
 
