@@ -1,6 +1,15 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import type { LocalDate, TimelineRow } from '@weeklane/domain';
-import { useImperativeHandle, useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { FadeIn, useReducedMotion } from 'react-native-reanimated';
 import type { Agenda } from '../../hooks/calendar/useAgendaDays';
@@ -23,6 +32,9 @@ interface TimelineProps {
   onTopDateChange: (date: LocalDate) => void;
   onNextWeekPress: () => void;
 }
+
+/** For 100 ms after it loads, FlashList returns to `initialScrollIndex` on every render, which cancels a scroll. */
+const INITIAL_SCROLL_DURATION_MS = 150;
 
 function renderRow({ item: row, target }: ListRenderItemInfo<TimelineRow>): ReactElement {
   switch (row.kind) {
@@ -54,12 +66,32 @@ export function Timeline({
   const [initialIndex] = useState(() => findHeaderIndex(rows, initialDate));
   const headerIndices = useMemo(() => rows.flatMap((row, index) => (row.kind === 'dayHeader' ? [index] : [])), [rows]);
 
-  useImperativeHandle(ref, () => ({
-    scrollToDate(date) {
-      isUserScrollRef.current = false;
+  const [isLoaded, setIsLoaded] = useState(false);
+  const isInitialScrollDoneRef = useRef(false);
+  const deferredDateRef = useRef<LocalDate | null>(null);
+
+  function scrollToDate(date: LocalDate): void {
+    isUserScrollRef.current = false;
+    if (isInitialScrollDoneRef.current) {
       void listRef.current?.scrollToIndex({ index: findHeaderIndex(rows, date), animated: !isMotionReduced });
-    },
-  }));
+    } else {
+      deferredDateRef.current = date;
+    }
+  }
+
+  const finishInitialScroll = useEffectEvent(() => {
+    isInitialScrollDoneRef.current = true;
+    if (deferredDateRef.current) {
+      scrollToDate(deferredDateRef.current);
+    }
+  });
+
+  useEffect(() => {
+    const timer = isLoaded ? setTimeout(() => finishInitialScroll(), INITIAL_SCROLL_DURATION_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [isLoaded]);
+
+  useImperativeHandle(ref, () => ({ scrollToDate }));
 
   function reportTopDate(): void {
     const topRow = listRef.current && rows[listRef.current.getFirstVisibleIndex()];
@@ -83,6 +115,7 @@ export function Timeline({
         renderItem={renderRow}
         stickyHeaderIndices={headerIndices}
         initialScrollIndex={initialIndex}
+        onLoad={() => setIsLoaded(true)}
         onScrollBeginDrag={() => {
           isUserScrollRef.current = true;
         }}
