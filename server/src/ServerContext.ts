@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
+import type pg from 'pg';
 import type { ServerConfig } from './config';
 import type { Database } from './database/schema';
 import type { LiveUpdates } from './live/createLiveUpdates';
@@ -16,6 +17,7 @@ export interface ServerServices {
 /** What every route and job can use. */
 export interface ServerContext {
   config: ServerConfig;
+  pool: pg.Pool;
   database: Database;
   logger: FastifyBaseLogger;
   liveUpdates: LiveUpdates;

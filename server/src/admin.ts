@@ -1,7 +1,7 @@
 import { parseAdminCommand } from './admin/parseAdminCommand';
 import { runAdminCommand } from './admin/runAdminCommand';
 import { databaseConfigSchema, parseEnvironment } from './config';
-import { createDatabase, openPool } from './database/connection';
+import { openPool } from './database/connection';
 import { migrateDatabase } from './database/migrateDatabase';
 import { runEntry } from './runEntry';
 
@@ -12,7 +12,7 @@ await runEntry(async () => {
   try {
     // A restored backup can have an older schema.
     await migrateDatabase(pool);
-    console.log(await runAdminCommand(createDatabase(pool), command));
+    console.log(await runAdminCommand(pool, command));
   } finally {
     await pool.end();
   }

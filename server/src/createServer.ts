@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import type { ServerConfig } from './config';
-import { createDatabase, openPool } from './database/connection';
+import { openPool } from './database/connection';
+import { createDatabase } from './database/createDatabase';
 import { migrateDatabase } from './database/migrateDatabase';
 import { createApi, listenOnConfiguredPort, type Api } from './http/createApi';
 import { registerRequestGuards } from './http/requestGuards';
@@ -30,6 +31,7 @@ export async function createServer(config: ServerConfig, services: ServerService
   const liveUpdates = createLiveUpdates({ httpServer: api.server, databaseUrl: config.DATABASE_URL, database, logger });
   const context: ServerContext = {
     config,
+    pool,
     database,
     logger,
     liveUpdates,

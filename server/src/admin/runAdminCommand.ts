@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { toInstantRange, type LocalDate } from '@weeklane/domain';
-import type { Database } from '../database/schema';
+import type pg from 'pg';
+import { createDatabase } from '../database/createDatabase';
+import { runTransaction } from '../database/runTransaction';
 import { saveSubscription } from '../plans/subscriptions';
 import { StartupError } from '../StartupError';
 import { SyncTransaction } from '../sync/SyncTransaction';
@@ -12,8 +14,8 @@ function getLastInstantOfDay(date: LocalDate, timeZone: string): string {
 }
 
 /** This process has no sockets and sends no `scopeChanged`, so a device receives the plan with its next pull. */
-async function setPlan(database: Database, { email, plan, expiryDate }: SetPlanCommand): Promise<string> {
-  const user = await database
+async function setPlan(pool: pg.Pool, { email, plan, expiryDate }: SetPlanCommand): Promise<string> {
+  const user = await createDatabase(pool)
     .selectFrom('users')
     .select(['id', 'timeZone'])
     .where('email', '=', email)
@@ -22,19 +24,19 @@ async function setPlan(database: Database, { email, plan, expiryDate }: SetPlanC
     throw new StartupError(`No account has email=${email}.`);
   }
   const proExpiresAt = expiryDate ? getLastInstantOfDay(expiryDate, user.timeZone) : null;
-  await database
-    .transaction()
-    .execute((transaction) => saveSubscription(new SyncTransaction(transaction), user.id, { plan, proExpiresAt }));
+  await runTransaction(pool, (client) =>
+    saveSubscription(new SyncTransaction(client), user.id, { plan, proExpiresAt }),
+  );
   return `Set plan=${plan} proExpiresAt=${proExpiresAt} for email=${email}.`;
 }
 
-async function resetSync(database: Database): Promise<string> {
+async function resetSync(pool: pg.Pool): Promise<string> {
   const epoch = randomUUID();
-  await database.updateTable('syncEpoch').set({ epoch }).execute();
+  await createDatabase(pool).updateTable('syncEpoch').set({ epoch }).execute();
   return `Set epoch=${epoch}. Each device runs a full sync at its next pull and keeps its pending mutations.`;
 }
 
 /** Returns the line to print. */
-export function runAdminCommand(database: Database, command: AdminCommand): Promise<string> {
-  return command.name === 'set-plan' ? setPlan(database, command) : resetSync(database);
+export function runAdminCommand(pool: pg.Pool, command: AdminCommand): Promise<string> {
+  return command.name === 'set-plan' ? setPlan(pool, command) : resetSync(pool);
 }

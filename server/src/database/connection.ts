@@ -1,9 +1,6 @@
-import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { getErrorCode } from '../http/getErrorCode';
 import { StartupError } from '../StartupError';
-import { createPreparingPool } from './preparedStatements';
-import type { Database } from './schema';
 
 const MAX_CONNECTION_COUNT = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -46,6 +43,7 @@ export async function openPool(databaseUrl: string, onConnectionError: (error: E
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    pipeline: true,
     options: PLANNER_OPTIONS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types: createTypeParsers(),
@@ -59,8 +57,4 @@ export async function openPool(databaseUrl: string, onConnectionError: (error: E
     throw new StartupError(describeConnectionFailure(databaseUrl, error));
   }
   return pool;
-}
-
-export function createDatabase(pool: pg.Pool): Database {
-  return new Kysely({ dialect: new PostgresDialect({ pool: createPreparingPool(pool) }) });
 }

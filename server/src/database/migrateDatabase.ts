@@ -1,7 +1,7 @@
 import { runMigrations } from 'graphile-worker';
 import { Migrator, sql, type Migration } from 'kysely';
 import type pg from 'pg';
-import { createDatabase } from './connection';
+import { createDatabase } from './createDatabase';
 import { MIGRATION_SCRIPTS } from './migrations';
 
 function createMigration(script: string): Migration {

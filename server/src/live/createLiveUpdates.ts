@@ -24,6 +24,9 @@ interface LiveUpdatesOptions {
 /** A device sends nothing but its handshake. */
 const MAX_INCOMING_MESSAGE_BYTES = 4096;
 
+/** Asks the other server processes to emit an event to their own sockets. */
+const RELAY_EVENT_NAME = 'emitToUsers';
+
 /** The adapter reconnects within three seconds. */
 const ADAPTER_RECONNECT_MS = 4000;
 const POOL_END_TIMEOUT_MS = 1000;
@@ -62,11 +65,18 @@ export function createLiveUpdates({ httpServer, databaseUrl, database, logger }:
     );
   });
 
+  function emitLocally(userIds: string[], eventName: string, payload: object): void {
+    socketServer.local.to(userIds).emit(eventName, payload);
+  }
+  socketServer.on(RELAY_EVENT_NAME, emitLocally);
+
   // socket.io treats an empty room list as every socket, hence the length checks.
   return {
     emitToUsers: (userIds, eventName, payload) => {
       if (userIds.length > 0) {
-        socketServer.to([...userIds]).emit(eventName, payload);
+        // A broadcast through the adapter would reach this process's sockets only after a round trip to PostgreSQL.
+        emitLocally([...userIds], eventName, payload);
+        socketServer.serverSideEmit(RELAY_EVENT_NAME, userIds, eventName, payload);
       }
     },
     disconnectSessions: (sessionIds) => {

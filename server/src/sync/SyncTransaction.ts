@@ -1,7 +1,11 @@
 import { addRows, createDataset, listCollectionRows, type CollectionRow } from '@weeklane/domain';
 import { sql } from 'kysely';
-import { runStatement } from '../database/runStatement';
+import type pg from 'pg';
+import { awaitPipeline } from '../database/awaitPipeline';
+import { getClientDatabase } from '../database/createDatabase';
+import { runTransaction } from '../database/runTransaction';
 import type { Database } from '../database/schema';
+import { sendPreparedStatement } from '../database/sendPreparedStatement';
 import type { LiveUpdates } from '../live/createLiveUpdates';
 import { selectRows, type RowConditions } from './selectRows';
 
@@ -16,6 +20,7 @@ const LOCK_SCOPE_SQL =
  * so versions are in commit order. Lock users before boards, each kind in one call, to rule out deadlocks.
  */
 export class SyncTransaction {
+  readonly database: Database;
   /** The rows loaded so far, as they were before this transaction wrote any. */
   readonly data = createDataset();
   deletedRows: CollectionRow[] = [];
@@ -26,7 +31,17 @@ export class SyncTransaction {
   private readonly userIdsByScopeId = new Map<string, Set<string>>();
   private readonly commitListeners: CommitListener[] = [];
 
-  constructor(readonly database: Database) {}
+  constructor(private readonly client: pg.PoolClient) {
+    this.database = getClientDatabase(client);
+  }
+
+  /**
+   * Sends the statement before it returns, so PostgreSQL runs it before any later statement or query of this
+   * transaction. Statements that are awaited together therefore keep their order and share one round trip.
+   */
+  sendStatement<Row extends object>(text: string, parameters: unknown[]): Promise<pg.QueryResult<Row>> {
+    return sendPreparedStatement(this.client, text, parameters);
+  }
 
   /** Fails with a unique violation if a user or a board, even a deleted one, has this id. */
   createScope(scopeId: string): Promise<void> {
@@ -40,12 +55,12 @@ export class SyncTransaction {
 
   /** Also loads the boards, their current members and `additionalRows`. */
   async lockBoards(boardIds: readonly string[], additionalRows: RowConditions = {}): Promise<void> {
-    await this.lockScopes(boardIds);
-    await this.loadRows({
+    const conditions = {
       boards: sql`id = any(${boardIds})`,
       members: sql`"boardId" = any(${boardIds}) and "leftAt" is null`,
       ...additionalRows,
-    });
+    };
+    await awaitPipeline([this.lockScopes(boardIds), this.loadRows(conditions)]);
     this.data.members.listAll().forEach((member) => this.addRecipient(member.boardId, member.userId));
   }
 
@@ -83,13 +98,12 @@ export class SyncTransaction {
 
   /** Skips a scope that does not exist; the rule then reports the missing row. */
   private async lockScopes(scopeIds: readonly string[]): Promise<void> {
-    for (const scopeId of new Set(scopeIds.toSorted())) {
-      await this.acquireScope(LOCK_SCOPE_SQL, scopeId);
-    }
+    const sortedScopeIds = [...new Set(scopeIds)].sort();
+    await awaitPipeline(sortedScopeIds.map((scopeId) => this.acquireScope(LOCK_SCOPE_SQL, scopeId)));
   }
 
   private async acquireScope(statement: string, scopeId: string): Promise<void> {
-    const [scope] = (await runStatement<{ version: number; now: string }>(this.database, statement, [scopeId])).rows;
+    const [scope] = (await this.sendStatement<{ version: number; now: string }>(statement, [scopeId])).rows;
     if (scope) {
       this.versionsByScopeId.set(scopeId, scope.version);
       this.now = scope.now;
@@ -99,11 +113,11 @@ export class SyncTransaction {
 
 /** Rolls back when `runStatements` throws. After a commit it signals every user of a locked scope. */
 export async function runSyncTransaction<Result>(
-  context: { database: Database; liveUpdates: LiveUpdates },
+  context: { pool: pg.Pool; liveUpdates: LiveUpdates },
   runStatements: (transaction: SyncTransaction) => Promise<Result>,
 ): Promise<Result> {
-  const committed = await context.database.transaction().execute(async (database) => {
-    const transaction = new SyncTransaction(database);
+  const committed = await runTransaction(context.pool, async (client) => {
+    const transaction = new SyncTransaction(client);
     return { transaction, result: await runStatements(transaction) };
   });
   committed.transaction.publishCommit(context.liveUpdates);

@@ -1,4 +1,5 @@
 import { DomainError, parseMutation, type Mutation, type MutationResult } from '@weeklane/domain';
+import { awaitPipeline } from '../database/awaitPipeline';
 import { isTransientDatabaseError, isUniqueViolation } from '../database/errors';
 import { runStatement } from '../database/runStatement';
 import type { Database } from '../database/schema';
@@ -7,43 +8,34 @@ import type { ServerContext } from '../ServerContext';
 import { runMutation } from './runMutation';
 import { runSyncTransaction, type SyncTransaction } from './SyncTransaction';
 
-const INSERT_RESULT_SQL =
-  'insert into "mutationResults" ("userId", id, result) values ($1, $2, $3) on conflict do nothing';
+const INSERT_RESULT_SQL = 'insert into "mutationResults" ("userId", id, result) values ($1, $2, $3)';
 
-/**
- * Stores `result` unless the mutation already has one, which it then returns.
- * The insert waits for a concurrent transaction with the same mutation id.
- */
-async function insertResult(
-  database: Database,
-  userId: string,
-  result: MutationResult,
-): Promise<MutationResult | null> {
-  const { numAffectedRows } = await runStatement(database, INSERT_RESULT_SQL, [userId, result.id, result]);
-  if (numAffectedRows) {
-    return null;
-  }
+/** Stores `rejection` unless the mutation already has a result, and returns the stored one. */
+async function storeRejection(database: Database, userId: string, rejection: MutationResult): Promise<MutationResult> {
+  await runStatement(database, `${INSERT_RESULT_SQL} on conflict do nothing`, [userId, rejection.id, rejection]);
   const storedRow = await database
     .selectFrom('mutationResults')
     .select('result')
     .where('userId', '=', userId)
-    .where('id', '=', result.id)
+    .where('id', '=', rejection.id)
     .executeTakeFirstOrThrow();
   return storedRow.result;
 }
 
+/**
+ * Inserting the result waits for a concurrent transaction with the same mutation id. For a retry it fails with a
+ * unique violation, before any scope is locked.
+ */
 async function runMutationOnce(
   transaction: SyncTransaction,
   userId: string,
   mutation: Mutation,
 ): Promise<MutationResult> {
   const acceptedResult = { id: mutation.id, statusCode: 200 };
-  const earlierResult = await insertResult(transaction.database, userId, acceptedResult);
-  if (earlierResult) {
-    return earlierResult;
-  }
-
-  const { supersededFields } = await runMutation(transaction, userId, mutation);
+  const [, { supersededFields }] = await awaitPipeline([
+    transaction.sendStatement(INSERT_RESULT_SQL, [userId, mutation.id, acceptedResult]),
+    runMutation(transaction, userId, mutation),
+  ]);
   if (!supersededFields?.length) {
     return acceptedResult;
   }
@@ -82,7 +74,6 @@ export async function pushMutation(
       throw error;
     }
     const { statusCode, code, message } = toRejection(context, input.id, error);
-    const result = { id: input.id, statusCode, error: { code, message } };
-    return (await insertResult(context.database, userId, result)) ?? result;
+    return storeRejection(context.database, userId, { id: input.id, statusCode, error: { code, message } });
   }
 }

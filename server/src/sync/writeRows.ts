@@ -1,10 +1,10 @@
 import { COLLECTIONS, DomainError, type Collection, type RowOperation, type RowWrite } from '@weeklane/domain';
-import { sql } from 'kysely';
-import { runStatement } from '../database/runStatement';
+import { awaitPipeline } from '../database/awaitPipeline';
 import { getScopeId, isRestorableCollection, listStoredColumns } from './syncedTables';
 import type { SyncTransaction } from './SyncTransaction';
 
 type WriteStatements = Record<'insert' | 'update', string>;
+/** Sends all its statements before its first `await`, so that batches run in the order of the calls. */
 type BatchWriter = (transaction: SyncTransaction, collection: Collection, writes: RowWrite[]) => Promise<void>;
 
 function listIds(writes: RowWrite[]): string[] {
@@ -40,11 +40,8 @@ function stampRow(transaction: SyncTransaction, write: RowWrite): object {
 
 async function insertRows(transaction: SyncTransaction, collection: Collection, writes: RowWrite[]): Promise<void> {
   const rowsJson = JSON.stringify(writes.map((write) => stampRow(transaction, write)));
-  const { numAffectedRows } = await runStatement(transaction.database, getStatements(collection).insert, [
-    rowsJson,
-    listIds(writes),
-  ]);
-  if (!numAffectedRows) {
+  const { rowCount } = await transaction.sendStatement(getStatements(collection).insert, [rowsJson, listIds(writes)]);
+  if (!rowCount) {
     throw new DomainError(409, 'id_conflict', `A deleted row of ${collection} has the same id`);
   }
 }
@@ -53,16 +50,25 @@ async function updateRows(transaction: SyncTransaction, collection: Collection, 
   const rowsJson = JSON.stringify(
     Object.fromEntries(writes.map((write) => [write.row.id, stampRow(transaction, write)])),
   );
-  await runStatement(transaction.database, getStatements(collection).update, [rowsJson, listIds(writes)]);
+  await transaction.sendStatement(getStatements(collection).update, [rowsJson, listIds(writes)]);
+}
+
+function setDeletedAt(
+  transaction: SyncTransaction,
+  collection: Collection,
+  ids: string[],
+  deletedAt: string | null,
+): Promise<unknown> {
+  return transaction.sendStatement(`update "${collection}" set "deletedAt" = $2 where id = any($1)`, [ids, deletedAt]);
 }
 
 async function restoreRows(transaction: SyncTransaction, collection: Collection, writes: RowWrite[]): Promise<void> {
   const ids = listIds(writes);
-  await updateRows(transaction, collection, writes);
-  await sql`update ${sql.table(collection)} set "deletedAt" = null where id = any(${ids})`.execute(
-    transaction.database,
-  );
-  await sql`delete from tombstones where id = any(${ids}) and collection = ${collection}`.execute(transaction.database);
+  await awaitPipeline([
+    updateRows(transaction, collection, writes),
+    setDeletedAt(transaction, collection, ids, null),
+    transaction.sendStatement('delete from tombstones where id = any($1) and collection = $2', [ids, collection]),
+  ]);
 }
 
 async function insertTombstones(
@@ -74,26 +80,23 @@ async function insertTombstones(
     const scopeId = getScopeId(write);
     return { collection, id: write.row.id, scopeId, version: transaction.getVersion(scopeId) };
   });
-  await sql`
-    insert into tombstones select * from json_populate_recordset(null::tombstones, ${JSON.stringify(tombstones)})
-  `.execute(transaction.database);
+  await transaction.sendStatement(
+    'insert into tombstones select * from json_populate_recordset(null::tombstones, $1)',
+    [JSON.stringify(tombstones)],
+  );
 }
 
 async function deleteRows(transaction: SyncTransaction, collection: Collection, writes: RowWrite[]): Promise<void> {
-  const { database, now } = transaction;
   const ids = listIds(writes);
-  if (isRestorableCollection(collection)) {
-    await sql`update ${sql.table(collection)} set "deletedAt" = ${now} where id = any(${ids})`.execute(database);
-  } else {
-    await sql`delete from ${sql.table(collection)} where id = any(${ids})`.execute(database);
-  }
-
-  // Devices learn of a deleted board from removedBoardIds, so its scope needs no tombstone any more.
-  if (collection === 'boards') {
-    await sql`delete from tombstones where "scopeId" = any(${ids})`.execute(database);
-  } else {
-    await insertTombstones(transaction, collection, writes);
-  }
+  await awaitPipeline([
+    isRestorableCollection(collection)
+      ? setDeletedAt(transaction, collection, ids, transaction.now)
+      : transaction.sendStatement(`delete from "${collection}" where id = any($1)`, [ids]),
+    // Devices learn of a deleted board from removedBoardIds, so its scope needs no tombstone any more.
+    collection === 'boards'
+      ? transaction.sendStatement('delete from tombstones where "scopeId" = any($1)', [ids])
+      : insertTombstones(transaction, collection, writes),
+  ]);
 }
 
 const BATCH_WRITERS: [RowOperation, BatchWriter][] = [
@@ -116,13 +119,15 @@ export async function writeRows(transaction: SyncTransaction, writes: RowWrite[]
     }
   }
 
+  const batchResults: Promise<void>[] = [];
   for (const collection of COLLECTIONS) {
     const collectionWrites = writes.filter((write) => write.collection === collection);
     for (const [operation, writeBatch] of BATCH_WRITERS) {
       const batch = collectionWrites.filter((write) => write.operation === operation);
       if (batch.length > 0) {
-        await writeBatch(transaction, collection, batch);
+        batchResults.push(writeBatch(transaction, collection, batch));
       }
     }
   }
+  await awaitPipeline(batchResults);
 }

@@ -10,7 +10,7 @@ import {
   type TaskReference,
 } from '@weeklane/domain';
 import { sql } from 'kysely';
-import { runStatement } from '../database/runStatement';
+import { awaitPipeline } from '../database/awaitPipeline';
 import type { MutationLoaders } from '../sync/MutationLoaders';
 import { isRestorable } from '../sync/restorePeriod';
 import type { SyncTransaction } from '../sync/SyncTransaction';
@@ -34,12 +34,10 @@ const TASK_COUNT_SQL = `
     else (select count(*) from tasks where "boardId" = $1 and "deletedAt" is null) end as "taskCount"
   from boards where id = $1`;
 
-async function assertRoomForTask({ database }: SyncTransaction, boardId: string): Promise<void> {
-  const { rows } = await runStatement<{ taskCount: number }>(database, TASK_COUNT_SQL, [
-    boardId,
-    ROW_LIMITS.tasksPerBoard,
-  ]);
-  assertRowLimit('tasksPerBoard', (rows[0]?.taskCount ?? 0) + 1);
+async function countTasks(transaction: SyncTransaction, boardId: string): Promise<number> {
+  const parameters = [boardId, ROW_LIMITS.tasksPerBoard];
+  const { rows } = await transaction.sendStatement<{ taskCount: number }>(TASK_COUNT_SQL, parameters);
+  return rows[0]?.taskCount ?? 0;
 }
 
 export const taskLoaders: MutationLoaders<keyof typeof taskArgsSchemas> = {
@@ -48,8 +46,11 @@ export const taskLoaders: MutationLoaders<keyof typeof taskArgsSchemas> = {
   reorderTask: loadTaskMove,
 
   async createTask(transaction, actorId, { boardId, taskId, status = 'todo' }) {
-    await loadTaskMove(transaction, actorId, { boardId, taskId, status });
-    await assertRoomForTask(transaction, boardId);
+    const [, taskCount] = await awaitPipeline([
+      loadTaskMove(transaction, actorId, { boardId, taskId, status }),
+      countTasks(transaction, boardId),
+    ]);
+    assertRowLimit('tasksPerBoard', taskCount + 1);
   },
 
   async moveTask(transaction, actorId, move) {
@@ -60,7 +61,7 @@ export const taskLoaders: MutationLoaders<keyof typeof taskArgsSchemas> = {
         tasks: buildNeighborCondition(getNextTaskPlacement(task)),
         checklistItems: sql`"taskId" = ${task.id}`,
       });
-      await assertRoomForTask(transaction, task.boardId);
+      assertRowLimit('tasksPerBoard', (await countTasks(transaction, task.boardId)) + 1);
     }
   },
 

@@ -91,7 +91,7 @@ const PAGE_SQL = `
     select *, row_number() over (order by scope_id <> user_id, scope_id) as range_number
     from readable_scopes where after_version < last_version
   ),
-  page_end as (
+  page_end as materialized (
     select range_number as end_range_number, version as end_version from (
       select range_number, version, sum(sum(byte_count)) over (order by range_number, version) as page_bytes
       from unseen_ranges, lateral (${ROW_SIZES_SQL}) row_sizes
