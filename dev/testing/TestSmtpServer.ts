@@ -21,10 +21,10 @@ export class TestSmtpServer {
       callback(this.isDown ? Object.assign(new Error('Service not available'), { responseCode: 421 }) : null);
     },
     onData: (stream, session, callback) => {
-      void text(stream).then((source) => {
+      text(stream).then((source) => {
         this.messages.push({ to: session.envelope.rcptTo[0]?.address, source });
         callback();
-      });
+      }, callback);
     },
   });
 

@@ -1,6 +1,9 @@
 import { createSocket } from '@weeklane/app/src/sync/liveConnection';
+import { openPool } from '@weeklane/server/database/connection';
+import type pg from 'pg';
 import type { Socket } from 'socket.io-client';
 import { afterAll, onTestFinished } from 'vitest';
+import { createScratchDatabase, dropDatabase } from '../server/databases';
 import { SimulatedDevice, type SimulatedDeviceOptions } from './SimulatedDevice';
 import { startTestServer, type TestServer, type TestServerOptions } from './startTestServer';
 import type { TestUser } from './TestUser';
@@ -10,6 +13,17 @@ export async function startServerForFile(options?: TestServerOptions): Promise<T
   const server = await startTestServer(options);
   afterAll(server.close);
   return server;
+}
+
+/** Call at the top level of a test file. The empty database is dropped after the file's last test. */
+export async function openScratchPool(): Promise<pg.Pool> {
+  const databaseUrl = await createScratchDatabase();
+  const pool = await openPool(databaseUrl, console.error);
+  afterAll(async () => {
+    await pool.end();
+    await dropDatabase(databaseUrl);
+  });
+  return pool;
 }
 
 /** The device closes when the current test ends. */

@@ -5,6 +5,7 @@ const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)...$/;
 /** A read-only standby after a failover, and an idle transaction that timed out. */
 const OTHER_TRANSIENT_SQLSTATES = ['25006', '25P03'];
 const UNIQUE_VIOLATION_SQLSTATE = '23505';
+const ABORTED_TRANSACTION_SQLSTATE = '25P02';
 const NETWORK_ERROR_CODES = [
   'ECONNREFUSED',
   'ECONNRESET',
@@ -31,4 +32,9 @@ export function isTransientDatabaseError(error: unknown): boolean {
 
 export function isUniqueViolation(error: unknown): boolean {
   return getErrorCode(error) === UNIQUE_VIOLATION_SQLSTATE;
+}
+
+/** True for a statement that failed only because an earlier one of its transaction did. */
+export function isAbortedTransactionError(error: unknown): boolean {
+  return getErrorCode(error) === ABORTED_TRANSACTION_SQLSTATE;
 }

@@ -13,11 +13,11 @@ function createMigration(script: string): Migration {
 }
 
 /** Safe when several processes start together: both migrators serialize on locks in PostgreSQL. */
-export async function migrateDatabase(pool: pg.Pool): Promise<void> {
+export async function migrateDatabase(pool: pg.Pool, scripts = MIGRATION_SCRIPTS): Promise<void> {
   await runMigrations({ pgPool: pool });
 
   const migrations = Object.fromEntries(
-    Object.entries(MIGRATION_SCRIPTS).map(([name, script]) => [name, createMigration(script)]),
+    Object.entries(scripts).map(([name, script]) => [name, createMigration(script)]),
   );
   const migrator = new Migrator({
     db: createDatabase(pool),

@@ -1,7 +1,8 @@
 import { COLLECTIONS, type Collection, type RowSet } from '@weeklane/domain';
 import { sql, type RawBuilder } from 'kysely';
+import { buildSelectList } from '../database/buildSelectList';
 import type { Database } from '../database/schema';
-import { buildSelectList, isRestorableCollection, listStoredColumns } from './syncedTables';
+import { isRestorableCollection, listStoredColumns } from './syncedTables';
 
 /** A SQL condition for each collection to read. */
 export type RowConditions = Partial<Record<Collection, RawBuilder<unknown>>>;

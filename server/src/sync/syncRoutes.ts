@@ -15,10 +15,10 @@ import { pushMutation } from './pushMutation';
 const MAX_MUTATION_BODY_BYTES = 8_000_000;
 
 export function registerSyncRoutes(api: Api, context: ServerContext): void {
-  /** Fastify sends a string as it is, so the response schema only documents the page. */
+  /** Fastify sends a buffer as it is, so the response schema only documents the page. */
   async function sendPage(reply: FastifyReply, since?: string | null): Promise<void> {
     const pageJson = await pullChanges(context.database, reply.request.session.userId, since);
-    await reply.type('application/json').header('Cache-Control', 'no-store').send(pageJson);
+    await reply.type('application/json; charset=utf-8').send(pageJson);
   }
 
   api.get(

@@ -34,6 +34,11 @@ export function getScopeId({ collection, row }: CollectionRow): string {
   return String(fields[getScopeColumn(collection)]);
 }
 
+/** The tables that grow large keep each row as JSON in "syncJson", so that a pull need not serialize it. */
+export function hasSyncJson(collection: Collection): boolean {
+  return ['events', 'tasks', 'checklistItems', 'activities', 'comments'].includes(collection);
+}
+
 /** The columns that devices receive. */
 export function listSyncedColumns(collection: Collection): string[] {
   return Object.keys(rowSchemas[collection].shape);
@@ -43,18 +48,4 @@ export function listSyncedColumns(collection: Collection): string[] {
 export function listStoredColumns(collection: Collection): string[] {
   const columns = listSyncedColumns(collection);
   return columns.includes('updatedAt') ? [...columns, 'writeTimes'] : columns;
-}
-
-/**
- * Formats each timestamptz column, which by convention is named `at` or `…At`, as Date.toISOString does.
- * The zone is an offset, because PostgreSQL would look up the name 'UTC' again for every value.
- */
-export function buildSelectList(columns: string[]): string {
-  return columns
-    .map((column) =>
-      column === 'at' || column.endsWith('At')
-        ? `to_char("${column}" at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "${column}"`
-        : `"${column}"`,
-    )
-    .join(', ');
 }

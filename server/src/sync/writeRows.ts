@@ -11,18 +11,21 @@ function listIds(writes: RowWrite[]): string[] {
   return writes.map((write) => write.row.id);
 }
 
-/** $1 is the rows as JSON, and $2 their ids. An update looks each row up by id, so that no plan makes it quadratic. */
+/**
+ * $1 is the rows as JSON, and $2 their ids. An update looks each row up by id, so that no plan makes it quadratic,
+ * and does not assign the id, which would take a stronger lock.
+ */
 function buildStatements(collection: Collection): WriteStatements {
-  const columns = [...listStoredColumns(collection), 'version'].map((column) => `"${column}"`);
-  const stampedColumns = columns.map((column) => `stamped.${column}`).join(', ');
-  const stampedRows = `json_populate_recordset(null::"${collection}", $1) as stamped`;
+  const assignedColumns = [...listStoredColumns(collection), 'version'].filter((column) => column !== 'id');
+  const columnList = assignedColumns.map((column) => `"${column}"`).join(', ');
   return {
     insert: `
-      insert into "${collection}" (${columns.join(', ')}) select ${stampedColumns} from ${stampedRows}
+      insert into "${collection}" (id, ${columnList})
+      select id, ${columnList} from json_populate_recordset(null::"${collection}", $1)
       where not exists (select from tombstones where id = any($2) and collection = '${collection}')`,
     update: `
-      update "${collection}" as stored set (${columns.join(', ')}) = (
-        select ${stampedColumns} from jsonb_populate_record(null::"${collection}", $1::jsonb -> stored.id::text) as stamped
+      update "${collection}" as stored set (${columnList}) = (
+        select ${columnList} from jsonb_populate_record(null::"${collection}", $1::jsonb -> stored.id::text)
       )
       where id = any($2)`,
   };

@@ -66,6 +66,15 @@ test('a device that never held a deleted task can restore it', async () => {
   expect(device.data.tasks.get(task.taskId)?.title).toBe('Send draft');
 });
 
+test('createTask rejects the id of an erased task', async () => {
+  const { owner, task } = await createTeamWithDeletedTask(31);
+  await eraseDeletedRowsJob.run(server.context, {});
+
+  const results = await owner.pushMutations({ type: 'createTask', args: { ...task, title: 'Again' } });
+
+  expect(results).toMatchObject([{ statusCode: 409, error: { code: 'id_conflict' } }]);
+});
+
 test('restoreTask rejects an erased task', async () => {
   const { owner, task } = await createTeamWithDeletedTask(31);
   await eraseDeletedRowsJob.run(server.context, {});

@@ -10,6 +10,7 @@ import { AVATARS_SCRIPT } from './009_avatars';
 import { CALENDAR_FEEDS_SCRIPT } from './010_calendar_feeds';
 import { COMMENTS_SCRIPT } from './011_comments';
 import { TASK_COUNTER_SCRIPT } from './012_task_counter';
+import { SYNC_JSON_SCRIPT } from './013_sync_json';
 
 /** Applied in name order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -25,4 +26,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   '010_calendar_feeds': CALENDAR_FEEDS_SCRIPT,
   '011_comments': COMMENTS_SCRIPT,
   '012_task_counter': TASK_COUNTER_SCRIPT,
+  '013_sync_json': SYNC_JSON_SCRIPT,
 };

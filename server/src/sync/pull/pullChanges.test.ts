@@ -166,7 +166,7 @@ test('pulls that share one query each get only their own changes', async () => {
     ),
   );
 
-  expect(pages.map((pageJson) => syncPageSchema.parse(JSON.parse(pageJson)).changes)).toEqual([
+  expect(pages.map((pageJson) => syncPageSchema.parse(JSON.parse(String(pageJson))).changes)).toEqual([
     { tasks: [{ id: deletingTeam.task.taskId, boardId: deletingTeam.boardId, deleted: true }] },
     { tasks: [expect.objectContaining({ id: renamingTeam.task.taskId })] },
     {},
@@ -179,7 +179,7 @@ test('first downloads that share one query each leave out the children of their 
 
   const pages = await Promise.all(teams.map(({ owner }) => pullChanges(server.context.database, owner.id)));
 
-  expect(pages.map((pageJson) => syncPageSchema.parse(JSON.parse(pageJson)).changes.activities)).toEqual([
+  expect(pages.map((pageJson) => syncPageSchema.parse(JSON.parse(String(pageJson))).changes.activities)).toEqual([
     undefined,
     undefined,
   ]);

@@ -11,12 +11,21 @@ function isCursorUsable(cursor: Cursor, { epoch, currentVersions }: PageRow, use
   return cursor.epoch === epoch && cursor.userId === userId && !isAhead;
 }
 
+/** Returns the members of the `changes` object as consecutive pieces of JSON text. */
+function listChangeParts(pageRow: PageRow): string[] {
+  const parts = COLLECTIONS.flatMap((collection) => {
+    const changesJson = pageRow[collection];
+    return changesJson === null ? [] : [',', `"${collection}":[`, changesJson, ']'];
+  });
+  return parts.slice(1);
+}
+
 function serializePage(
   pageRow: PageRow,
   userId: string,
   seenVersions: Cursor['versions'],
   requiresFullSync: boolean,
-): string {
+): Buffer {
   const { epoch, serverTime, currentVersions, pageVersions } = pageRow;
   const versions = Object.fromEntries(
     Object.entries({ ...seenVersions, ...pageVersions }).filter(([scopeId]) => scopeId in currentVersions),
@@ -28,12 +37,13 @@ function serializePage(
     requiresFullSync,
     removedBoardIds: Object.keys(seenVersions).filter((scopeId) => !(scopeId in currentVersions)),
   };
-  const changes = COLLECTIONS.filter((name) => pageRow[name] !== null).map((name) => `"${name}":[${pageRow[name]}]`);
-  return `${JSON.stringify(header).slice(0, -1)},"changes":{${changes.join(',')}}}`;
+  const parts = [JSON.stringify(header).slice(0, -1), ',"changes":{', ...listChangeParts(pageRow), '}}'];
+  // Joining the parts as strings would copy megabytes once more, on the garbage-collected heap.
+  return Buffer.concat(parts.map((part) => Buffer.from(part)));
 }
 
-/** Returns one SyncPage as JSON text. */
-export async function pullChanges(database: Database, userId: string, since?: string | null): Promise<string> {
+/** Returns one SyncPage as JSON. */
+export async function pullChanges(database: Database, userId: string, since?: string | null): Promise<Buffer> {
   const cursor = since ? decodeCursor(since) : null;
   if (cursor) {
     const pageRow = await selectPage(database, { userId, seenVersions: cursor.versions });

@@ -1,9 +1,10 @@
 import { COLLECTIONS, type Collection } from '@weeklane/domain';
 import { batchQuery } from '../../database/batchQuery';
+import { buildSelectList } from '../../database/buildSelectList';
 import { runStatement } from '../../database/runStatement';
 import {
-  buildSelectList,
   getScopeColumn,
+  hasSyncJson,
   isBoardCollection,
   isRestorableCollection,
   isTaskChildCollection,
@@ -26,14 +27,9 @@ export type PageRow = Record<Collection, string | null> & {
   pageVersions: Cursor['versions'];
 };
 
-/** A page ends with the version that takes its estimated size past this. */
+/** A page ends with the version that takes its size past this. */
 const TARGET_PAGE_BYTES = 4_000_000;
 const ESTIMATED_ROW_BYTES = 300;
-const LONG_TEXT_COLUMNS: Partial<Record<Collection, string>> = {
-  events: 'notes',
-  tasks: 'description',
-  comments: 'text',
-};
 
 function buildRangeCondition(scopeColumn: string): string {
   return `"${scopeColumn}" = scope_id and version > after_version and version <= last_version`;
@@ -46,11 +42,15 @@ function buildVisibilityCondition(collection: Collection): string {
   return isRestorableCollection(collection) ? '"deletedAt" is null' : 'true';
 }
 
-function buildRowSizeSql(table: string, scopeColumn: string, longTextColumn?: string): string {
-  const textBytes = longTextColumn ? `coalesce(octet_length("${longTextColumn}"), 0)` : '0';
-  return `
-    select version, ${ESTIMATED_ROW_BYTES} + ${textBytes} as byte_count
-    from "${table}" where ${buildRangeCondition(scopeColumn)}`;
+function buildRowSizeSql(table: string, scopeColumn: string, isSizeKnown = false): string {
+  const byteCountSql = isSizeKnown ? 'octet_length("syncJson")' : ESTIMATED_ROW_BYTES;
+  return `select version, ${byteCountSql} as byte_count from "${table}" where ${buildRangeCondition(scopeColumn)}`;
+}
+
+function buildRowJsonSql(collection: Collection): string {
+  return hasSyncJson(collection)
+    ? '"syncJson"'
+    : `(select row_to_json(synced)::text from (select ${buildSelectList(listSyncedColumns(collection))}) synced)`;
 }
 
 /**
@@ -61,8 +61,8 @@ function buildCollectionSql(collection: Collection): string {
   const boardIdField = isBoardCollection(collection) ? `, 'boardId', scope_id` : '';
   return `(
     select string_agg(change_json, ',') from (
-      select row_to_json(changed)::text as change_json from ranges, lateral (
-        select ${buildSelectList(listSyncedColumns(collection))} from "${collection}"
+      select change_json from ranges, lateral (
+        select ${buildRowJsonSql(collection)} as change_json from "${collection}"
         where ${buildRangeCondition(getScopeColumn(collection))} and ${buildVisibilityCondition(collection)}
         offset 0
       ) changed
@@ -74,9 +74,7 @@ function buildCollectionSql(collection: Collection): string {
 }
 
 const ROW_SIZES_SQL = [
-  ...COLLECTIONS.map((collection) =>
-    buildRowSizeSql(collection, getScopeColumn(collection), LONG_TEXT_COLUMNS[collection]),
-  ),
+  ...COLLECTIONS.map((collection) => buildRowSizeSql(collection, getScopeColumn(collection), hasSyncJson(collection))),
   buildRowSizeSql('tombstones', 'scopeId'),
 ].join(' union all ');
 
