@@ -43,7 +43,8 @@ export class Replica {
     };
     for (const write of applyMutation(context, mutation).writes) {
       for (const change of this.toChanges(write)) {
-        this.undoLog.push({ ...change, row: getTable(this.data, change.collection).get(change.id) });
+        const { collection, id } = change;
+        this.undoLog.push({ collection, id, row: getTable(this.data, collection).get(id) });
         this.applyChange(change);
       }
     }

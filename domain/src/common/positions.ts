@@ -24,16 +24,19 @@ export function sortByPosition<Row extends Positioned>(rows: readonly Row[]): Ro
   return [...rows].sort((left, right) => left.position - right.position || compareStrings(left.id, right.id));
 }
 
-function findInsertionIndex(sortedSiblings: readonly Positioned[], placement: Placement): number {
-  const previousIndex = sortedSiblings.findIndex((sibling) => sibling.id === placement.previousId);
+function findInsertionIndex(
+  sortedSiblings: readonly Positioned[],
+  { previousId, nextId, fallbackEdge }: Placement,
+): number {
+  const previousIndex = previousId ? sortedSiblings.findIndex((sibling) => sibling.id === previousId) : -1;
   if (previousIndex !== -1) {
     return previousIndex + 1;
   }
-  const nextIndex = sortedSiblings.findIndex((sibling) => sibling.id === placement.nextId);
+  const nextIndex = nextId ? sortedSiblings.findIndex((sibling) => sibling.id === nextId) : -1;
   if (nextIndex !== -1) {
     return nextIndex;
   }
-  return placement.fallbackEdge === 'first' ? 0 : sortedSiblings.length;
+  return fallbackEdge === 'first' ? 0 : sortedSiblings.length;
 }
 
 /** Returns null when the gap is below MIN_POSITION_GAP; the caller must renumber the siblings. */

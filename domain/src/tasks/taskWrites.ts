@@ -1,5 +1,6 @@
 import type { Member } from '../boards/boardSchemas';
 import { deriveId } from '../common/deriveId';
+import { LruCache } from '../common/LruCache';
 import type { Dataset } from '../sync/Dataset';
 import type { RowWrite, RuleContext } from '../sync/rules';
 import type { Activity, Task } from './taskSchemas';
@@ -13,13 +14,19 @@ const TRACKED_FIELDS = [
   { kind: 'due', field: 'dueAt' },
 ] as const;
 
+const MAX_CACHED_ACTIVITY_IDS = 2000;
+
+/** A device replays its pending mutations after every pull, and computes the SHA-1 of `deriveId` in JavaScript. */
+const activityIdCache = new LruCache<string>(MAX_CACHED_ACTIVITY_IDS);
+
 function buildActivityWrite(
   { actorId, mutationId, writeTime }: ActivityContext,
-  task: Task,
-  change: ActivityChange,
+  { id: taskId, boardId }: Task,
+  { kind, fromValue, toValue }: ActivityChange,
 ): RowWrite {
-  const id = deriveId(task.id, `${change.kind}:${mutationId}`);
-  const activity: Activity = { ...change, id, boardId: task.boardId, taskId: task.id, actorId, at: writeTime };
+  const key = `${kind}:${mutationId}`;
+  const id = activityIdCache.getValue(`${taskId}:${key}`, () => deriveId(taskId, key));
+  const activity: Activity = { kind, fromValue, toValue, id, boardId, taskId, actorId, at: writeTime };
   return { operation: 'insert', collection: 'activities', row: activity };
 }
 
