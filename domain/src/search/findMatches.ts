@@ -1,5 +1,6 @@
 import type { LocalDate } from '../time/localDates';
-import type { SearchDocument } from './searchIndex';
+import type { CollectionIndex, SearchDocument } from './searchIndex';
+import { includesAllTerms } from './searchTerms';
 
 export interface SearchRequest {
   /** From parseSearchTerms. */
@@ -27,36 +28,9 @@ const MID_WORD_PENALTY = PENALTY_UNIT;
 const BODY_PENALTY = 2 * PENALTY_UNIT;
 const INACTIVE_PENALTY = 3 * PENALTY_UNIT;
 
-function includesAll(text: string, terms: readonly string[]): boolean {
-  return terms.every((term) => text.includes(term));
-}
-
-/** Scans from the end, where a table holds its newest rows. */
-function scanDocuments<Row>(
-  documents: readonly SearchDocument<Row>[],
-  field: 'title' | 'text',
-  terms: readonly string[],
-  isExcluded?: (row: Row) => boolean,
-): SearchDocument<Row>[] {
-  // Most documents fail on the longest term, which saves them the call to includesAll.
-  const [longestTerm = '', ...otherTerms] = [...terms].sort((left, right) => right.length - left.length);
-  const matches: SearchDocument<Row>[] = [];
-  for (let index = documents.length - 1; index >= 0 && matches.length < MAX_SEARCH_MATCH_COUNT; index -= 1) {
-    const document = documents[index];
-    if (
-      document?.[field].includes(longestTerm) &&
-      includesAll(document[field], otherTerms) &&
-      !isExcluded?.(document.row)
-    ) {
-      matches.push(document);
-    }
-  }
-  return matches;
-}
-
 /** Ranks active rows first; then a match at the start of a title word, inside one, and in the body; then by time. */
 export function findMatches<Row>(
-  documents: readonly SearchDocument<Row>[],
+  { textScanner, titleScanner }: CollectionIndex<Row>,
   { terms, now, limit }: SearchRequest,
   isInactive: (row: Row) => boolean,
 ): Matches<Row> {
@@ -65,16 +39,18 @@ export function findMatches<Row>(
 
   function getPenalty({ row, title, timeMs }: SearchDocument<Row>): number {
     const rowPenalty = Math.abs(timeMs - nowMs) + (isInactive(row) ? INACTIVE_PENALTY : 0);
-    if (includesAll(title, wordPrefixes)) {
+    if (includesAllTerms(title, wordPrefixes)) {
       return rowPenalty;
     }
-    return rowPenalty + (includesAll(title, terms) ? MID_WORD_PENALTY : BODY_PENALTY);
+    return rowPenalty + (includesAllTerms(title, terms) ? MID_WORD_PENALTY : BODY_PENALTY);
   }
 
-  const matches = scanDocuments(documents, 'text', terms);
+  const matches = textScanner.findItems(terms, MAX_SEARCH_MATCH_COUNT);
   const isTruncated = matches.length === MAX_SEARCH_MATCH_COUNT;
   // A truncated scan can miss rows of the best rank, so a second scan looks for those alone.
-  const bestMatches = isTruncated ? scanDocuments(documents, 'title', wordPrefixes, isInactive) : [];
+  const bestMatches = isTruncated
+    ? titleScanner.findItems(wordPrefixes, MAX_SEARCH_MATCH_COUNT, ({ row }) => isInactive(row))
+    : [];
   const rows = [...new Set([...bestMatches, ...matches])]
     .map((document) => ({ row: document.row, penalty: getPenalty(document) }))
     .sort((left, right) => left.penalty - right.penalty)

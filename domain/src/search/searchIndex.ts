@@ -4,6 +4,7 @@ import { foldText } from '../common/text';
 import type { Rows } from '../sync/collections';
 import type { Dataset } from '../sync/Dataset';
 import { listSearchableEvents, type SearchableEvent } from './searchableEvents';
+import { TextScanner } from './TextScanner';
 
 interface SearchFields {
   title: string;
@@ -21,25 +22,36 @@ export interface SearchDocument<Row> {
   timeMs: number;
 }
 
+export interface CollectionIndex<Row> {
+  titleScanner: TextScanner<SearchDocument<Row>>;
+  textScanner: TextScanner<SearchDocument<Row>>;
+}
+
 interface SearchIndex {
-  boards: SearchDocument<Rows['boards']>[];
-  tasks: SearchDocument<Rows['tasks']>[];
-  events: SearchDocument<SearchableEvent>[];
-  checklistItems: SearchDocument<Rows['checklistItems']>[];
-  comments: SearchDocument<Rows['comments']>[];
+  boards: CollectionIndex<Rows['boards']>;
+  tasks: CollectionIndex<Rows['tasks']>;
+  events: CollectionIndex<SearchableEvent>;
+  checklistItems: CollectionIndex<Rows['checklistItems']>;
+  comments: CollectionIndex<Rows['comments']>;
 }
 
 /** The returned function caches by array and by row, so after a write it folds only the changed rows. */
 function createIndexer<Row extends object>(
   getFields: (row: Row) => SearchFields,
-): (rows: readonly Row[]) => SearchDocument<Row>[] {
+): (rows: readonly Row[]) => CollectionIndex<Row> {
   const getDocument = memoizeByReference((row: Row): SearchDocument<Row> => {
     const fields = getFields(row);
     const title = foldText(` ${fields.title}`);
-    const text = fields.body ? `${title} ${foldText(fields.body)}` : title;
+    const text = fields.body ? [title, foldText(fields.body)].join(' ') : title;
     return { row, title, text, timeMs: Date.parse(fields.time) };
   });
-  return memoizeByReference((rows: readonly Row[]) => rows.map(getDocument));
+  return memoizeByReference((rows: readonly Row[]) => {
+    const documents = rows.map(getDocument);
+    return {
+      titleScanner: new TextScanner(documents, (document) => document.title),
+      textScanner: new TextScanner(documents, (document) => document.text),
+    };
+  });
 }
 
 const indexBoards = createIndexer<Rows['boards']>((board) => ({ title: board.name, time: board.updatedAt }));
