@@ -5,29 +5,32 @@ import type { LocalDate } from '../time/localDates';
 import type { Deadline } from './agendaTasks';
 import type { DeviceEvent } from './DeviceEvent';
 
-export interface AgendaEventItem {
-  kind: 'event';
+interface AgendaItemKeys {
+  /** Unique within one day. */
   key: string;
+  /** The item's instant. For an all-day event it is the empty string, which sorts before every instant. */
+  sortKey: string;
+}
+
+export interface AgendaEventItem extends AgendaItemKeys {
+  kind: 'event';
   occurrence: EventOccurrence;
   span: EventDaySpan;
 }
 
-export interface AgendaDeviceEventItem {
+export interface AgendaDeviceEventItem extends AgendaItemKeys {
   kind: 'deviceEvent';
-  key: string;
   occurrence: DeviceEvent;
   span: EventDaySpan;
 }
 
 export type AgendaOccurrenceItem = AgendaEventItem | AgendaDeviceEventItem;
 
-interface AgendaDeadlineItem {
+interface AgendaDeadlineItem extends AgendaItemKeys {
   kind: 'deadline';
-  key: string;
   deadline: Deadline;
 }
 
-/** `key` is unique within one day. */
 export type AgendaItem = AgendaOccurrenceItem | AgendaDeadlineItem;
 
 export interface AgendaDay {
@@ -44,14 +47,6 @@ export function isRecurringItem(item: AgendaItem): boolean {
   return item.kind === 'event' && item.occurrence.originalStart !== null;
 }
 
-/** Returns the item's instant. For an all-day event it is the empty string, which sorts before every instant. */
-export function getAgendaSortKey(item: AgendaItem): string {
-  if (item.kind === 'deadline') {
-    return item.deadline.dueAt;
-  }
-  return item.occurrence.allDay ? '' : item.occurrence.start;
-}
-
 export function compareAgendaItems(left: AgendaItem, right: AgendaItem): number {
-  return compareStrings(getAgendaSortKey(left), getAgendaSortKey(right)) || compareStrings(left.key, right.key);
+  return compareStrings(left.sortKey, right.sortKey) || compareStrings(left.key, right.key);
 }

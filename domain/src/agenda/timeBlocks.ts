@@ -4,6 +4,7 @@ import { memoizeByReference } from '../common/memoizeByReference';
 import type { EventOccurrence } from '../events/eventOccurrences';
 import type { EventTimes } from '../events/eventTimes';
 import type { Dataset } from '../sync/Dataset';
+import { isOpenTaskOfUser } from '../tasks/taskQueries';
 import type { Task } from '../tasks/taskSchemas';
 import { toLocalDate } from '../time/timeZones';
 import { getTimeBlock, type AgendaDay, type AgendaItem } from './agendaItems';
@@ -31,13 +32,9 @@ function hasEnded({ end, allDay }: EventTimes, timeZone: string, now: string): b
   return allDay ? end < toLocalDate(now, timeZone) : end <= now;
 }
 
-function isOpenTaskOfUser({ task, board }: LinkedTask, userId: string): boolean {
-  return task.status !== 'done' && task.assigneeId === userId && !board.archived;
-}
-
 function isBlockVisible(block: EventOccurrence, linkedTask: LinkedTask | null, timeZone: string, now: string): boolean {
   if (!hasEnded(block, timeZone, now)) {
-    return linkedTask !== null && isOpenTaskOfUser(linkedTask, block.ownerId);
+    return linkedTask !== null && isOpenTaskOfUser(linkedTask.task, block.ownerId) && !linkedTask.board.archived;
   }
   const completedAt = linkedTask?.task.completedAt ?? null;
   return completedAt === null || block.start < completedAt;

@@ -1,6 +1,8 @@
+import { concatArrays } from '../common/concatArrays';
 import { DependencyCache } from '../common/DependencyCache';
 import { compareStrings } from '../common/text';
 import type { Dataset } from '../sync/Dataset';
+import { isOpenTaskOfUser } from '../tasks/taskQueries';
 import { TASK_PRIORITIES, type Task } from '../tasks/taskSchemas';
 import { getWeekRange } from '../time/localDates';
 import { toInstantRange, toLocalDate } from '../time/timeZones';
@@ -19,13 +21,15 @@ type PeriodEnds = Record<'overdue' | 'today' | 'thisWeek', string>;
 
 const assignedTaskCache = new DependencyCache<Task[]>();
 
-/** Lists the open tasks of `assigneeId` on all active boards, unordered. The result is shared and must not be mutated. */
+/** Lists the open tasks of `assigneeId` on all active boards, unordered. A write filters only its own board again. */
 export function listAssignedTasks(data: Dataset, assigneeId: string): Task[] {
-  const openTasks = data.tasks.listBy('openAssigneeId', assigneeId);
-  return assignedTaskCache.getValue(openTasks, [data.boards.listAll()], () => {
-    const activeBoardIds = new Set(listActiveBoards(data).map((board) => board.id));
-    return openTasks.filter((task) => activeBoardIds.has(task.boardId));
+  const tasksByBoard = listActiveBoards(data).map((board) => {
+    const tasks = data.tasks.listBy('boardId', board.id);
+    return assignedTaskCache.getValue(tasks, [assigneeId], () =>
+      tasks.filter((task) => isOpenTaskOfUser(task, assigneeId)),
+    );
   });
+  return concatArrays(tasksByBoard);
 }
 
 function getPeriodEnds(now: string, timeZone: string): PeriodEnds {

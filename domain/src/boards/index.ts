@@ -3,6 +3,7 @@ export * from './boardColumns';
 export * from './boardSchemas';
 export * from './boardSummaries';
 export * from './cardMoves';
+export * from './cardSummary';
 export * from './members';
 export * from './permissions';
 export * from './taskFilter';

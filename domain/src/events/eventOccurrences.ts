@@ -1,5 +1,6 @@
 import { memoizeByReference } from '../common/memoizeByReference';
 import type { InstantRange } from '../time/timeZones';
+import { buildOccurrence } from './buildOccurrence';
 import type { CalendarEvent } from './eventSchemas';
 import { getEventDateRange, isEventInRange, type EventRange } from './eventTimes';
 import { getSeriesExpansion, isEventSeries } from './recurrence/SeriesExpansion';
@@ -12,11 +13,12 @@ export interface EventOccurrence extends CalendarEvent {
   originalStart: string | null;
 }
 
-const toSingleOccurrence = memoizeByReference((event: CalendarEvent): EventOccurrence => ({
-  ...event,
-  key: event.id,
-  originalStart: null,
-}));
+const toSingleOccurrence = memoizeByReference((event: CalendarEvent) => buildOccurrence(event, event, event.id, null));
+
+/** Keeps every series, and the single events that overlap `range`. */
+export function filterEventsByRange(events: readonly CalendarEvent[], range: EventRange): CalendarEvent[] {
+  return events.filter((event) => isEventSeries(event) || isEventInRange(event, range));
+}
 
 /** Lists the occurrences of one event or series that overlap `range`. */
 export function expandEvent(event: CalendarEvent, range: EventRange): EventOccurrence[] {
@@ -35,9 +37,7 @@ export function listEventOccurrences(
   const start = new Date(instantRange.start).toISOString();
   const end = new Date(instantRange.end).toISOString();
   const range = { start, end, ...getEventDateRange({ start, end, allDay: false }, timeZone) };
-  return events
-    .filter((event) => isEventSeries(event) || isEventInRange(event, range))
-    .flatMap((event) => expandEvent(event, range));
+  return filterEventsByRange(events, range).flatMap((event) => expandEvent(event, range));
 }
 
 /** Returns undefined if the occurrence is cancelled or no longer part of the series. Defaults to the first one. */

@@ -27,7 +27,6 @@ const taskChildIndexes = { ...boardIndexes, taskId: (row: { taskId: string }) =>
 const taskIndexes = {
   ...boardIndexes,
   dueDate: ({ dueAt }: Rows['tasks']) => dueAt && getDatePart(dueAt),
-  openAssigneeId: ({ status, assigneeId }: Rows['tasks']) => (status === 'done' ? null : assigneeId),
   completedBy: ({ completedBy }: Rows['tasks']) => completedBy,
 };
 

@@ -69,8 +69,14 @@ class RowIndex<Row extends { id: string }> {
 export class RowTable<Row extends { id: string }, IndexName extends string = never> {
   private readonly allRows = new RowGroup<Row>();
   private readonly indexes = new Map<string, RowIndex<Row>>();
+  private revision = 0;
 
   constructor(private readonly indexKeyGetters: Record<IndexName, IndexKeyGetter<Row>>) {}
+
+  /** Increases with every write to this table. */
+  getRevision(): number {
+    return this.revision;
+  }
 
   get(id: string): Row | undefined {
     return this.allRows.get(id);
@@ -85,8 +91,13 @@ export class RowTable<Row extends { id: string }, IndexName extends string = nev
   }
 
   set(row: Row): void {
-    this.indexes.forEach((index) => index.replace(this.allRows.get(row.id), row));
+    // Start-up inserts every row before the first index exists.
+    if (this.indexes.size > 0) {
+      const previousRow = this.allRows.get(row.id);
+      this.indexes.forEach((index) => index.replace(previousRow, row));
+    }
     this.allRows.set(row);
+    this.revision += 1;
   }
 
   delete(id: string): void {
@@ -94,6 +105,7 @@ export class RowTable<Row extends { id: string }, IndexName extends string = nev
     if (row) {
       this.indexes.forEach((index) => index.delete(row));
       this.allRows.delete(id);
+      this.revision += 1;
     }
   }
 

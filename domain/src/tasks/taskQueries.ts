@@ -12,6 +12,10 @@ export function isTaskOverdue(task: Pick<Task, 'dueAt' | 'status'>, now: string)
   return task.dueAt !== null && task.dueAt < now && task.status !== 'done';
 }
 
+export function isOpenTaskOfUser(task: Task, userId: string): boolean {
+  return task.assigneeId === userId && task.status !== 'done';
+}
+
 export function requireTaskOnBoard(task: Task | undefined, { boardId, taskId }: TaskReference): Task {
   if (task?.boardId !== boardId) {
     throw new DomainError(404, 'task_not_found', `taskId=${taskId} does not exist on boardId=${boardId}`);

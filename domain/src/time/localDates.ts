@@ -47,8 +47,8 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
 }
 
 /** Monday is 1 and Sunday is 7. */
-export function getIsoWeekday(date: LocalDate): number {
-  return new Date(date).getUTCDay() || DAYS_PER_WEEK;
+export function getIsoWeekday(dateOrWallClockMs: LocalDate | number): number {
+  return new Date(dateOrWallClockMs).getUTCDay() || DAYS_PER_WEEK;
 }
 
 /** Returns Monday to Sunday of the week that holds `date`. */
@@ -79,6 +79,12 @@ export function getMonthRange(date: LocalDate): DateRange {
 export function getMonthGridRange(date: LocalDate): DateRange {
   const { firstDate, lastDate } = getMonthRange(date);
   return { firstDate: getWeekRange(firstDate).firstDate, lastDate: getWeekRange(lastDate).lastDate };
+}
+
+/** Returns the next and the previous week of a week range, or the next and the previous month grid of a month grid. */
+export function listAdjacentRanges({ firstDate, lastDate }: DateRange): DateRange[] {
+  const getRange = countDaysBetween(firstDate, lastDate) < DAYS_PER_WEEK ? getWeekRange : getMonthGridRange;
+  return [getRange(addDaysToDate(lastDate, 1)), getRange(addDaysToDate(firstDate, -1))];
 }
 
 export function isDateInRange(date: LocalDate, { firstDate, lastDate }: DateRange): boolean {

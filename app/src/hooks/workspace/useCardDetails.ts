@@ -1,4 +1,4 @@
-import { findMember, getChecklistProgress, toLocalDateTime, type Member, type Task } from '@weeklane/domain';
+import { summarizeCard, toLocalDateTime, type Member, type Task } from '@weeklane/domain';
 import { useAccountTime } from '../../context/TimeContext';
 import { useData } from '../data/useData';
 
@@ -12,17 +12,13 @@ export interface CardDetails {
   commentCount: number;
 }
 
-export function useCardDetails({ id, boardId, assigneeId, dueAt }: Task): CardDetails {
+export function useCardDetails(task: Task): CardDetails {
   const { formatter, timeZone } = useAccountTime();
-  const { assignee, commentCount, doneCount, itemCount } = useData((data) => ({
-    assignee: findMember(data, boardId, assigneeId),
-    commentCount: data.comments.listBy('taskId', id).length,
-    ...getChecklistProgress(data, id),
-  }));
+  const { assignee, commentCount, doneCount, itemCount } = useData((data) => summarizeCard(data, task));
 
   return {
     assignee,
-    dueText: dueAt && formatter.formatRelativeDate(toLocalDateTime(dueAt, timeZone).date),
+    dueText: task.dueAt && formatter.formatRelativeDate(toLocalDateTime(task.dueAt, timeZone).date),
     checklistText: itemCount > 0 ? `${doneCount}/${itemCount}` : null,
     isChecklistComplete: doneCount === itemCount,
     commentCount,

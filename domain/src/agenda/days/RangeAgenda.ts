@@ -1,10 +1,13 @@
+import { concatArrays } from '../../common/concatArrays';
 import { DependencyCache } from '../../common/DependencyCache';
 import type { Dataset } from '../../sync/Dataset';
-import { listDates, toUtcDate, type DateRange, type LocalDate } from '../../time/localDates';
+import type { Task } from '../../tasks/taskSchemas';
+import { getDatePart, listDates, toUtcDate, type DateRange, type LocalDate } from '../../time/localDates';
 import { toInstantRange, type InstantRange } from '../../time/timeZones';
 import { compareAgendaItems, type AgendaDay, type AgendaItem } from '../agendaItems';
 import { buildDeadline } from '../agendaTasks';
 import type { DeviceEvent } from '../DeviceEvent';
+import { resolveDayTimeBlocks } from '../timeBlocks';
 import { RangeEventItems } from './RangeEventItems';
 
 interface LocalDay extends InstantRange {
@@ -15,7 +18,7 @@ interface LocalDay extends InstantRange {
 
 function buildLocalDay(date: LocalDate, timeZone: string): LocalDay {
   const { start, end } = toInstantRange({ firstDate: date, lastDate: date }, timeZone);
-  const utcDates = listDates({ firstDate: toUtcDate(Date.parse(start)), lastDate: toUtcDate(Date.parse(end) - 1) });
+  const utcDates = listDates({ firstDate: getDatePart(start), lastDate: toUtcDate(Date.parse(end) - 1) });
   return { date, start, end, utcDates };
 }
 
@@ -24,6 +27,7 @@ export class RangeAgenda {
   private readonly localDays: LocalDay[];
   private readonly eventItems: RangeEventItems;
   private readonly dayCache = new DependencyCache<AgendaDay>();
+  private readonly dayListCache = new DependencyCache<AgendaDay[]>();
 
   constructor(
     dateRange: DateRange,
@@ -33,30 +37,39 @@ export class RangeAgenda {
     this.eventItems = new RangeEventItems(dateRange, timeZone);
   }
 
+  listDays(data: Dataset, deviceEvents: readonly DeviceEvent[], now: string): AgendaDay[] {
+    const revisions = [data.events, data.tasks, data.boards, data.members].map((table) => table.getRevision());
+    return this.dayListCache.getValue(data, [deviceEvents, now, ...revisions], () =>
+      this.listUnresolvedDays(data, deviceEvents).map((day) => resolveDayTimeBlocks(data, day, this.timeZone, now)),
+    );
+  }
+
   /** Time blocks are not resolved. */
-  listDays(data: Dataset, deviceEvents: readonly DeviceEvent[]): AgendaDay[] {
+  private listUnresolvedDays(data: Dataset, deviceEvents: readonly DeviceEvent[]): AgendaDay[] {
     const eventItemsByDay = this.eventItems.listItemsByDay(data, deviceEvents);
-    const tables: unknown[] = [data.boards.listAll(), data.members.listAll()];
+    const boards = data.boards.listAll();
+    const members = data.members.listAll();
     return this.localDays.map((day, dayIndex) => {
-      const eventItems = eventItemsByDay[dayIndex] ?? [];
+      const eventItems: AgendaItem[] = eventItemsByDay[dayIndex] ?? [];
       const taskLists = day.utcDates.map((utcDate) => data.tasks.listBy('dueDate', utcDate));
-      return this.dayCache.getValue(day, tables.concat(taskLists, eventItems), () => ({
+      return this.dayCache.getValue(day, [...taskLists, eventItems, boards, members], () => ({
         date: day.date,
-        items: this.listDeadlineItems(data, day).concat(eventItems).sort(compareAgendaItems),
+        items: eventItems.concat(this.listDeadlineItems(data, concatArrays(taskLists), day)).sort(compareAgendaItems),
       }));
     });
   }
 
-  /** Lists the tasks of active boards that are due on the day, completed ones included. */
-  private listDeadlineItems(data: Dataset, { start, end, utcDates }: LocalDay): AgendaItem[] {
+  /** Lists the `tasks` of active boards that are due on the day, completed ones included. */
+  private listDeadlineItems(data: Dataset, tasks: Task[], { start, end }: LocalDay): AgendaItem[] {
     const items: AgendaItem[] = [];
-    for (const task of utcDates.flatMap((utcDate) => data.tasks.listBy('dueDate', utcDate))) {
+    for (const task of tasks) {
       const { dueAt } = task;
       const board = data.boards.get(task.boardId);
       if (dueAt !== null && dueAt >= start && dueAt < end && board?.archived === false) {
         items.push({
           kind: 'deadline',
           key: task.id,
+          sortKey: dueAt,
           deadline: buildDeadline(data, { task, dueAt }, board, this.timeZone),
         });
       }

@@ -1,13 +1,15 @@
+import { concatArrays } from '../../common/concatArrays';
+import { DependencyCache } from '../../common/DependencyCache';
 import { memoizeByReference } from '../../common/memoizeByReference';
 import { getEventDaySpan, getEventExtent, type EventDaySpan } from '../../events/eventDaySpan';
 import { listEventIndexKeys } from '../../events/eventIndex';
-import { expandEvent } from '../../events/eventOccurrences';
+import { expandEvent, filterEventsByRange } from '../../events/eventOccurrences';
 import type { CalendarEvent } from '../../events/eventSchemas';
 import type { EventRange, EventTimes } from '../../events/eventTimes';
 import type { Dataset } from '../../sync/Dataset';
 import { countDaysBetween, toEpochDay, type DateRange } from '../../time/localDates';
 import { toInstantRange } from '../../time/timeZones';
-import type { AgendaOccurrenceItem } from '../agendaItems';
+import { compareAgendaItems, type AgendaOccurrenceItem } from '../agendaItems';
 import type { DeviceEvent } from '../DeviceEvent';
 
 /** `dayIndex` is 0 on the first day of the range. */
@@ -16,35 +18,43 @@ interface DayItem {
   item: AgendaOccurrenceItem;
 }
 
+function getSortKey({ allDay, start }: EventTimes): string {
+  return allDay ? '' : start;
+}
+
 /** Builds the agenda items of the events in one date range. An item keeps its identity until its event changes. */
 export class RangeEventItems {
   private readonly range: EventRange;
   private readonly indexKeys: string[];
   private readonly firstDay: number;
   private readonly dayCount: number;
+  private readonly itemsByDayCache = new DependencyCache<AgendaOccurrenceItem[][]>();
+  private readonly dayItemCaches: DependencyCache<AgendaOccurrenceItem[]>[];
 
   private readonly listEventItems = memoizeByReference((event: CalendarEvent) =>
     this.splitByDay(expandEvent(event, this.range), (occurrence, span) => ({
       kind: 'event',
       key: occurrence.key,
+      sortKey: getSortKey(occurrence),
       occurrence,
       span,
     })),
   );
 
   private readonly groupEventItems = memoizeByReference((events: readonly CalendarEvent[]) =>
-    this.groupByDay(events.flatMap(this.listEventItems)),
+    this.groupByDay(filterEventsByRange(events, this.range).map(this.listEventItems)),
   );
 
   private readonly groupDeviceEventItems = memoizeByReference((deviceEvents: readonly DeviceEvent[]) =>
-    this.groupByDay(
+    this.groupByDay([
       this.splitByDay(deviceEvents, (occurrence, span) => ({
         kind: 'deviceEvent',
         key: occurrence.key,
+        sortKey: getSortKey(occurrence),
         occurrence,
         span,
       })),
-    ),
+    ]),
   );
 
   constructor(
@@ -55,14 +65,19 @@ export class RangeEventItems {
     this.indexKeys = listEventIndexKeys(dateRange);
     this.firstDay = toEpochDay(Date.parse(dateRange.firstDate));
     this.dayCount = countDaysBetween(dateRange.firstDate, dateRange.lastDate) + 1;
+    this.dayItemCaches = Array.from({ length: this.dayCount }, () => new DependencyCache());
   }
 
-  /** Returns the unsorted items of each day of the range. Time blocks are not resolved. */
+  /** Returns the sorted items of each day, in an array that keeps its identity until one of them changes. */
   listItemsByDay(data: Dataset, deviceEvents: readonly DeviceEvent[]): AgendaOccurrenceItem[][] {
-    const eventGroups = this.indexKeys.map((key) => this.groupEventItems(data.events.listBy('month', key)));
-    return this.groupDeviceEventItems(deviceEvents).map((deviceItems, dayIndex) =>
-      deviceItems.concat(...eventGroups.map((itemsByDay) => itemsByDay[dayIndex] ?? [])),
-    );
+    const eventLists = this.indexKeys.map((key) => data.events.listBy('month', key));
+    return this.itemsByDayCache.getValue(deviceEvents, eventLists, () => {
+      const groups = [this.groupDeviceEventItems(deviceEvents), ...eventLists.map(this.groupEventItems)];
+      return this.dayItemCaches.map((cache, dayIndex) => {
+        const items = concatArrays(groups.map((itemsByDay) => itemsByDay[dayIndex] ?? []));
+        return cache.getValue(data, items, () => [...items].sort(compareAgendaItems));
+      });
+    });
   }
 
   private splitByDay<Occurrence extends EventTimes>(
@@ -80,9 +95,11 @@ export class RangeEventItems {
     return dayItems;
   }
 
-  private groupByDay(dayItems: DayItem[]): AgendaOccurrenceItem[][] {
+  private groupByDay(dayItemLists: DayItem[][]): AgendaOccurrenceItem[][] {
     const itemsByDay = Array.from({ length: this.dayCount }, (): AgendaOccurrenceItem[] => []);
-    dayItems.forEach(({ dayIndex, item }) => itemsByDay[dayIndex]?.push(item));
+    for (const dayItems of dayItemLists) {
+      dayItems.forEach(({ dayIndex, item }) => itemsByDay[dayIndex]?.push(item));
+    }
     return itemsByDay;
   }
 }

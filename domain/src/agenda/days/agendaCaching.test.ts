@@ -1,5 +1,14 @@
 import { expect, test } from 'vitest';
-import { BOARD_ID, buildDataset, buildEvent, buildTask, NOW, OWNER_ID, runMutation } from '../../../test/builders';
+import {
+  BOARD_ID,
+  buildDataset,
+  buildEvent,
+  buildTask,
+  createTestId,
+  NOW,
+  OWNER_ID,
+  runMutation,
+} from '../../../test/builders';
 import type { Dataset } from '../../sync/Dataset';
 import type { MutationInput } from '../../sync/mutationSchemas';
 import { listAgendaDays } from './agendaDays';
@@ -48,4 +57,16 @@ test('a day keeps its identity when a mutation changes another day', () => {
   runMutation(data, { type: 'deleteEvent', args: { eventId: EVENT.id } });
 
   expect(listDays(data)[3]).toBe(blockDay);
+});
+
+test('the list of days keeps its identity when a mutation writes no table that it reads', () => {
+  const data = buildDataset({ tasks: [TASK], events: [EVENT, BLOCK] });
+  const days = listDays(data);
+
+  runMutation(data, {
+    type: 'createChecklistItem',
+    args: { boardId: BOARD_ID, taskId: TASK.id, itemId: createTestId(), text: 'Print' },
+  });
+
+  expect(listDays(data)).toBe(days);
 });

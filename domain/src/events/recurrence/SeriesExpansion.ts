@@ -1,5 +1,6 @@
 import { memoizeByReference } from '../../common/memoizeByReference';
 import { DAY_MS, HOUR_MS } from '../../time/durations';
+import { buildOccurrence } from '../buildOccurrence';
 import type { EventOccurrence } from '../eventOccurrences';
 import type { CalendarEvent, EventException, EventRecurrence } from '../eventSchemas';
 import { isEventInRange, type EventRange } from '../eventTimes';
@@ -25,12 +26,11 @@ class SeriesExpansion {
   private readonly exceptionsByStartMs = new Map<number, EventException>();
   private readonly startsByMonthIndex = new Map<number, number[]>();
   private readonly occurrencesByStartMs = new Map<number, EventOccurrence>();
-  /** Has every field of an occurrence, because a copy that adds fields is several times slower. */
-  private readonly template: EventOccurrence;
+  private readonly durationMs: number;
 
   constructor(private readonly series: EventSeries) {
     this.schedule = new SeriesSchedule(series, series.recurrence);
-    this.template = { key: series.id, originalStart: null, ...series };
+    this.durationMs = getDurationMs(series);
     for (const [occurrenceKey, exception] of Object.entries(series.exceptions)) {
       this.exceptionsByStartMs.set(this.schedule.parseOccurrenceKey(occurrenceKey), exception);
     }
@@ -67,7 +67,7 @@ class SeriesExpansion {
 
   /** Lists the starts from which an unmoved occurrence can overlap `range` in any time zone. */
   private listNearbyStarts(range: EventRange): number[] {
-    const earliestMs = Date.parse(range.firstDate) - getDurationMs(this.series) - MAX_ZONE_DIFFERENCE_MS;
+    const earliestMs = Date.parse(range.firstDate) - this.durationMs - MAX_ZONE_DIFFERENCE_MS;
     const latestMs = Date.parse(range.lastDate) + DAY_MS + MAX_ZONE_DIFFERENCE_MS;
     const lastMonthIndex = getMonthIndex(latestMs);
     const starts: number[] = [];
@@ -96,16 +96,18 @@ class SeriesExpansion {
   private getOccurrence(startMs: number): EventOccurrence {
     let occurrence = this.occurrencesByStartMs.get(startMs);
     if (!occurrence) {
-      occurrence = this.buildOccurrence(startMs);
+      occurrence = this.createOccurrence(startMs);
       this.occurrencesByStartMs.set(startMs, occurrence);
     }
     return occurrence;
   }
 
-  private buildOccurrence(startMs: number): EventOccurrence {
-    const { start, end } = moveTimesTo(this.series, startMs, this.series.recurrence.timeZone);
-    const key = `${this.series.id}:${startMs}`;
-    return { ...this.template, start, end, key, originalStart: start, ...this.exceptionsByStartMs.get(startMs) };
+  private createOccurrence(startMs: number): EventOccurrence {
+    const { series } = this;
+    const times = moveTimesTo(series, startMs, series.recurrence.timeZone, this.durationMs);
+    const occurrence = buildOccurrence(series, times, `${series.id}:${startMs}`, times.start);
+    const exception = this.exceptionsByStartMs.get(startMs);
+    return exception ? { ...occurrence, ...exception } : occurrence;
   }
 }
 

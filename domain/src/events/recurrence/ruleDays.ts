@@ -1,12 +1,13 @@
 import ICAL from 'ical.js';
+import { LruCache } from '../../common/LruCache';
 import { DAY_MS, DAYS_PER_WEEK } from '../../time/durations';
-import { getIsoWeekday, toUtcDate } from '../../time/localDates';
+import { getIsoWeekday, toEpochDay } from '../../time/localDates';
 import { hasOrdinalWeekday, WEEKDAY_CODES, type RecurrenceRule } from './recurrenceRule';
 import { getMonthStartMs } from './wallClock';
 
 const MAX_CACHED_MONTHS = 10_000;
 
-const dayOffsetsByCacheKey = new Map<string, number[]>();
+const dayOffsetCache = new LruCache<number[]>(MAX_CACHED_MONTHS);
 
 /**
  * `pattern` must have exactly one BY part, so that it always has a next match and the iterator cannot hang.
@@ -40,37 +41,36 @@ function getCacheKey(pattern: string, monthStartMs: number, monthEndMs: number):
 function listPatternDays(pattern: string, monthIndex: number): number[] {
   const monthStartMs = getMonthStartMs(monthIndex);
   const monthEndMs = getMonthStartMs(monthIndex + 1);
-  const cacheKey = getCacheKey(pattern, monthStartMs, monthEndMs);
-  let dayOffsets = dayOffsetsByCacheKey.get(cacheKey);
-  if (!dayOffsets) {
-    if (dayOffsetsByCacheKey.size >= MAX_CACHED_MONTHS) {
-      dayOffsetsByCacheKey.clear();
-    }
-    dayOffsets = expandPattern(pattern, monthStartMs, monthEndMs).map((dayMs) => dayMs - monthStartMs);
-    dayOffsetsByCacheKey.set(cacheKey, dayOffsets);
-  }
+  const dayOffsets = dayOffsetCache.getValue(getCacheKey(pattern, monthStartMs, monthEndMs), () =>
+    expandPattern(pattern, monthStartMs, monthEndMs).map((dayMs) => dayMs - monthStartMs),
+  );
   return dayOffsets.map((offsetMs) => monthStartMs + offsetMs);
 }
 
-function listMonthDays(monthIndex: number): number[] {
-  const monthEndMs = getMonthStartMs(monthIndex + 1);
+/** `isIncluded` receives the day's index in the month, from 0, and the month's length in days. */
+function filterMonthDays(monthIndex: number, isIncluded: (dayIndex: number, dayCount: number) => boolean): number[] {
+  const monthStartMs = getMonthStartMs(monthIndex);
+  const dayCount = toEpochDay(getMonthStartMs(monthIndex + 1)) - toEpochDay(monthStartMs);
   const days: number[] = [];
-  for (let dayMs = getMonthStartMs(monthIndex); dayMs < monthEndMs; dayMs += DAY_MS) {
-    days.push(dayMs);
+  for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
+    if (isIncluded(dayIndex, dayCount)) {
+      days.push(monthStartMs + dayIndex * DAY_MS);
+    }
   }
   return days;
 }
 
 /** A negative day number counts from the end of the month. */
 function listDaysByNumber(dayNumbers: number[], monthIndex: number): number[] {
-  return listMonthDays(monthIndex).filter(
-    (_, dayIndex, days) => dayNumbers.includes(dayIndex + 1) || dayNumbers.includes(dayIndex - days.length),
+  return filterMonthDays(
+    monthIndex,
+    (dayIndex, dayCount) => dayNumbers.includes(dayIndex + 1) || dayNumbers.includes(dayIndex - dayCount),
   );
 }
 
 function listDaysByWeekday(isoWeekdays: number[], monthIndex: number): number[] {
-  const firstWeekdayIndex = getIsoWeekday(toUtcDate(getMonthStartMs(monthIndex))) - 1;
-  return listMonthDays(monthIndex).filter((_, dayIndex) =>
+  const firstWeekdayIndex = getIsoWeekday(getMonthStartMs(monthIndex)) - 1;
+  return filterMonthDays(monthIndex, (dayIndex) =>
     isoWeekdays.includes(((firstWeekdayIndex + dayIndex) % DAYS_PER_WEEK) + 1),
   );
 }
@@ -92,7 +92,9 @@ export function listRuleDays({ freq, parts }: RecurrenceRule, anchorMs: number, 
   }
   if (parts.BYDAY || parts.BYWEEKNO || freq === 'WEEKLY') {
     const isoWeekdays = parts.BYDAY?.map((code) => WEEKDAY_CODES.indexOf(code) + 1);
-    return listDaysByWeekday(isoWeekdays ?? [getIsoWeekday(toUtcDate(anchorMs))], monthIndex);
+    return listDaysByWeekday(isoWeekdays ?? [getIsoWeekday(anchorMs)], monthIndex);
   }
-  return freq === 'DAILY' ? listMonthDays(monthIndex) : listDaysByNumber([new Date(anchorMs).getUTCDate()], monthIndex);
+  return freq === 'DAILY'
+    ? filterMonthDays(monthIndex, () => true)
+    : listDaysByNumber([new Date(anchorMs).getUTCDate()], monthIndex);
 }

@@ -39,7 +39,7 @@ function isDayIncluded({ parts: { BYDAY, BYMONTHDAY, BYWEEKNO }, wkst }: Recurre
     return false;
   }
   if (BYDAY && BYMONTHDAY) {
-    return BYDAY.some((code) => code === WEEKDAY_CODES[getIsoWeekday(toUtcDate(dayMs)) - 1]);
+    return BYDAY.some((code) => code === WEEKDAY_CODES[getIsoWeekday(dayMs) - 1]);
   }
   return true;
 }
@@ -61,9 +61,14 @@ function listCandidates(rule: RecurrenceRule, anchorMs: number, monthIndex: numb
   }
   const anchorPeriod = getPeriodIndex(rule, anchorMs);
   const timesOfDay = listTimesOfDay(rule, anchorMs);
-  return listRuleDays(rule, anchorMs, monthIndex)
-    .filter((dayMs) => (getPeriodIndex(rule, dayMs) - anchorPeriod) % rule.interval === 0 && isDayIncluded(rule, dayMs))
-    .flatMap((dayMs) => timesOfDay.map((timeOfDayMs) => dayMs + timeOfDayMs));
+  const candidates: number[] = [];
+  for (const dayMs of listRuleDays(rule, anchorMs, monthIndex)) {
+    const isInInterval = rule.interval === 1 || (getPeriodIndex(rule, dayMs) - anchorPeriod) % rule.interval === 0;
+    if (isInInterval && isDayIncluded(rule, dayMs)) {
+      timesOfDay.forEach((timeOfDayMs) => candidates.push(dayMs + timeOfDayMs));
+    }
+  }
+  return candidates;
 }
 
 /**

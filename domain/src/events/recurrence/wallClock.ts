@@ -39,9 +39,13 @@ export function getDurationMs({ start, end }: EventTimes): number {
   return Date.parse(end) - Date.parse(start);
 }
 
-/** Returns `times` with the same duration, starting at `wallClockMs`. */
-export function moveTimesTo(times: EventTimes, wallClockMs: number, timeZone: string): EventTimes {
-  const durationMs = getDurationMs(times);
+/** Returns `times` with the same duration, starting at `wallClockMs`. Passing `durationMs` saves parsing `times`. */
+export function moveTimesTo(
+  times: EventTimes,
+  wallClockMs: number,
+  timeZone: string,
+  durationMs = getDurationMs(times),
+): EventTimes {
   if (times.allDay) {
     return { start: toUtcDate(wallClockMs), end: toUtcDate(wallClockMs + durationMs), allDay: true };
   }

@@ -1,3 +1,4 @@
+import { memoizeByReference } from '../../common/memoizeByReference';
 import type { CalendarEvent } from '../../events/eventSchemas';
 import { DAYS_PER_WEEK } from '../../time/durations';
 import { addDaysToDate, getIsoWeekday, listDates, type DateRange, type LocalDate } from '../../time/localDates';
@@ -45,8 +46,7 @@ function listUpcomingWorkingIntervals(date: LocalDate, { now, timeZone, workingH
   return shrinkToGrid(subtractIntervals(listWorkingIntervals(date, workingHours, timeZone), [elapsedInterval]));
 }
 
-/** Returns each day of the planning range. All-day events take no time. */
-export function listDayAvailabilities(calendar: PlanningCalendar): DayAvailability[] {
+function buildDayAvailabilities(calendar: PlanningCalendar): DayAvailability[] {
   const allDayEvents = calendar.events.filter((event) => event.allDay);
   const timedEvents = calendar.events.filter((event) => !event.allDay);
   const eventIntervals = timedEvents.filter((event) => !event.taskId).map(parseInterval);
@@ -68,3 +68,6 @@ export function listDayAvailabilities(calendar: PlanningCalendar): DayAvailabili
     };
   });
 }
+
+/** Returns each day of the planning range. All-day events take no time. The result is shared and must not be mutated. */
+export const listDayAvailabilities = memoizeByReference(buildDayAvailabilities);
