@@ -3,6 +3,7 @@ import { useAccountTime, useNow } from '../../context/TimeContext';
 import { useData } from '../data/useData';
 import { usePullToRefresh } from '../data/usePullToRefresh';
 import { useDeviceEvents } from '../deviceCalendars/useDeviceEvents';
+import { usePreloadAdjacentAgendas } from './usePreloadAdjacentAgendas';
 
 export interface Agenda {
   days: AgendaDay[];
@@ -18,6 +19,7 @@ export function useAgendaDays(dateRange: DateRange): Agenda {
   const { events: deviceEvents, isLoaded, isUnavailable, refreshEvents } = useDeviceEvents(dateRange);
   const days = useData((data) => listAgendaDays(data, { dateRange, timeZone, now, deviceEvents }));
   const { refreshing, onRefresh: syncAccount } = usePullToRefresh();
+  usePreloadAdjacentAgendas(dateRange);
 
   function refreshAgenda(): void {
     refreshEvents();
