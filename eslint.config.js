@@ -11,12 +11,24 @@ const APP_BOUNDARY = [...DEV, '@weeklane/server', '**/server/**', 'node:*'];
 const UI_LAYERS = ['**/screens/**', '**/components/**', '**/hooks/**', '**/context/**', '**/navigation/**'];
 const REACT_NATIVE = ['react', 'react-native*', '@react-native*/**', 'expo*', '@expo/**'];
 
+// Metro does no tree shaking, so it bundles all that an entry point exports.
+const LARGE_ENTRY_POINTS = [
+  {
+    regex: '^(date-fns|date-fns/locale|date-fns-tz|chrono-node)$',
+    message: 'This entry point bundles every function or locale. Import a subpath, such as date-fns/addDays.',
+  },
+  {
+    regex: '^@expo/vector-icons(?!/createIconSet$)',
+    message: 'This entry point bundles a full glyph map. Add the icon to app/src/styles/icons.ts.',
+  },
+];
+
 function forbidImports(files, group) {
   const message = 'This import points against the layers in docs/architecture.md.';
   return {
     files,
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+    rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }, ...LARGE_ENTRY_POINTS] }] },
   };
 }
 

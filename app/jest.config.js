@@ -14,6 +14,7 @@ const UNTRANSPILED_PACKAGES = [
   '@expo',
   '@shopify',
   '@gorhom',
+  '@mdi/font',
   'uuid',
   'ical.js',
 ];

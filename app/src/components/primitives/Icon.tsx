@@ -1,7 +1,6 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
 import { useTheme } from '../../context/ThemeContext';
-import type { IconName } from '../../styles/icons';
+import { IconSet, type IconName } from '../../styles/icons';
 import type { ColorName } from '../../styles/theme';
 
 export interface IconProps {
@@ -13,5 +12,5 @@ export interface IconProps {
 /** Decorative: the control around it carries the label. */
 export function Icon({ name, size = 20, color = 'onSurfaceVariant' }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <MaterialCommunityIcons name={name} size={size} color={colors[color]} aria-hidden />;
+  return <IconSet name={name} size={size} color={colors[color]} aria-hidden />;
 }

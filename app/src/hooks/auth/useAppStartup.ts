@@ -1,16 +1,16 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useSessionManager } from '../../context/ServicesContext';
 import type { SessionState } from '../../store/SessionManager';
+import { IconSet } from '../../styles/icons';
 
 /** Restores the session and loads the icon font, then hides the splash screen. A storage failure is thrown. */
 export function useAppStartup(): SessionState {
   const sessionManager = useSessionManager();
   const sessionState = useStore(sessionManager.store);
-  const [isFontLoaded, fontError] = useFonts(MaterialCommunityIcons.font);
+  const [isFontLoaded, fontError] = useFonts(IconSet.font);
   const [startupError, setStartupError] = useState<Error | null>(null);
   const isReady = (isFontLoaded || fontError !== null) && sessionState.status !== 'loading';
 
