@@ -65,3 +65,12 @@ test('countTasksByDuePeriod counts each task in one period', () => {
 
   expect(taskCounts).toEqual({ overdue: 1, today: 0, thisWeek: 0, later: 0, noDate: 2 });
 });
+
+test('listAssignedTasks keeps the identity of its result across a call for another member', () => {
+  const data = buildDataset({ tasks: [buildTask({ assigneeId: OWNER_ID }), buildTask({ assigneeId: MEMBER_ID })] });
+  const ownerTasks = listAssignedTasks(data, OWNER_ID);
+
+  listAssignedTasks(data, MEMBER_ID);
+
+  expect(listAssignedTasks(data, OWNER_ID)).toBe(ownerTasks);
+});

@@ -1,5 +1,7 @@
 import { concatArrays } from '../common/concatArrays';
 import { DependencyCache } from '../common/DependencyCache';
+import { LruCache } from '../common/LruCache';
+import { memoizeByReference } from '../common/memoizeByReference';
 import { compareStrings } from '../common/text';
 import type { Dataset } from '../sync/Dataset';
 import { isOpenTaskOfUser } from '../tasks/taskQueries';
@@ -19,17 +21,26 @@ export interface DuePeriodGroup {
 /** The exclusive end of each bounded period, as an ISO instant. */
 type PeriodEnds = Record<'overdue' | 'today' | 'thisWeek', string>;
 
-const assignedTaskCache = new DependencyCache<Task[]>();
+const MAX_CACHED_ASSIGNEES = 8;
 
-/** Lists the open tasks of `assigneeId` on all active boards, unordered. A write filters only its own board again. */
-export function listAssignedTasks(data: Dataset, assigneeId: string): Task[] {
-  const tasksByBoard = listActiveBoards(data).map((board) => {
-    const tasks = data.tasks.listBy('boardId', board.id);
-    return assignedTaskCache.getValue(tasks, [assigneeId], () =>
-      tasks.filter((task) => isOpenTaskOfUser(task, assigneeId)),
+const selectorCache = new LruCache<(data: Dataset) => Task[]>(MAX_CACHED_ASSIGNEES);
+
+/** After a task changes, the selector filters only that task's board again. */
+function createAssignedTaskSelector(assigneeId: string): (data: Dataset) => Task[] {
+  const resultCache = new DependencyCache<Task[]>();
+  const filterBoardTasks = memoizeByReference((tasks: readonly Task[]) =>
+    tasks.filter((task) => isOpenTaskOfUser(task, assigneeId)),
+  );
+  return (data) =>
+    resultCache.getValue(data, [data.tasks.getRevision(), data.boards.getRevision()], () =>
+      concatArrays(listActiveBoards(data).map((board) => filterBoardTasks(data.tasks.listBy('boardId', board.id)))),
     );
-  });
-  return concatArrays(tasksByBoard);
+}
+
+/** Lists the open tasks of `assigneeId` on all active boards, unordered. The result is shared and must not be mutated. */
+export function listAssignedTasks(data: Dataset, assigneeId: string): Task[] {
+  const selectAssignedTasks = selectorCache.getValue(assigneeId, () => createAssignedTaskSelector(assigneeId));
+  return selectAssignedTasks(data);
 }
 
 function getPeriodEnds(now: string, timeZone: string): PeriodEnds {
