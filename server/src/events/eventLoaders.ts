@@ -7,10 +7,10 @@ import type { SyncTransaction } from '../sync/SyncTransaction';
 async function loadEvent(
   transaction: SyncTransaction,
   actorId: string,
-  { eventId }: { eventId: string },
+  { eventId, requiredEventId = eventId }: { eventId: string; requiredEventId?: string },
 ): Promise<void> {
   await transaction.lockUsers([actorId]);
-  await transaction.loadRows({ events: sql`id = ${eventId}` });
+  await transaction.loadRows({ events: sql`id in (${eventId}, ${requiredEventId})` });
 }
 
 export async function countEvents({ database }: SyncTransaction, ownerId: string): Promise<number> {
@@ -36,5 +36,8 @@ export const eventLoaders: MutationLoaders<keyof typeof eventArgsSchemas> = {
   async restoreEvent(transaction, actorId, args) {
     await loadEvent(transaction, actorId, args);
     await transaction.loadDeletedRows({ events: sql`id = ${args.eventId} and ${isRestorable}` });
+    if (transaction.deletedRows.length > 0) {
+      assertRowLimit('eventsPerUser', (await countEvents(transaction, actorId)) + 1);
+    }
   },
 };

@@ -4,11 +4,19 @@ import { requestEmailCode } from '@weeklane/app/src/services/api/authApi';
 import { insertTasks } from '@weeklane/dev/testing/insertTasks';
 import { createTestEmail, TestUser } from '@weeklane/dev/testing/TestUser';
 import { startServerForFile } from '@weeklane/dev/testing/vitestFixtures';
-import { expect, test } from 'vitest';
+import { ROW_LIMITS } from '@weeklane/domain';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 const server = await startServerForFile({
   environment: { RATE_LIMIT_PER_MINUTE: '5', AUTH_RATE_LIMIT_PER_MINUTE: '10', TRUST_PROXY: '127.0.0.1' },
 });
+
+/** Lowers a limit for the current test, which saves inserting up to 100,000 rows. */
+function setRowLimit(limitName: keyof typeof ROW_LIMITS, rowCount: number): void {
+  const rowLimits: Record<typeof limitName, number> = ROW_LIMITS;
+  const limitSpy = vi.spyOn(rowLimits, limitName, 'get').mockReturnValue(rowCount);
+  onTestFinished(() => limitSpy.mockRestore());
+}
 
 test('a user past the rate limit gets 429 with Retry-After', async () => {
   const user = await TestUser.signUp(server.url);
@@ -61,6 +69,42 @@ test('a task past 20,000 on one board gets 413', async () => {
     type: 'createTask',
     args: { boardId, taskId: randomUUID(), title: 'One more' },
   });
+
+  expect(results).toMatchObject([{ statusCode: 413, error: { code: 'row_limit' } }]);
+});
+
+test('the deletion of a task on a full board can be undone', async () => {
+  setRowLimit('tasksPerBoard', 1);
+  const user = await TestUser.signUp(server.url);
+  const task = await user.createTask(await user.createBoard());
+
+  await user.applyMutations({ type: 'deleteTask', args: task }, { type: 'restoreTask', args: task });
+
+  expect((await user.downloadData()).tasks.listAll()).toMatchObject([{ id: task.taskId }]);
+});
+
+test('restoreTask gets 413 when the board has become full', async () => {
+  setRowLimit('tasksPerBoard', 1);
+  const user = await TestUser.signUp(server.url);
+  const task = await user.createTask(await user.createBoard());
+  await user.applyMutations(
+    { type: 'deleteTask', args: task },
+    { type: 'createTask', args: { boardId: task.boardId, taskId: randomUUID(), title: 'Price list' } },
+  );
+
+  const results = await user.pushMutations({ type: 'restoreTask', args: task });
+
+  expect(results).toMatchObject([{ statusCode: 413, error: { code: 'row_limit' } }]);
+});
+
+test('restoreEvent gets 413 when the calendar has become full', async () => {
+  setRowLimit('eventsPerUser', 1);
+  const user = await TestUser.signUp(server.url);
+  const eventId = await user.createEvent();
+  await user.applyMutations({ type: 'deleteEvent', args: { eventId } });
+  await user.createEvent();
+
+  const results = await user.pushMutations({ type: 'restoreEvent', args: { eventId } });
 
   expect(results).toMatchObject([{ statusCode: 413, error: { code: 'row_limit' } }]);
 });

@@ -78,6 +78,8 @@ export const taskLoaders: MutationLoaders<keyof typeof taskArgsSchemas> = {
     if (transaction.deletedRows.length === 0) {
       // The rule accepts empty `deletedRows`, so an erased or unknown task is rejected here.
       requireWritableTask(transaction.data, reference, actorId);
+    } else {
+      assertRowLimit('tasksPerBoard', (await countTasks(transaction, reference.boardId)) + 1);
     }
   },
 };
