@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 
 interface ReactFiber {
   return: ReactFiber | null;
+  /** A string for a DOM element. */
+  type: unknown;
   memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
 }
 
@@ -16,7 +18,7 @@ function setReportedFontScale(page: Page, fontScale: number): Promise<void> {
 
 /**
  * Scales all text as the system font scale does on a device. react-native-web drops the two props that limit
- * scaling, so they are read from the Text or TextInput that rendered each element.
+ * scaling, so they are read from the components between each element and its parent element.
  */
 export async function emulateFontScale(page: Page, fontScale: number): Promise<void> {
   await setReportedFontScale(page, fontScale);
@@ -24,9 +26,11 @@ export async function emulateFontScale(page: Page, fontScale: number): Promise<v
     for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')) {
       const fiber: unknown = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
       let elementScale = scale;
-      for (let ancestor = fiber as ReactFiber | null; ancestor; ancestor = ancestor.return) {
-        const { allowFontScaling = true, maxFontSizeMultiplier = scale } = ancestor.memoizedProps ?? {};
+      let component = (fiber as ReactFiber | undefined)?.return;
+      while (component && typeof component.type !== 'string') {
+        const { allowFontScaling = true, maxFontSizeMultiplier = scale } = component.memoizedProps ?? {};
         elementScale = Math.min(elementScale, allowFontScaling ? maxFontSizeMultiplier : 1);
+        component = component.return;
       }
       element.style.setProperty('text-size-adjust', `${elementScale * 100}%`);
     }
