@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { DomainError, type MutationInput, type MutationType } from '@weeklane/domain';
 import { TestUser } from '../testing/TestUser';
+import { uploadAttachment } from '../testing/uploadAttachment';
 import { FaultyDevice } from './FaultyDevice';
 import { mutationGenerators } from './generators';
 import type { GeneratorContext } from './generators/MutationGenerators';
@@ -123,10 +123,7 @@ export class Simulation {
   private async uploadAttachment(user: TestUser, context: GeneratorContext): Promise<void> {
     const task = pickTask(context);
     if (task) {
-      const params = { attachmentId: randomUUID(), fileName: 'notes.txt' };
-      const form = new FormData();
-      form.append('file', new Blob([context.text]), params.fileName);
-      await user.api.post(`/tasks/${task.taskId}/attachments`, form, { params });
+      await uploadAttachment(user, task, { content: context.text });
     }
   }
 }

@@ -1,9 +1,8 @@
 import { addRows, COLLECTIONS, createDataset, getTable, type Dataset, type MutationResult } from '@weeklane/domain';
 import fc from 'fast-check';
-import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { waitForDueJobs } from '../testing/jobQueue';
 import { startServerForFile } from '../testing/vitestFixtures';
-import { waitUntil } from '../testing/waitUntil';
 import { installCommitLog, takeCommitLog, type CommitLogEntry } from './commitLog';
 import type { FaultyDevice } from './FaultyDevice';
 import { FieldModel } from './FieldModel';
@@ -18,11 +17,6 @@ const TIMEOUT_MS_PER_OPERATION = 60;
 const server = await startServerForFile();
 const { database } = server.context;
 await installCommitLog(database);
-
-async function waitForDueJobs() {
-  const dueJobs = sql`select from graphile_worker.jobs where run_at <= now() and attempts < max_attempts`;
-  await waitUntil(async () => (await dueJobs.execute(database)).rows.length === 0, 60_000);
-}
 
 function indexRows(data: Dataset) {
   return Object.fromEntries(
@@ -88,7 +82,7 @@ async function runSimulation(runSeed: number) {
       await simulation.runOperation(operation);
     }
     await simulation.syncWithoutFaults();
-    await waitForDueJobs();
+    await waitForDueJobs(database);
 
     const commitLog = await takeCommitLog(database);
     const resultsById = new Map(commitLog.map(({ result }) => [result.id, result]));

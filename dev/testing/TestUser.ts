@@ -1,9 +1,11 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { createApiClient, type ApiClient } from '@weeklane/app/src/services/api/apiClient';
 import { signInWithPassword, signUp } from '@weeklane/app/src/services/api/authApi';
+import { submitPlanClaim } from '@weeklane/app/src/services/api/planApi';
 import { Replica } from '@weeklane/app/src/sync/Replica';
 import { createHttpTransport } from '@weeklane/app/src/sync/SyncTransport';
 import {
+  generateInviteCode,
   MAX_MUTATIONS_PER_REQUEST,
   type AuthResponse,
   type Dataset,
@@ -13,10 +15,17 @@ import {
   type SyncPage,
   type TaskReference,
 } from '@weeklane/domain';
+import { encodeMultipartFile, MULTIPART_HEADERS } from '../app/files/encodeMultipartFile';
 import { TEST_PASSWORD } from '../seed/testLogins';
 import { TEST_TIME_ZONE } from './testTimeZone';
 
 type TestMutation = MutationInput & { id?: string; updatedAt?: string };
+
+interface UploadOptions {
+  method?: 'POST' | 'PUT';
+  params?: Record<string, string>;
+  mimeType?: string;
+}
 
 export function createTestEmail(): string {
   return `user-${randomBytes(4).toString('hex')}@example.com`;
@@ -101,9 +110,24 @@ export class TestUser {
     return args.eventId;
   }
 
+  /** Sends `content` as the multipart field `file`. */
+  uploadFile(
+    path: string,
+    content: string | Uint8Array,
+    { method = 'POST', params, mimeType = 'application/octet-stream' }: UploadOptions = {},
+  ): Promise<{ status: number; data: unknown }> {
+    const data = encodeMultipartFile(Buffer.from(content), mimeType);
+    return this.api.request({ url: path, method, params, data, headers: MULTIPART_HEADERS });
+  }
+
+  /** Requires the dev server's PurchaseVerifier, which accepts every claim. */
+  async grantPro(proExpiresAt: string | null = null): Promise<void> {
+    await submitPlanClaim(this.api, { plan: 'pro', proExpiresAt });
+  }
+
   /** Invites `member` to a board that this user owns, and accepts the invite as them. */
   async addMember(boardId: string, member: TestUser): Promise<void> {
-    const code = randomBytes(4).toString('hex').toUpperCase();
+    const code = generateInviteCode(crypto);
     await this.api.post(`/boards/${boardId}/invites`, { code });
     await member.api.post('/invites/accept', { code });
   }

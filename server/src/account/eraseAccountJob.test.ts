@@ -1,4 +1,5 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
+import { createTestInvite } from '@weeklane/dev/testing/invites';
 import { existsSync } from 'node:fs';
 import { cancelAccountDeletion, requestAccountDeletion } from '@weeklane/app/src/services/api/accountApi';
 import { addComment } from '@weeklane/dev/testing/addComment';
@@ -52,8 +53,7 @@ async function createUserWithHistory(displayName: string): Promise<TestUser> {
   await owner.addMember(formerBoardId, user);
   await user.applyMutations({ type: 'leaveBoard', args: { boardId: formerBoardId } });
 
-  const code = randomBytes(4).toString('hex').toUpperCase();
-  await owner.api.post(`/boards/${await owner.createBoard()}/invites`, { code, email: user.email });
+  await createTestInvite({ owner, boardId: await owner.createBoard() }, user.email);
   await waitForEmailCode(server.url, user.email);
   await enqueueJob(database, sendEmailCodeJob, { email: user.email }, { runAt: '2999-01-01T00:00:00.000Z' });
   return user;
@@ -83,7 +83,7 @@ test('erasure removes a failed mail job whose error quotes the address', async (
   await member.applyMutations({ type: 'leaveBoard', args: { boardId } });
   const smtpResponse = `550 <${member.email}>: Recipient address rejected`;
   const sendSpy = vi.spyOn(server.context.mailer, 'send').mockRejectedValue(new Error(smtpResponse));
-  await owner.api.post(`/boards/${boardId}/invites`, { code: 'REJECTED', email: member.email });
+  await createTestInvite({ owner, boardId }, member.email);
   await waitUntil(async () => (await findTablesContaining(database, smtpResponse)).length > 0);
 
   await eraseAccount(member).finally(() => sendSpy.mockRestore());

@@ -100,7 +100,7 @@ test('an upgrade during an oversized upload does not store the truncated file', 
   const { owner, task } = await createTeam(server.url);
   const { response, sendRemainder } = await startPartialUpload(owner, task, 15_000_000);
 
-  await server.context.database.updateTable('users').set({ plan: 'pro' }).where('id', '=', owner.id).execute();
+  await owner.grantPro();
   sendRemainder();
 
   await expect(response).rejects.toMatchObject({ code: 'attachment_size_limit' });

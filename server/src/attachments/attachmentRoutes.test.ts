@@ -9,10 +9,6 @@ import { expect, test } from 'vitest';
 const server = await startServerForFile();
 const { database } = server.context;
 
-async function grantPro(user: TestUser, proExpiresAt: string | null = null) {
-  await database.updateTable('users').set({ plan: 'pro', proExpiresAt }).where('id', '=', user.id).execute();
-}
-
 /** Records `sizeBytes` as used without writing that many bytes. */
 async function fillStorage(user: TestUser, task: TaskReference, sizeBytes: number) {
   const { id } = await uploadAttachment(user, task);
@@ -88,7 +84,7 @@ test('a Free user can upload exactly 10 MB', async () => {
 
 test("a Free member cannot upload more than 10 MB to a Pro owner's board", async () => {
   const { owner, member, task } = await createTeam(server.url);
-  await grantPro(owner);
+  await owner.grantPro();
 
   const upload = uploadAttachment(member, task, { content: Buffer.alloc(10_000_001) });
 
@@ -97,7 +93,7 @@ test("a Free member cannot upload more than 10 MB to a Pro owner's board", async
 
 test("a Pro member can upload 15 MB to a Free owner's board", async () => {
   const { member, task } = await createTeam(server.url);
-  await grantPro(member);
+  await member.grantPro();
 
   const attachment = await uploadAttachment(member, task, { content: Buffer.alloc(15_000_000) });
 
@@ -106,7 +102,7 @@ test("a Pro member can upload 15 MB to a Free owner's board", async () => {
 
 test('the Free size limit applies after Pro lapses', async () => {
   const { owner, task } = await createTeam(server.url);
-  await grantPro(owner, '2020-01-01T00:00:00.000Z');
+  await owner.grantPro('2020-01-01T00:00:00.000Z');
 
   const upload = uploadAttachment(owner, task, { content: Buffer.alloc(15_000_000) });
 
@@ -115,7 +111,7 @@ test('the Free size limit applies after Pro lapses', async () => {
 
 test("a Free owner's storage limit applies to a Pro member", async () => {
   const { owner, member, task } = await createTeam(server.url);
-  await grantPro(member);
+  await member.grantPro();
   await fillStorage(owner, task, 100_000_000);
 
   await expect(uploadAttachment(member, task)).rejects.toMatchObject({ statusCode: 402, code: 'storage_limit' });

@@ -1,25 +1,19 @@
 import { buildJpegHeader } from '@weeklane/dev/testing/buildJpegHeader';
 import { createTeam } from '@weeklane/dev/testing/createTeam';
 import { TestUser } from '@weeklane/dev/testing/TestUser';
+import { uploadAvatar } from '@weeklane/dev/testing/uploadAvatar';
 import { startServerForFile } from '@weeklane/dev/testing/vitestFixtures';
-import { avatarResponseSchema } from '@weeklane/domain';
 import { expect, test } from 'vitest';
 
 const server = await startServerForFile();
 const SQUARE_JPEG = buildJpegHeader(512, 512);
-
-async function uploadAvatar(user: TestUser, content = SQUARE_JPEG): Promise<string> {
-  const form = new FormData();
-  form.append('file', new Blob([new Uint8Array(content)], { type: 'image/jpeg' }), 'avatar.jpg');
-  return avatarResponseSchema.parse((await user.api.put('/me/avatar', form)).data).avatarUrl;
-}
 
 async function getStatusCode(path: string): Promise<number> {
   return (await server.api.inject(path)).statusCode;
 }
 
 test('an uploaded avatar is served as a JPEG without a session', async () => {
-  const avatarUrl = await uploadAvatar(await TestUser.signUp(server.url));
+  const avatarUrl = await uploadAvatar(await TestUser.signUp(server.url), SQUARE_JPEG);
 
   const response = await server.api.inject(avatarUrl);
 

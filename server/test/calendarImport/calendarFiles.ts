@@ -1,5 +1,11 @@
 import type { TestUser } from '@weeklane/dev/testing/TestUser';
-import { compareStrings, listEventOccurrences, type EventOccurrence, type ImportResult } from '@weeklane/domain';
+import {
+  compareStrings,
+  importResultSchema,
+  listEventOccurrences,
+  type EventOccurrence,
+  type ImportResult,
+} from '@weeklane/domain';
 
 const YEAR_2027 = { start: '2027-01-01T00:00:00.000Z', end: '2028-01-01T00:00:00.000Z' };
 
@@ -21,9 +27,8 @@ export function buildCalendar(...sections: string[]): string {
 }
 
 export async function importFile(user: TestUser, content: string | Uint8Array): Promise<ImportResult> {
-  const form = new FormData();
-  form.append('file', new Blob([new Uint8Array(Buffer.from(content))]), 'calendar.ics');
-  return (await user.api.post<ImportResult>('/imports/ics', form)).data;
+  const response = await user.uploadFile('/imports/ics', content);
+  return importResultSchema.parse(response.data);
 }
 
 export function importCalendar(user: TestUser, ...sections: string[]): Promise<ImportResult> {

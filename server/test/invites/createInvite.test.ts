@@ -61,7 +61,7 @@ test('a Free owner with 5 members gets 402', async () => {
 
 test('a Pro owner can add a sixth member', async () => {
   const team = await createFullTeam();
-  await database.updateTable('users').set({ plan: 'pro' }).where('id', '=', team.owner.id).execute();
+  await team.owner.grantPro();
 
   await addNewMembers(team, ['Max R.']);
 

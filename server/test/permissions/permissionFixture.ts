@@ -33,7 +33,7 @@ export function allowSignedInUsers(statusCode: number): StatusCodes {
 export async function createActors(apiUrl: string): Promise<Actors> {
   const signUp = () => TestUser.signUp(apiUrl);
   const [owner, member, removedMember, nonMember] = await Promise.all([signUp(), signUp(), signUp(), signUp()]);
-  await Promise.all([owner, member].map((user) => user.api.post('/me/plan', { plan: 'pro' })));
+  await Promise.all([owner.grantPro(), member.grantPro()]);
   const signedOut = new TestUser(apiUrl, { ...nonMember.auth, token: '' });
   return { owner, member, removedMember, nonMember, signedOut };
 }

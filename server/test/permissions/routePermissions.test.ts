@@ -30,6 +30,7 @@ type RouteCase = [
 
 const ANY_USER = allowSignedInUsers(200);
 const ANY_USER_NO_CONTENT = allowSignedInUsers(204);
+const TRELLO_EXPORT = buildTrelloExport();
 
 const PUBLIC_ROUTES = [
   'GET /health',
@@ -53,23 +54,17 @@ const SESSION_ROUTE_CASES: Record<string, RouteCase> = {
   'GET /me/feed': [ANY_USER, ({ api }) => api.get('/me/feed')],
   'PUT /me/feed': [ANY_USER, ({ api }) => api.put('/me/feed', {})],
   'DELETE /me/feed': [ANY_USER_NO_CONTENT, ({ api }) => api.delete('/me/feed')],
-  'POST /imports/ics': [
-    ANY_USER,
-    ({ api }) => api.post('/imports/ics', buildFileForm('BEGIN:VCALENDAR\r\nEND:VCALENDAR\r\n')),
-  ],
-  'POST /imports/trello/preview': [
-    ANY_USER,
-    ({ api }) => api.post('/imports/trello/preview', buildFileForm(String(buildTrelloExport()))),
-  ],
+  'POST /imports/ics': [ANY_USER, (actor) => actor.uploadFile('/imports/ics', 'BEGIN:VCALENDAR\r\nEND:VCALENDAR\r\n')],
+  'POST /imports/trello/preview': [ANY_USER, (actor) => actor.uploadFile('/imports/trello/preview', TRELLO_EXPORT)],
   'POST /imports/trello': [
     ANY_USER,
-    ({ api }) => api.post(`/imports/trello?boardId=${randomUUID()}`, buildFileForm(String(buildTrelloExport()))),
+    (actor) => actor.uploadFile(`/imports/trello?boardId=${randomUUID()}`, TRELLO_EXPORT),
   ],
   'GET /me/export': [ANY_USER, ({ api }) => api.get('/me/export')],
   'GET /me/storage': [ANY_USER, ({ api }) => api.get('/me/storage')],
   'GET /me/plan': [ANY_USER, ({ api }) => api.get('/me/plan')],
   'POST /me/plan': [ANY_USER, ({ api }) => api.post('/me/plan', { plan: 'pro' })],
-  'PUT /me/avatar': [ANY_USER, ({ api }) => api.put('/me/avatar', buildImageForm())],
+  'PUT /me/avatar': [ANY_USER, (actor) => actor.uploadFile('/me/avatar', buildJpegHeader(64, 64), { method: 'PUT' })],
   'DELETE /me/avatar': [ANY_USER_NO_CONTENT, ({ api }) => api.delete('/me/avatar')],
   'PUT /me/push-token': [ANY_USER_NO_CONTENT, ({ api }) => api.put('/me/push-token', { pushToken: 'token' })],
   'PUT /me/password': [
@@ -105,8 +100,8 @@ const SESSION_ROUTE_CASES: Record<string, RouteCase> = {
   ],
   'POST /tasks/:taskId/attachments': [
     MEMBERS_ONLY,
-    ({ api }, { taskId }) =>
-      api.post(`/tasks/${taskId}/attachments?attachmentId=${randomUUID()}&fileName=photo.jpg`, buildImageForm()),
+    (actor, { taskId }) =>
+      actor.uploadFile(`/tasks/${taskId}/attachments?attachmentId=${randomUUID()}&fileName=notes.txt`, 'hello'),
   ],
 };
 
@@ -125,18 +120,6 @@ function recordRoutes(message: unknown): void {
 subscribe('fastify.initialization', recordRoutes);
 const server = await startServerForFile();
 unsubscribe('fastify.initialization', recordRoutes);
-
-function buildFileForm(content: string): FormData {
-  const form = new FormData();
-  form.append('file', new Blob([content]), 'export');
-  return form;
-}
-
-function buildImageForm(): FormData {
-  const form = new FormData();
-  form.append('file', new Blob([new Uint8Array(buildJpegHeader(64, 64))], { type: 'image/jpeg' }), 'photo.jpg');
-  return form;
-}
 
 async function createForeignInviteCode(apiUrl: string): Promise<string> {
   const owner = await TestUser.signUp(apiUrl);

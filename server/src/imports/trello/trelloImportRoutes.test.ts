@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { encodeMultipartFile, MULTIPART_HEADERS } from '@weeklane/dev/app/files/encodeMultipartFile';
 import { createBoards } from '@weeklane/dev/testing/createBoards';
 import { TestUser } from '@weeklane/dev/testing/TestUser';
 import { buildTrelloComment, buildTrelloExport, type TrelloExportFields } from '@weeklane/dev/testing/trelloExports';
@@ -15,8 +14,7 @@ beforeEach(async () => {
 });
 
 async function postFile(path: string, content: Buffer, params: Record<string, string> = {}): Promise<unknown> {
-  const body = encodeMultipartFile(content, 'application/json');
-  return (await user.api.post<unknown>(path, body, { params, headers: MULTIPART_HEADERS })).data;
+  return (await user.uploadFile(path, content, { params, mimeType: 'application/json' })).data;
 }
 
 function importFile(content = buildTrelloExport(), params: Record<string, string> = {}): Promise<unknown> {
