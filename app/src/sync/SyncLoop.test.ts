@@ -3,7 +3,10 @@ import { ApiError } from '../services/api/apiClient';
 import { SyncLoop } from './SyncLoop';
 
 beforeEach(() => void vi.useFakeTimers());
-afterEach(() => void vi.useRealTimers());
+afterEach(() => {
+  vi.useRealTimers();
+  vi.restoreAllMocks();
+});
 
 function createFailingLoop(retryAfterMs: number) {
   const error = Object.assign(new ApiError(503, 'database_unavailable', 'Simulated failure'), { retryAfterMs });
@@ -25,7 +28,7 @@ test('several requests during a round cause one more round', async () => {
 });
 
 test('the retry delay doubles after each failure', async () => {
-  vi.spyOn(Math, 'random').mockReturnValueOnce(1).mockReturnValueOnce(1).mockReturnValueOnce(1);
+  vi.spyOn(Math, 'random').mockReturnValue(1);
   const { loop, runRound } = createFailingLoop(0);
 
   await loop.requestRound();

@@ -5,7 +5,7 @@ import { cancelAccountDeletion, requestAccountDeletion } from '@weeklane/app/src
 import { addComment } from '@weeklane/dev/testing/addComment';
 import { createTeam } from '@weeklane/dev/testing/createTeam';
 import { findTablesContaining } from '@weeklane/dev/testing/findTablesContaining';
-import { waitForEmailCode } from '@weeklane/dev/testing/mailbox';
+import { waitForDueJobs } from '@weeklane/dev/testing/jobQueue';
 import { TestUser } from '@weeklane/dev/testing/TestUser';
 import { uploadAttachment } from '@weeklane/dev/testing/uploadAttachment';
 import { openDevice, startServerForFile } from '@weeklane/dev/testing/vitestFixtures';
@@ -54,7 +54,7 @@ async function createUserWithHistory(displayName: string): Promise<TestUser> {
   await user.applyMutations({ type: 'leaveBoard', args: { boardId: formerBoardId } });
 
   await createTestInvite({ owner, boardId: await owner.createBoard() }, user.email);
-  await waitForEmailCode(server.url, user.email);
+  await waitForDueJobs(database);
   await enqueueJob(database, sendEmailCodeJob, { email: user.email }, { runAt: '2999-01-01T00:00:00.000Z' });
   return user;
 }
@@ -79,7 +79,7 @@ test('no table holds the address after erasure', async () => {
 
 test('erasure removes a failed mail job whose error quotes the address', async () => {
   const { owner, member, boardId } = await createTeam(server.url);
-  await Promise.all([owner, member].map(({ email }) => waitForEmailCode(server.url, email)));
+  await waitForDueJobs(database);
   await member.applyMutations({ type: 'leaveBoard', args: { boardId } });
   const smtpResponse = `550 <${member.email}>: Recipient address rejected`;
   const sendSpy = vi.spyOn(server.context.mailer, 'send').mockRejectedValue(new Error(smtpResponse));
@@ -115,7 +115,7 @@ test('the files of an owned board are deleted', async () => {
 
   await eraseAccount(owner);
 
-  await expect(waitUntil(() => !existsSync(getStoragePath(config, storageKey)))).resolves.toBe(true);
+  await expect.poll(() => existsSync(getStoragePath(config, storageKey)), { timeout: 15_000 }).toBe(false);
 });
 
 test('a transferred board stays with its new owner', async () => {

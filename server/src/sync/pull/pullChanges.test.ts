@@ -89,14 +89,17 @@ test('a removed member is told to erase the board and gets none of its rows', as
   expect(Object.keys(page.changes)).toEqual(['users']);
 });
 
-test("a member's download holds neither the owner's events nor their address", async () => {
+test("a member's download holds no event of the owner", async () => {
   const { owner, member } = await createTeam(server.url);
   await owner.createEvent({ title: 'Private event' });
 
-  const pageJson = JSON.stringify(await member.pullPage());
+  expect(JSON.stringify(await member.pullPage())).not.toContain('Private event');
+});
 
-  expect(pageJson).not.toContain('Private event');
-  expect(pageJson).not.toContain(owner.email);
+test("a member's download does not hold the owner's address", async () => {
+  const { owner, member } = await createTeam(server.url);
+
+  expect(JSON.stringify(await member.pullPage())).not.toContain(owner.email);
 });
 
 test('a profile change reaches the other members', async () => {
