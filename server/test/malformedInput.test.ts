@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addComment } from '@weeklane/dev/testing/addComment';
 import { createTeam, type TestTeam } from '@weeklane/dev/testing/createTeam';
 import { createTestEmail } from '@weeklane/dev/testing/TestUser';
 import { startServerForFile } from '@weeklane/dev/testing/vitestFixtures';
@@ -27,6 +28,16 @@ const malformedValue = fc.oneof(
   { arbitrary: fc.jsonValue({ maxDepth: 2 }), weight: 1 },
 );
 
+/** The argument that holds the id of the new row, by mutation type. */
+const CREATED_ID_FIELDS: Record<string, string> = {
+  createEvent: 'eventId',
+  createBoard: 'boardId',
+  duplicateBoard: 'boardId',
+  createTask: 'taskId',
+  createChecklistItem: 'itemId',
+  createComment: 'commentId',
+};
+
 const operationSchema = z.object({
   parameters: z.array(z.object({ name: z.string(), in: z.string() })).default([]),
   requestBody: z
@@ -52,12 +63,14 @@ const ROUTES = Object.entries(
 async function createValidValues({ owner, member, task }: TestTeam): Promise<Record<string, unknown>> {
   const itemId = randomUUID();
   await owner.applyMutations({ type: 'createChecklistItem', args: { ...task, itemId, text: 'Footer' } });
+  const { commentId } = await addComment(owner, task, 'Looks good');
   const instant = '2027-01-12T14:00:00.000Z';
   return {
     ...{ ...task, itemId, userId: member.id, eventId: await owner.createEvent(), attachmentId: randomUUID() },
+    ...{ commentId, sourceBoardId: task.boardId, inviteId: randomUUID(), occurrenceKey: '2027-01-12' },
     ...{ title: 'Title', name: 'Name', text: 'Text', color: 'green', status: 'review', fileName: 'a.txt' },
     ...{ start: instant, end: instant, allDay: false, notificationIds: [], plan: 'free' },
-    ...{ email: createTestEmail(), password: 'valid password', code: 'ABCD2345' },
+    ...{ email: createTestEmail(), password: 'valid password' },
   };
 }
 
@@ -75,15 +88,15 @@ test.each(Object.entries(mutationArgsSchemas))(
     const team = await createTeam(server.url);
     const validValues = await createValidValues(team);
     const fields = Object.keys(argsSchema.shape);
-    const createdIdField = type.startsWith('create')
-      ? fields.findLast((field) => field in validValues && field.endsWith('Id'))
-      : undefined;
+    // Without Pro or a required value, a mutation would be rejected before its malformed argument is used.
+    await team.owner.grantPro();
+    expect(argsSchema.safeParse(validValues).error).toBeUndefined();
 
     const property = fc.asyncProperty(fc.constantFrom(...fields, 'updatedAt'), malformedValue, async (field, value) => {
       const values = {
         ...validValues,
         updatedAt: new Date().toISOString(),
-        [createdIdField ?? 'id']: randomUUID(),
+        [CREATED_ID_FIELDS[type] ?? 'id']: randomUUID(),
         [field]: value,
       };
       const mutation = { id: randomUUID(), type, updatedAt: values.updatedAt, args: pickValues(values, fields) };
@@ -98,7 +111,8 @@ test.each(Object.entries(mutationArgsSchemas))(
 
 test.each(ROUTES)('$method $path with one malformed value gets no 5xx', async (route) => {
   const team = await createTeam(server.url);
-  const validValues = await createValidValues(team);
+  const code = /invites|join/.test(route.path) ? 'ABCD2345' : '123456';
+  const validValues: Record<string, unknown> = { ...(await createValidValues(team)), code };
 
   const property = fc.asyncProperty(fc.constantFrom(...route.fields), malformedValue, async (field, value) => {
     const values = { ...validValues, [field]: value };

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { TestUser } from '@weeklane/dev/testing/TestUser';
 import { startServerForFile } from '@weeklane/dev/testing/vitestFixtures';
 import { waitUntil } from '@weeklane/dev/testing/waitUntil';
-import { mutationResponseSchema, type MutationArgs, type MutationType } from '@weeklane/domain';
+import { mutationArgsSchemas, mutationResponseSchema, type MutationArgs, type MutationType } from '@weeklane/domain';
 import { assert, expect, test } from 'vitest';
 import {
   allowSignedInUsers,
@@ -26,7 +26,6 @@ const CREATOR_ONLY: StatusCodes = { ...OWNER_ONLY, member: 404 };
 const AUTHOR_ONLY = OWNER_ONLY;
 const EVENT_FIELDS = { title: 'Trip', start: '2027-01-12', end: '2027-01-12', allDay: true, color: 'green' } as const;
 
-/** A new mutation type fails the type check until it has a row here. */
 const MUTATION_CASES: MutationCases = {
   updateUser: [ANY_USER, () => ({ timeZone: 'Europe/Paris' })],
   updateNotificationPrefs: [ANY_USER, () => ({ dueSoon: false })],
@@ -81,6 +80,10 @@ async function pushMutation(actor: TestUser, type: string, args: object): Promis
   assert(result, `The response has no result for type=${type}`);
   return result.statusCode;
 }
+
+test('every mutation type has a case', () => {
+  expect(new Set(Object.keys(MUTATION_CASES))).toEqual(new Set(Object.keys(mutationArgsSchemas)));
+});
 
 test.each(Object.entries(MUTATION_CASES))('%s checks the role', async (type, [expectedStatusCodes, buildArgs]) => {
   const statusCodes = await collectStatusCodes(actors, (actor, resources) =>

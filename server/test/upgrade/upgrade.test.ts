@@ -1,10 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { openScratchPool } from '@weeklane/dev/testing/vitestFixtures';
+import { COLLECTIONS } from '@weeklane/domain';
 import { expect, test } from 'vitest';
 import { createDatabase } from '../../src/database/createDatabase';
 import { migrateDatabase } from '../../src/database/migrateDatabase';
 import { MIGRATION_SCRIPTS } from '../../src/database/migrations';
 import { pullChanges } from '../../src/sync/pull/pullChanges';
+import { hasSyncJson, listSyncedColumns } from '../../src/sync/syncedTables';
 
 const RELEASED_MIGRATION_COUNT = 12;
 const userId = '00000000-0000-4000-8000-000000000001';
@@ -89,3 +91,11 @@ test.each(Object.entries(EXPECTED_ROWS))(
     expect(JSON.parse(String(pageJson))).toHaveProperty(['changes', collection], [expectedRow]);
   },
 );
+
+test.each(COLLECTIONS.filter(hasSyncJson))('"syncJson" of %s has the fields of the row schema', async (collection) => {
+  const { rows } = await pool.query<{ field: string }>(
+    `select json_object_keys("syncJson"::json) as field from "${collection}"`,
+  );
+
+  expect(new Set(rows.map(({ field }) => field))).toEqual(new Set(listSyncedColumns(collection)));
+});
