@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { createTestInvite } from '@weeklane/dev/testing/invites';
 import { existsSync } from 'node:fs';
 import { cancelAccountDeletion, requestAccountDeletion } from '@weeklane/app/src/services/api/accountApi';
 import { addComment } from '@weeklane/dev/testing/addComment';
 import { createTeam } from '@weeklane/dev/testing/createTeam';
 import { findTablesContaining } from '@weeklane/dev/testing/findTablesContaining';
+import { createTestInvite } from '@weeklane/dev/testing/invites';
 import { waitForDueJobs } from '@weeklane/dev/testing/jobQueue';
 import { TestUser } from '@weeklane/dev/testing/TestUser';
 import { uploadAttachment } from '@weeklane/dev/testing/uploadAttachment';
+import { uploadAvatar } from '@weeklane/dev/testing/uploadAvatar';
 import { openDevice, startServerForFile } from '@weeklane/dev/testing/vitestFixtures';
 import { waitUntil } from '@weeklane/dev/testing/waitUntil';
 import { DAY_MS, encodeMentions, findMember } from '@weeklane/domain';
@@ -97,6 +98,26 @@ test('erasure deletes the scope of the user', async () => {
   await eraseAccount(user);
 
   expect(await database.selectFrom('scopes').select('id').where('id', '=', user.id).execute()).toEqual([]);
+});
+
+test('the avatar answers 404 after erasure', async () => {
+  const user = await TestUser.signUp(server.url);
+  const avatarUrl = await uploadAvatar(user);
+
+  await eraseAccount(user);
+
+  expect((await server.api.inject(avatarUrl)).statusCode).toBe(404);
+});
+
+test('erasure clears avatarUrl on the devices of another board', async () => {
+  const { owner, member, boardId } = await createTeam(server.url);
+  await uploadAvatar(member);
+  const { data, engine } = await openDevice(owner);
+
+  await eraseAccount(member);
+  await engine.sync();
+
+  expect(findMember(data, boardId, member.id)?.avatarUrl).toBeNull();
 });
 
 test('an owned board disappears from the devices of its members', async () => {

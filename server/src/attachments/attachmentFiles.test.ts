@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, rm, utimes, writeFile } from 'node:fs/promises';
+import type { IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import { PassThrough } from 'node:stream';
 import { encodeMultipartFile, MULTIPART_HEADERS } from '@weeklane/dev/app/files/encodeMultipartFile';
@@ -27,6 +28,7 @@ async function startPartialUpload(user: TestUser, { taskId }: TaskReference, siz
   const bodyStream = new PassThrough();
   const abortController = new AbortController();
   const attachmentId = randomUUID();
+  const serverRequest = new Promise<IncomingMessage>((resolve) => server.api.server.once('request', resolve));
   const response = user.api.post(`/tasks/${taskId}/attachments`, bodyStream, {
     params: { attachmentId, fileName: 'notes.txt' },
     headers: MULTIPART_HEADERS,
@@ -34,7 +36,13 @@ async function startPartialUpload(user: TestUser, { taskId }: TaskReference, siz
   });
   bodyStream.write(body.subarray(0, sizeBytes / 2));
   await waitUntil(async () => (await listFiles()).length > 0);
-  return { attachmentId, response, abortController, sendRemainder: () => bodyStream.end(body.subarray(sizeBytes / 2)) };
+  return {
+    attachmentId,
+    response,
+    abortController,
+    serverSocket: (await serverRequest).socket,
+    sendRemainder: () => bodyStream.end(body.subarray(sizeBytes / 2)),
+  };
 }
 
 beforeEach(async () => {
@@ -72,6 +80,27 @@ test('an upload aborted halfway leaves no file and no row', async () => {
   await expect(response).rejects.toMatchObject({ code: 'server_unreachable' });
   await expect.poll(listFiles, POLL_OPTIONS).toEqual([]);
   expect((await owner.downloadData()).attachments.listAll()).toEqual([]);
+});
+
+test('the socket of an upload has an idle timeout of five minutes', async () => {
+  const { owner, task } = await createTeam(server.url);
+  const { response, serverSocket, sendRemainder } = await startPartialUpload(owner, task);
+
+  const timeoutMs = serverSocket.timeout;
+  sendRemainder();
+  await response;
+
+  expect(timeoutMs).toBe(300_000);
+});
+
+test('an upload that reaches the idle timeout is disconnected and leaves no file', async () => {
+  const { owner, task } = await createTeam(server.url);
+  const { response, serverSocket } = await startPartialUpload(owner, task);
+
+  serverSocket.setTimeout(1);
+
+  await expect(response).rejects.toThrow(/socket hang up|ECONNRESET/);
+  await expect.poll(listFiles, POLL_OPTIONS).toEqual([]);
 });
 
 test.each([
