@@ -2,8 +2,8 @@ import { getErrorCode } from '../http/getErrorCode';
 
 /** SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention. */
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)...$/;
-/** A read-only standby after a failover, and an idle transaction that timed out. */
-const OTHER_TRANSIENT_SQLSTATES = ['25006', '25P03'];
+/** A read-only standby after a failover, `idle_in_transaction_session_timeout` and `lock_timeout`. */
+const OTHER_TRANSIENT_SQLSTATES = ['25006', '25P03', '55P03'];
 const UNIQUE_VIOLATION_SQLSTATE = '23505';
 const ABORTED_TRANSACTION_SQLSTATE = '25P02';
 const NETWORK_ERROR_CODES = [

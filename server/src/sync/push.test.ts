@@ -3,7 +3,10 @@ import { createTeam } from '@weeklane/dev/testing/createTeam';
 import { TestUser } from '@weeklane/dev/testing/TestUser';
 import { startServerForFile } from '@weeklane/dev/testing/vitestFixtures';
 import { sortByPosition } from '@weeklane/domain';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { openPool } from '../database/connection';
+import { pushMutation } from './pushMutation';
+import { runSyncTransaction } from './SyncTransaction';
 
 const server = await startServerForFile();
 
@@ -27,6 +30,23 @@ test('a retry gets the stored rejection after its cause is gone', async () => {
   await owner.pushMutations({ type: 'deleteTask', args: task }, rename, { type: 'restoreTask', args: task });
 
   expect(await owner.pushMutations(rename)).toMatchObject([{ statusCode: 404 }]);
+});
+
+test.each(['lock_timeout', 'statement_timeout'])('a retry is accepted after a %s', async (settingName) => {
+  const { owner, boardId, task } = await createTeam(server.url);
+  const pool = await openPool(server.context.config.DATABASE_URL, console.error);
+  onTestFinished(() => pool.end());
+  // The pool has one connection, which the mutation reuses.
+  await pool.query(`set ${settingName} = '50ms'`);
+  const args = { ...task, title: 'Renamed' };
+  const mutation = { id: randomUUID(), type: 'updateTask', updatedAt: new Date().toISOString(), args } as const;
+
+  await runSyncTransaction(server.context, async (transaction) => {
+    await transaction.lockBoards([boardId]);
+    await expect(pushMutation({ ...server.context, pool }, owner.id, mutation)).rejects.toThrow('timeout');
+  });
+
+  expect(await owner.pushMutations(mutation)).toMatchObject([{ statusCode: 200 }]);
 });
 
 test('an invalid mutation does not affect the next one in its batch', async () => {
