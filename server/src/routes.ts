@@ -3,6 +3,7 @@ import { registerAttachmentRoutes } from './attachments/attachmentRoutes';
 import { registerAuthRoutes } from './auth/authRoutes';
 import { registerCredentialRoutes } from './auth/credentialRoutes';
 import { registerAvatarRoutes } from './avatars/avatarRoutes';
+import { registerExportRoute } from './export/exportRoute';
 import { registerFeedRoutes } from './feed/feedRoutes';
 import type { Api } from './http/createApi';
 import { registerHealthRoute } from './http/healthRoute';
@@ -26,6 +27,7 @@ export function registerRoutes(api: Api, context: ServerContext): void {
   registerAttachmentRoutes(api, context);
   registerPlanRoutes(api, context);
   registerAvatarRoutes(api, context);
+  registerExportRoute(api, context);
   registerAccountRoutes(api, context);
   registerIcsImportRoutes(api, context);
   registerTrelloImportRoutes(api, context);

@@ -1,12 +1,9 @@
-import { registerExportRoute } from '../export/exportRoute';
 import type { Api } from '../http/createApi';
 import { NO_CONTENT_RESPONSE } from '../http/responseSchemas';
 import type { ServerContext } from '../ServerContext';
 import { cancelDeletion, requestDeletion } from './deletionRequests';
 
 export function registerAccountRoutes(api: Api, context: ServerContext): void {
-  registerExportRoute(api, context);
-
   api.delete(
     '/me',
     { schema: { summary: 'Request account deletion and end every session', response: NO_CONTENT_RESPONSE } },

@@ -9,7 +9,7 @@ import { ATTACHMENT_KEY_PREFIX } from './attachmentStorageKeys';
 const MIN_ORPHAN_AGE_MS = DAY_MS;
 
 /** Enqueued by name from the delete trigger on `attachments` (migration 006). */
-const removeAttachmentFileJob: Job<{ storageKey: string }> = {
+export const removeAttachmentFileJob: Job<{ storageKey: string }> = {
   name: 'removeAttachmentFile',
   payloadSchema: z.object({ storageKey: z.string() }),
   run: ({ config }, { storageKey }) => removeStoredFile(config, storageKey),
@@ -32,5 +32,3 @@ export const sweepOrphanedFilesJob: Job<unknown> = {
     }
   },
 };
-
-export const ATTACHMENT_JOBS: Job<unknown>[] = [removeAttachmentFileJob, sweepOrphanedFilesJob];

@@ -7,9 +7,9 @@ import type { TestUser } from '@weeklane/dev/testing/TestUser';
 import { startServerForFile } from '@weeklane/dev/testing/vitestFixtures';
 import { listInboxEntries, type RowWrite } from '@weeklane/domain';
 import { expect, test } from 'vitest';
+import { eraseDeletedRowsJob } from '../sync/eraseDeletedRowsJob';
 import { runSyncTransaction } from '../sync/SyncTransaction';
 import { writeRows } from '../sync/writeRows';
-import { eraseDeletedRowsJob } from '../tasks/taskJobs';
 
 const server = await startServerForFile();
 const { database } = server.context;

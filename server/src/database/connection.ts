@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { getErrorCode } from '../http/getErrorCode';
+import { getErrorCode } from '../getErrorCode';
 import { StartupError } from '../StartupError';
 
 const MAX_CONNECTION_COUNT = 20;

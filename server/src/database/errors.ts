@@ -1,4 +1,4 @@
-import { getErrorCode } from '../http/getErrorCode';
+import { getErrorCode } from '../getErrorCode';
 
 /** SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention. */
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)...$/;

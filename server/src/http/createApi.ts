@@ -13,9 +13,9 @@ import Fastify, {
 } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { ServerConfig } from '../config';
+import { getErrorCode } from '../getErrorCode';
 import { StartupError } from '../StartupError';
 import { handleError, handleUnknownRoute } from './errorHandler';
-import { getErrorCode } from './getErrorCode';
 import { logSerializers } from './logSerializers';
 import { registerOpenApi } from './registerOpenApi';
 

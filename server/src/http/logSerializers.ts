@@ -1,5 +1,5 @@
 import type { FastifyRequest } from 'fastify';
-import { getErrorCode } from './getErrorCode';
+import { getErrorCode } from '../getErrorCode';
 
 /** Logs the route pattern and not the URL, which can hold a secret. */
 function serializeRequest(request: FastifyRequest): Record<string, unknown> {

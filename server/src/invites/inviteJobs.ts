@@ -56,5 +56,3 @@ export const deleteExpiredInvitesJob: Job<unknown> = {
       .execute();
   },
 };
-
-export const INVITE_JOBS: Job<unknown>[] = [sendInviteEmailJob, deleteExpiredInvitesJob];

@@ -1,18 +1,24 @@
-import { ACCOUNT_JOBS } from '../account/accountJobs';
-import { ATTACHMENT_JOBS } from '../attachments/attachmentJobs';
+import { deleteExpiredRowsJob } from '../account/deleteExpiredRowsJob';
+import { eraseAccountJob } from '../account/eraseAccountJob';
+import { removeAttachmentFileJob, sweepOrphanedFilesJob } from '../attachments/attachmentJobs';
 import { sendEmailCodeJob } from '../auth/emailCodes';
-import { INVITE_JOBS } from '../invites/inviteJobs';
-import { NOTIFICATION_JOBS } from '../notifications/notificationJobs';
-import { TASK_JOBS } from '../tasks/taskJobs';
+import { deleteExpiredInvitesJob, sendInviteEmailJob } from '../invites/inviteJobs';
+import { deliverNotificationJob } from '../notifications/notificationDelivery';
+import { sendUnreadEmailJob } from '../notifications/unreadEmail';
+import { eraseDeletedRowsJob } from '../sync/eraseDeletedRowsJob';
 import type { Job } from './Job';
 import { unlockAbandonedJobsJob } from './unlockAbandonedJobsJob';
 
 export const ALL_JOBS: Job<unknown>[] = [
-  unlockAbandonedJobsJob,
+  deleteExpiredInvitesJob,
+  deleteExpiredRowsJob,
+  deliverNotificationJob,
+  eraseAccountJob,
+  eraseDeletedRowsJob,
+  removeAttachmentFileJob,
   sendEmailCodeJob,
-  ...TASK_JOBS,
-  ...NOTIFICATION_JOBS,
-  ...INVITE_JOBS,
-  ...ATTACHMENT_JOBS,
-  ...ACCOUNT_JOBS,
+  sendInviteEmailJob,
+  sendUnreadEmailJob,
+  sweepOrphanedFilesJob,
+  unlockAbandonedJobsJob,
 ];

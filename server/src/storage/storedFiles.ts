@@ -1,7 +1,7 @@
 import { access, constants, mkdir, open, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import type { ServerConfig } from '../config';
-import { getErrorCode } from '../http/getErrorCode';
+import { getErrorCode } from '../getErrorCode';
 import { StartupError } from '../StartupError';
 import { getStoragePath } from './getStoragePath';
 

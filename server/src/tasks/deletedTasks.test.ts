@@ -3,7 +3,7 @@ import { TestUser } from '@weeklane/dev/testing/TestUser';
 import { openDevice, startServerForFile } from '@weeklane/dev/testing/vitestFixtures';
 import { DAY_MS, deletedTaskListSchema } from '@weeklane/domain';
 import { expect, test } from 'vitest';
-import { eraseDeletedRowsJob } from './taskJobs';
+import { eraseDeletedRowsJob } from '../sync/eraseDeletedRowsJob';
 
 const server = await startServerForFile();
 const { database } = server.context;

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Job } from '../jobs/Job';
-import { isRestorable } from '../sync/restorePeriod';
+import { isRestorable } from './restorePeriod';
 
 /** Null, and therefore not a match, for a row that is not deleted. */
 const isPastRestorePeriod = sql<boolean>`not (${isRestorable})`;
@@ -16,5 +16,3 @@ export const eraseDeletedRowsJob: Job<unknown> = {
     await database.deleteFrom('tasks').where(isPastRestorePeriod).execute();
   },
 };
-
-export const TASK_JOBS: Job<unknown>[] = [eraseDeletedRowsJob];
