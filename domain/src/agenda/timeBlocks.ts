@@ -1,32 +1,17 @@
-import type { Board } from '../boards/boardSchemas';
 import { DependencyCache } from '../common/DependencyCache';
 import { memoizeByReference } from '../common/memoizeByReference';
 import type { EventOccurrence } from '../events/eventOccurrences';
 import type { EventTimes } from '../events/eventTimes';
 import type { Dataset } from '../sync/Dataset';
-import { isOpenTaskOfUser } from '../tasks/taskQueries';
-import type { Task } from '../tasks/taskSchemas';
+import { findLinkedTask, isOpenTaskOfUser, type LinkedTask } from '../tasks/taskQueries';
 import { toLocalDate } from '../time/timeZones';
 import { getTimeBlock, type AgendaDay, type AgendaItem } from './agendaItems';
-
-/** The task that a time block reserves time for. */
-export interface LinkedTask {
-  task: Task;
-  board: Board;
-}
 
 const resolvedDayCache = new DependencyCache<AgendaDay>();
 
 const listBlockTaskIds = memoizeByReference((day: AgendaDay) =>
   day.items.map((item) => getTimeBlock(item)?.taskId).filter((taskId) => typeof taskId === 'string'),
 );
-
-/** Returns null when `taskId` is null, or when its task is deleted or unreadable. */
-export function findLinkedTask(data: Dataset, taskId: string | null): LinkedTask | null {
-  const task = taskId === null ? undefined : data.tasks.get(taskId);
-  const board = task && data.boards.get(task.boardId);
-  return task && board ? { task, board } : null;
-}
 
 function hasEnded({ end, allDay }: EventTimes, timeZone: string, now: string): boolean {
   return allDay ? end < toLocalDate(now, timeZone) : end <= now;

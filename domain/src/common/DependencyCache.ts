@@ -7,7 +7,7 @@ interface CacheEntry<Value> {
 export class DependencyCache<Value> {
   private readonly entries = new WeakMap<object, CacheEntry<Value>>();
 
-  /** `dependencies` must hold everything that `computeValue` reads, except `key`, which must be immutable. */
+  /** One of `dependencies` must change whenever anything that `computeValue` reads does, also inside `key`. */
   getValue(key: object, dependencies: readonly unknown[], computeValue: () => Value): Value {
     const entry = this.entries.get(key);
     if (

@@ -1,4 +1,5 @@
 import { deriveId } from '../common/deriveId';
+import { isOpenTaskOfUser } from '../tasks/taskQueries';
 import type { Task } from '../tasks/taskSchemas';
 import { addMinutesToInstant, MINUTES_PER_DAY } from '../time/durations';
 
@@ -12,5 +13,5 @@ export function getDueSoonTime(dueAt: string): string {
 }
 
 export function hasOpenDeadline(task: Task, assigneeId: string, dueAt: string | null): boolean {
-  return task.status !== 'done' && task.assigneeId === assigneeId && task.dueAt === dueAt;
+  return isOpenTaskOfUser(task, assigneeId) && task.dueAt === dueAt;
 }

@@ -42,7 +42,7 @@ export function searchDataset(data: Dataset, request: SearchRequest): SearchGrou
   function buildGroup<Row>(
     kind: SearchResultKind,
     { rows, matchCount }: Matches<Row>,
-    buildResult: (row: Row, data: Dataset) => SearchResult | undefined,
+    buildResult: (row: Row, data: Dataset) => SearchResult | null,
   ): SearchGroup {
     return { kind, results: rows.flatMap((row) => buildResult(row, data) ?? []), matchCount };
   }

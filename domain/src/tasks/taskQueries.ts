@@ -1,3 +1,4 @@
+import type { Board } from '../boards/boardSchemas';
 import { requireWritableBoard } from '../boards/permissions';
 import { DomainError } from '../common/DomainError';
 import type { Dataset } from '../sync/Dataset';
@@ -6,6 +7,19 @@ import type { Task } from './taskSchemas';
 export interface TaskReference {
   boardId: string;
   taskId: string;
+}
+
+/** The task that another row, such as a time block or a comment, refers to. */
+export interface LinkedTask {
+  task: Task;
+  board: Board;
+}
+
+/** Returns null when `taskId` is null, or when its task is deleted or unreadable. */
+export function findLinkedTask(data: Dataset, taskId: string | null): LinkedTask | null {
+  const task = taskId === null ? undefined : data.tasks.get(taskId);
+  const board = task && data.boards.get(task.boardId);
+  return task && board ? { task, board } : null;
 }
 
 export function isTaskOverdue(task: Pick<Task, 'dueAt' | 'status'>, now: string): boolean {

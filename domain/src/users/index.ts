@@ -1,4 +1,5 @@
 export * from './accountErasure';
 export * from './profileWrites';
+export * from './requireUserRow';
 export * from './userSchemas';
 export * from './workingHours';

@@ -1,8 +1,6 @@
 import {
-  addRows,
   assertPlanLimit,
   assertUploadLimits,
-  createDataset,
   DomainError,
   getEffectivePlan,
   PLAN_LIMITS,
@@ -16,7 +14,7 @@ import { isTransientDatabaseError } from '../database/errors';
 import type { Database } from '../database/schema';
 import type { ServerContext } from '../ServerContext';
 import { removeStoredFile } from '../storage/storedFiles';
-import { selectRows, type RowConditions } from '../sync/selectRows';
+import { selectDataset, type RowConditions } from '../sync/selectRows';
 import { runSyncTransaction, type SyncTransaction } from '../sync/SyncTransaction';
 import { writeRows } from '../sync/writeRows';
 import { findTaskBoard, sumUsedBytes, type TaskBoard } from './attachmentQueries';
@@ -110,8 +108,7 @@ export async function createAttachment(
   receiveFile: (destination: FileDestination) => Promise<ReceivedFile>,
 ): Promise<Attachment> {
   const taskBoard = await requireTaskBoard(context.database, upload);
-  const data = createDataset();
-  addRows(data, await selectRows(context.database, buildRowConditions(upload, taskBoard)));
+  const data = await selectDataset(context.database, buildRowConditions(upload, taskBoard));
   const earlierResult = findEarlierResult(data, upload);
   if (earlierResult) {
     return earlierResult;

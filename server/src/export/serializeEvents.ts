@@ -1,7 +1,7 @@
 import {
   addDaysToDate,
-  DAY_MS,
   findEventOccurrence,
+  getUntilMs,
   isLocalDate,
   parseRecurrenceRule,
   toEpochMs,
@@ -53,14 +53,13 @@ function buildEventComponent(event: CalendarEvent, startProperties: JcalProperty
 }
 
 /** RFC 5545 requires UNTIL in UTC when DTSTART has a zone, but a stored rule can have a date or a wall-clock time. */
-function convertUntilToUtc(rule: string, timeZone: string): string {
-  const { until } = parseRecurrenceRule(rule);
-  if (until === null || until.endsWith('Z')) {
-    return rule;
+function convertUntilToUtc(ruleText: string, timeZone: string): string {
+  const rule = parseRecurrenceRule(ruleText);
+  if (rule.until === null || rule.until.endsWith('Z')) {
+    return ruleText;
   }
-  const wallClockMs = isLocalDate(until) ? Date.parse(until) + DAY_MS - 1 : Date.parse(`${until}Z`);
-  const utcUntil = formatWallClock(toEpochMs(wallClockMs, timeZone)).replace(/[-:]/g, '');
-  return rule.replace(/UNTIL=\w+/, `UNTIL=${utcUntil}Z`);
+  const utcUntil = formatWallClock(toEpochMs(getUntilMs(rule, timeZone), timeZone)).replace(/[-:]/g, '');
+  return ruleText.replace(/UNTIL=\w+/, `UNTIL=${utcUntil}Z`);
 }
 
 function buildRuleProperties({ rule, timeZone }: EventRecurrence, isAllDay: boolean): JcalProperty[] {

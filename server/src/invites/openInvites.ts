@@ -1,23 +1,10 @@
-import {
-  addRows,
-  createDataset,
-  DomainError,
-  requireOwnedBoard,
-  type Invite,
-  type InviteReference,
-} from '@weeklane/domain';
+import { DomainError, requireOwnedBoard, type Invite, type InviteReference } from '@weeklane/domain';
 import { sql } from 'kysely';
+import { selectMembership } from '../boards/selectMembership';
 import type { Database } from '../database/schema';
-import { selectRows } from '../sync/selectRows';
 
 async function assertOwnsBoard(database: Database, userId: string, boardId: string): Promise<void> {
-  const data = createDataset();
-  const rows = await selectRows(database, {
-    boards: sql`id = ${boardId}`,
-    members: sql`"boardId" = ${boardId} and "userId" = ${userId}`,
-  });
-  addRows(data, rows);
-  requireOwnedBoard(data, boardId, userId);
+  requireOwnedBoard(await selectMembership(database, boardId, userId), boardId, userId);
 }
 
 /** Lists the newest first. */

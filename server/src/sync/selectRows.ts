@@ -1,4 +1,4 @@
-import { COLLECTIONS, type Collection, type RowSet } from '@weeklane/domain';
+import { addRows, COLLECTIONS, createDataset, type Collection, type Dataset, type RowSet } from '@weeklane/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { buildSelectList } from '../database/buildSelectList';
 import type { Database } from '../database/schema';
@@ -38,4 +38,10 @@ export async function selectRows(
   });
   const { rows } = await sql<RowSet>`select ${sql.join(collectionQueries)}`.execute(database);
   return rows[0] ?? {};
+}
+
+export async function selectDataset(database: Database, conditions: RowConditions): Promise<Dataset> {
+  const data = createDataset();
+  addRows(data, await selectRows(database, conditions));
+  return data;
 }

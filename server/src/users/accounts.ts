@@ -4,6 +4,7 @@ import {
   DEFAULT_WORKING_HOURS,
   DomainError,
   MAX_DISPLAY_NAME_LENGTH,
+  requireUserRow,
   truncateText,
   type NotificationPrefs,
   type User,
@@ -15,22 +16,15 @@ import { selectRows } from '../sync/selectRows';
 import type { SyncTransaction } from '../sync/SyncTransaction';
 import { writeRows } from '../sync/writeRows';
 
-function requireUser(user: User | undefined, userId: string): User {
-  if (!user) {
-    throw new DomainError(404, 'user_not_found', `userId=${userId} does not exist`);
-  }
-  return user;
-}
-
 export async function getUser(database: Database, userId: string): Promise<User> {
   const { users } = await selectRows(database, { users: sql`id = ${userId}` });
-  return requireUser(users?.[0], userId);
+  return requireUserRow(users?.[0], userId);
 }
 
 export async function lockUser(transaction: SyncTransaction, userId: string): Promise<User> {
   await transaction.lockUsers([userId]);
   await transaction.loadRows({ users: sql`id = ${userId}` });
-  return requireUser(transaction.data.users.get(userId), userId);
+  return requireUserRow(transaction.data.users.get(userId), userId);
 }
 
 /** Required before a change of name or avatar, which also writes the user's `members` rows. */

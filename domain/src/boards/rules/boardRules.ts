@@ -1,8 +1,8 @@
-import { DomainError } from '../../common/DomainError';
 import { assertCanOwnAnotherBoard } from '../../plans/planLimits';
 import { mergeFields } from '../../sync/mergeFields';
 import type { MutationArgs } from '../../sync/mutationSchemas';
 import type { RuleContext, RuleResult } from '../../sync/rules';
+import { requireUserRow } from '../../users/requireUserRow';
 import type { Board } from '../boardSchemas';
 import { buildMember } from '../members';
 import { assertNotArchived, requireOwnedBoard, requireReadableBoard } from '../permissions';
@@ -12,10 +12,7 @@ export function createBoard(
   { data, actorId, writeTime, now }: RuleContext,
   { boardId, ...fields }: MutationArgs['createBoard'],
 ): RuleResult {
-  const owner = data.users.get(actorId);
-  if (!owner) {
-    throw new DomainError(404, 'user_not_found', `userId=${actorId} does not exist`);
-  }
+  const owner = requireUserRow(data.users.get(actorId), actorId);
   assertCanOwnAnotherBoard(data, actorId, now);
   const board: Board = {
     ...fields,

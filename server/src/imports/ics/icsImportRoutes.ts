@@ -2,6 +2,7 @@ import { importResultSchema, type ImportResult } from '@weeklane/domain';
 import type { Api } from '../../http/createApi';
 import type { ServerContext } from '../../ServerContext';
 import { runSyncTransaction } from '../../sync/SyncTransaction';
+import { getUser } from '../../users/accounts';
 import { readImportFile } from '../readImportFile';
 import { convertEvents } from './conversion/convertEvents';
 import { loadImportOwner } from './eventIdentity';
@@ -10,11 +11,7 @@ import { parseCalendarFile } from './parsing/parseCalendarFile';
 import { saveImportedEvents } from './saveImportedEvents';
 
 async function importCalendarFile(context: ServerContext, userId: string, content: Buffer): Promise<ImportResult> {
-  const { timeZone } = await context.database
-    .selectFrom('users')
-    .select('timeZone')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+  const { timeZone } = await getUser(context.database, userId);
   const warnings = new ImportWarnings();
   const icsEvents = await parseCalendarFile(content, timeZone, warnings);
   const owner = await loadImportOwner(context.database, userId, icsEvents);
