@@ -10,12 +10,12 @@ export const CREATION_TIME: SeedTime = [-28, '09:30'];
 async function createRelatedRows(
   seeder: Seeder,
   reference: TaskReference,
-  owner: LoginName,
+  creator: LoginName,
   task: SeedTask,
 ): Promise<void> {
   const { title, assignee, checklist = {}, comments = [], block } = task;
   for (const [text, done] of Object.entries(checklist)) {
-    await seeder.pushMutation(owner, {
+    await seeder.pushMutation(creator, {
       type: 'createChecklistItem',
       args: { ...reference, itemId: randomUUID(), text, done },
     });
@@ -37,7 +37,7 @@ async function createRelatedRows(
 export async function createSeedTask(
   seeder: Seeder,
   boardId: string,
-  owner: LoginName,
+  creator: LoginName,
   task: SeedTask,
   moveTime: SeedTime,
 ): Promise<void> {
@@ -54,11 +54,11 @@ export async function createSeedTask(
     estimateMinutes: estimateMinutes && estimateMinutes + extraMinutes,
     recurrence: frequency && { frequency, timeZone: seeder.timeZone },
   };
-  await seeder.pushMutation(owner, { type: 'createTask', args }, seeder.getInstant(CREATION_TIME));
-  await createRelatedRows(seeder, reference, owner, task);
+  await seeder.pushMutation(creator, { type: 'createTask', args }, seeder.getInstant(CREATION_TIME));
+  await createRelatedRows(seeder, reference, creator, task);
   if (status !== 'todo') {
     await seeder.pushMutation(
-      assignee ?? owner,
+      assignee ?? creator,
       { type: 'moveTask', args: { ...reference, status } },
       seeder.getInstant(moveTime),
     );

@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 
 /** A real SMTP server on loopback that keeps what it receives. */
 export class TestSmtpServer {
-  /** While true, every connection is refused with a temporary error. */
+  /** While true, every connection is rejected with a temporary error. */
   isDown = false;
   rejectedConnectionCount = 0;
   url = '';

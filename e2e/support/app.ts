@@ -11,7 +11,7 @@ export function signInSeededUser(loginName: LoginName): Promise<TestUser> {
   return TestUser.signIn(getTestApiUrl(), TEST_LOGINS[loginName].email);
 }
 
-/** Loads the preview with a phone's safe areas, signed in as `user` if one is given. */
+/** Loads the preview with a device's safe areas, signed in as `user` if one is given. */
 export async function openApp(page: Page, user?: TestUser): Promise<void> {
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });

@@ -2,7 +2,7 @@ import type { AppServices } from '@weeklane/app/src/services/AppServices';
 import type { DeviceSettings } from '@weeklane/app/src/services/device/DeviceSettings';
 import { createFakeBillingServices, type FakeBillingServices } from '../billing/createFakeBillingServices';
 import { FakeDeviceCalendars } from '../deviceCalendars/FakeDeviceCalendars';
-import { createFakeFileServices, type FakeFileServices } from '../files/createFakeFileServices';
+import { FakeFileService } from '../files/FakeFileService';
 import {
   createFakeNotificationServices,
   type FakeNotificationServices,
@@ -15,10 +15,10 @@ import { MemoryStorage } from './MemoryStorage';
 
 export type FakeServices = FakeNotificationServices &
   FakeSharingServices &
-  FakeFileServices &
   FakeBillingServices &
   AppServices & {
     storage: MemoryStorage;
+    files: FakeFileService;
     connectivity: FakeConnectivity;
     deviceCalendars: FakeDeviceCalendars;
     /** What `readDeviceSettings` returns. A test may change it. */
@@ -32,11 +32,11 @@ export function createFakeServices(apiUrl: string, timeZone: string): FakeServic
   return {
     ...createFakeNotificationServices(),
     ...createFakeSharingServices(),
-    ...createFakeFileServices(),
     ...createFakeBillingServices(),
     apiUrl,
     supportEmail: 'support@weeklane.example',
     storage,
+    files: new FakeFileService(),
     tokenStorage: createFakeTokenStorage(storage),
     createId: () => crypto.randomUUID(),
     connectivity: new FakeConnectivity(),
