@@ -1,7 +1,7 @@
 import { isValidRequiredText, MAX_BOARD_NAME_LENGTH, type Board } from '@weeklane/domain';
-import { useState, type ReactElement } from 'react';
-import { useDraft } from '../../hooks/data/useDraft';
+import type { ReactElement } from 'react';
 import { useMutate } from '../../hooks/data/useMutate';
+import { usePrefilledDraft } from '../../hooks/data/usePrefilledDraft';
 import { Button } from '../controls/Button';
 import { TextField } from '../forms/TextField';
 import { Sheet } from '../overlays/Sheet';
@@ -13,18 +13,12 @@ interface RenameBoardSheetProps {
 
 function RenameBoardForm({ board, onClose }: RenameBoardSheetProps): ReactElement {
   const mutate = useMutate();
-  const [draft, setDraft] = useDraft(`boardName:${board.id}`);
-  const [name, setName] = useState(draft || board.name);
+  const { text: name, changeText, clearDraft } = usePrefilledDraft(`boardName:${board.id}`, board.name);
   const isValid = isValidRequiredText(name, MAX_BOARD_NAME_LENGTH);
-
-  function changeName(nextName: string): void {
-    setName(nextName);
-    setDraft(nextName);
-  }
 
   function saveName(): void {
     if (isValid && mutate({ type: 'updateBoard', args: { boardId: board.id, name } })) {
-      setDraft('');
+      clearDraft();
       onClose();
     }
   }
@@ -35,7 +29,7 @@ function RenameBoardForm({ board, onClose }: RenameBoardSheetProps): ReactElemen
         label="Board name"
         isLabelHidden
         value={name}
-        onChangeText={changeName}
+        onChangeText={changeText}
         errorMessage={name.trim() ? null : 'Give the board a name.'}
         lengthLimit={MAX_BOARD_NAME_LENGTH}
         autoFocus
