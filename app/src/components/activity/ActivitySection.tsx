@@ -1,11 +1,12 @@
 import { listTaskHistory } from '@weeklane/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn, LayoutAnimationConfig } from 'react-native-reanimated';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 import { useData } from '../../hooks/data/useData';
 import { CommentRow } from '../comments/CommentRow';
 import { Button } from '../controls/Button';
 import { Section } from '../layout/Section';
+import { AnimatedRow } from '../rows/AnimatedRow';
 import type { TaskSectionProps } from '../taskDetail/TaskSectionProps';
 import { ActivityRow } from './ActivityRow';
 import { ScrollAnchor } from './ScrollAnchor';
@@ -44,19 +45,19 @@ export function ActivitySection(props: ActivitySectionProps): ReactElement | nul
           onPress={() => setRequestedHiddenCount(Math.max(hiddenCount - PAGE_ENTRY_COUNT, 0))}
         />
       )}
-      <LayoutAnimationConfig skipEntering>
+      <LayoutAnimationConfig skipEntering skipExiting>
         <View>
           {entries.slice(hiddenCount).map((entry) => {
             const rowProps = { members, isLast: entry === entries.at(-1) };
             return (
-              <Animated.View key={entry.row.id} entering={FadeIn}>
+              <AnimatedRow key={entry.row.id}>
                 {entry.row.id === targetCommentId && <ScrollAnchor onLayout={onTargetLayout} />}
                 {entry.collection === 'comments' ? (
                   <CommentRow {...rowProps} comment={entry.row} isReadOnly={isReadOnly} />
                 ) : (
                   <ActivityRow {...rowProps} activity={entry.row} />
                 )}
-              </Animated.View>
+              </AnimatedRow>
             );
           })}
         </View>

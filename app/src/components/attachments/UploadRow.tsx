@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useUploadQueue } from '../../hooks/attachments/useUploadQueue';
 import { useIsLargeFontScale } from '../../hooks/layout/useIsLargeFontScale';
 import type { Upload } from '../../sync/uploads/Upload';
@@ -24,7 +23,7 @@ export function UploadRow({ upload, isReadOnly }: { upload: Upload; isReadOnly: 
   );
 
   return (
-    <Animated.View entering={FadeIn} style={[fileRowStyles.row, fileRowStyles.withIconButton]}>
+    <View style={[fileRowStyles.row, fileRowStyles.withIconButton]}>
       <View style={fileRowStyles.summary}>
         <FileSummary file={upload} imageSource={queue.getFileUri(upload)}>
           <UploadStatus upload={upload} />
@@ -39,6 +38,6 @@ export function UploadRow({ upload, isReadOnly }: { upload: Upload; isReadOnly: 
         label={`Cancel uploading ${upload.fileName}`}
         onPress={() => void queue.cancelUpload(upload)}
       />
-    </Animated.View>
+    </View>
   );
 }

@@ -6,8 +6,8 @@ import { RolePill } from '../boards/RolePill';
 import { Button } from '../controls/Button';
 import { Section } from '../layout/Section';
 import { Avatar } from '../primitives/Avatar';
+import { AnimatedRowGroup } from '../rows/AnimatedRowGroup';
 import { ListRow } from '../rows/ListRow';
-import { RowGroup } from '../rows/RowGroup';
 import { MemberActionSheet } from './MemberActionSheet';
 
 const COLLAPSED_MEMBER_COUNT = 6;
@@ -23,7 +23,7 @@ export function MemberSection({ access }: { access: BoardAccess }): ReactElement
 
   return (
     <Section label="Members" trailingLabel={String(members.length)}>
-      <RowGroup>
+      <AnimatedRowGroup>
         {visibleMembers.map((member) => (
           <ListRow
             key={member.id}
@@ -37,7 +37,7 @@ export function MemberSection({ access }: { access: BoardAccess }): ReactElement
         {visibleMembers.length < members.length && (
           <Button label={`Show all ${members.length} members`} variant="link" onPress={() => setIsExpanded(true)} />
         )}
-      </RowGroup>
+      </AnimatedRowGroup>
       {canEditBoard && (
         <Button
           label="Invite people"

@@ -56,7 +56,7 @@ export function ChecklistRows({
   });
 
   return (
-    <LayoutAnimationConfig skipEntering>
+    <LayoutAnimationConfig skipEntering skipExiting>
       <View>
         {visibleItems.map((item, index) => (
           <DraggableRow key={item.id} itemId={item.id} index={index} drag={drag}>

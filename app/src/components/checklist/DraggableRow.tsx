@@ -1,17 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  FadeIn,
-  LinearTransition,
-  useAnimatedStyle,
-  useDerivedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 import { useThemedStyles } from '../../context/ThemeContext';
 import { getRowShift } from '../../hooks/checklist/reorderGeometry';
 import { ROW_ANIMATION, type ChecklistDrag } from '../../hooks/checklist/useChecklistDrag';
 import type { Theme } from '../../styles/theme';
 import { radius } from '../../styles/tokens';
+import { AnimatedRow } from '../rows/AnimatedRow';
 
 interface DraggableRowProps {
   itemId: string;
@@ -19,9 +14,6 @@ interface DraggableRowProps {
   drag: ChecklistDrag;
   children: ReactNode;
 }
-
-const ROW_ENTERING = FadeIn.duration(ROW_ANIMATION.duration);
-const ROW_TRANSITION = LinearTransition.duration(ROW_ANIMATION.duration);
 
 /** Follows the pointer while it is dragged, and moves aside while another row passes it. */
 export function DraggableRow({ itemId, index, drag, children }: DraggableRowProps): ReactElement {
@@ -42,12 +34,12 @@ export function DraggableRow({ itemId, index, drag, children }: DraggableRowProp
 
   // Two views, because a layout animation and an animated transform on one view overwrite each other.
   return (
-    <Animated.View entering={ROW_ENTERING} layout={ROW_TRANSITION} style={stackingStyle}>
+    <AnimatedRow style={stackingStyle}>
       <Animated.View style={offsetStyle} onLayout={(event) => setRowHeight(itemId, event.nativeEvent.layout.height)}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.liftedSurface, liftedSurfaceStyle]} />
         {children}
       </Animated.View>
-    </Animated.View>
+    </AnimatedRow>
   );
 }
 

@@ -4,7 +4,7 @@ import type { OpenInvites } from '../../hooks/invites/useOpenInvites';
 import { Banner } from '../feedback/Banner';
 import { Skeleton } from '../feedback/Skeleton';
 import { Section } from '../layout/Section';
-import { RowGroup } from '../rows/RowGroup';
+import { AnimatedRowGroup } from '../rows/AnimatedRowGroup';
 import { RowLayout } from '../rows/RowLayout';
 import { OpenInviteRow } from './OpenInviteRow';
 import { RevokeInviteDialog } from './RevokeInviteDialog';
@@ -26,7 +26,7 @@ export function OpenInviteSection({ invites, boardName }: { invites: OpenInvites
       )}
       {!links && loadErrorMessage === null && <Skeleton cardCount={1} />}
       {links && (
-        <RowGroup>
+        <AnimatedRowGroup>
           {links.length === 0 && (
             <RowLayout
               icon="email-open-outline"
@@ -42,7 +42,7 @@ export function OpenInviteSection({ invites, boardName }: { invites: OpenInvites
               onRevoke={() => setLinkToRevoke(link)}
             />
           ))}
-        </RowGroup>
+        </AnimatedRowGroup>
       )}
       {linkToRevoke && (
         <RevokeInviteDialog
