@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createTeam } from '@weeklane/dev/testing/createTeam';
 import type { TestUser } from '@weeklane/dev/testing/TestUser';
 import { openTab, pressButton, pressControl, typeText } from '../support/actions';
@@ -25,6 +25,22 @@ async function selectBoard(boardName: string): Promise<void> {
   await pressButton(/^Board, /);
   await pressControl('radio', boardName);
 }
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+test('a completed task shows its check mark before it leaves the list', async () => {
+  const { owner, boardId } = await createTeam(API_URL);
+  await owner.createTask(boardId, { title: 'Price list', assigneeId: owner.id });
+  await openMyTasks(owner);
+  const checkbox = await screen.findByRole('checkbox', { name: 'Complete Price list' });
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+
+  await fireEvent.press(checkbox);
+
+  expect(screen.getByRole('checkbox', { name: 'Complete Price list' })).toBeChecked();
+});
 
 test('Undo returns a completed task to the list', async () => {
   const { owner, boardId } = await createTeam(API_URL);

@@ -1,4 +1,4 @@
-import { buildAgendaTask, type Task } from '@weeklane/domain';
+import { buildAgendaTask } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccountTime } from '../../context/TimeContext';
@@ -21,18 +21,19 @@ interface AssignedTaskListProps {
 }
 
 /** Builds its own AgendaTask, so that only visible rows pay for the time zone conversion. */
-function TaskRow({ task }: { task: Task }): ReactElement | null {
+function TaskRow({ taskId }: { taskId: string }): ReactElement | null {
   const { timeZone } = useAccountTime();
   const agendaTask = useData((data) => {
-    const board = data.boards.get(task.boardId);
-    return board ? buildAgendaTask(data, task, board, timeZone) : null;
+    const task = data.tasks.get(taskId);
+    const board = task && data.boards.get(task.boardId);
+    return task && board ? buildAgendaTask(data, task, board, timeZone) : null;
   });
   return agendaTask && <AgendaTaskRow agendaTask={agendaTask} isDateShown />;
 }
 
 function renderRow({ item: row }: { item: AssignedTaskRow }): ReactElement {
   return row.kind === 'task' ? (
-    <TaskRow task={row.task} />
+    <TaskRow taskId={row.task.id} />
   ) : (
     <DuePeriodHeader period={row.period} taskCount={row.taskCount} />
   );

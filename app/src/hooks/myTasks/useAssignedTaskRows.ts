@@ -8,6 +8,7 @@ import {
 import { useMemo } from 'react';
 import { useAccountTime, useNow } from '../../context/TimeContext';
 import { useData } from '../data/useData';
+import { useCompletionDelay } from './useCompletionDelay';
 
 export type AssignedTaskRow =
   { kind: 'header'; key: string; period: DuePeriod; taskCount: number } | { kind: 'task'; key: string; task: Task };
@@ -22,7 +23,7 @@ function listGroupRows({ period, tasks }: DuePeriodGroup): AssignedTaskRow[] {
 export function useAssignedTaskRows(assigneeId: string): { rows: AssignedTaskRow[]; taskCount: number } {
   const now = useNow();
   const { timeZone } = useAccountTime();
-  const tasks = useData((data) => listAssignedTasks(data, assigneeId));
+  const tasks = useCompletionDelay(useData((data) => listAssignedTasks(data, assigneeId)));
   const rows = useMemo(
     () => groupTasksByDuePeriod(tasks, now, timeZone).flatMap(listGroupRows),
     [tasks, now, timeZone],
