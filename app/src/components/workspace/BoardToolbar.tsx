@@ -6,7 +6,7 @@ import type { BoardViewState } from '../../hooks/workspace/useBoardView';
 import type { ColumnPager } from '../../hooks/workspace/useColumnPager';
 import { spacing } from '../../styles/tokens';
 import { SegmentedControl } from '../controls/SegmentedControl';
-import { Banner } from '../feedback/Banner';
+import { ArchivedBanner } from './ArchivedBanner';
 import { FilterBar } from './filters/FilterBar';
 
 interface BoardToolbarProps {
@@ -24,7 +24,7 @@ export function BoardToolbar({ board, view, pager }: BoardToolbarProps): ReactEl
   return (
     <View>
       <View style={styles.top}>
-        {board.archived && <Banner tone="warning" icon="archive-outline" title="Archived, read-only" />}
+        {board.archived && <ArchivedBanner board={board} />}
         <SegmentedControl label="Column" options={statusOptions} value={pager.status} onChange={pager.showStatus} />
       </View>
       <FilterBar boardId={board.id} filter={view.filter} onChange={view.setFilter} />

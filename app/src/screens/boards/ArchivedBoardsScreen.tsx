@@ -11,8 +11,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 
 const explanation = (
   <Text variant="detail" color="onSurfaceVariant">
-    Archived boards are read-only and don’t count towards the board limit. Their owner can unarchive them in Board
-    settings.
+    Archived boards are read-only and don’t count towards the board limit. Open one that you own to unarchive it.
   </Text>
 );
 
