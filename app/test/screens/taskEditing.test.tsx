@@ -3,6 +3,7 @@ import { createTeam, type TestTeam } from '@weeklane/dev/testing/createTeam';
 import { AppState } from 'react-native';
 import { openTab, pickDateOrTime, pressButton, pressControl, typeText } from '../support/actions';
 import { openBoard } from '../support/boardActions';
+import { startFakeClock, stopFakeClock } from '../support/fakeClock';
 import { API_URL, createDevice, renderApp } from '../support/renderApp';
 import { expectMemberToSee, openCard, openTeamTask, typeAndBlur } from '../support/taskActions';
 
@@ -94,6 +95,43 @@ test('pressing a link in the description opens it', async () => {
   await pressControl('link', 'example.com/brief');
 
   expect(sharingRecord.openedUrls).toEqual(['https://example.com/brief']);
+});
+
+test('a picked priority reaches another member', async () => {
+  await openTeamTask(team);
+
+  await pressButton('Priority, Medium');
+  await pressControl('radio', 'Urgent');
+
+  await expectMemberToSee(team, { priority: 'urgent' });
+});
+
+describe('the due date of a task that is due at 09:30', () => {
+  beforeEach(async () => {
+    await team.owner.applyMutations({ type: 'updateTask', args: { ...team.task, dueAt: '2027-02-01T08:30:00.000Z' } });
+    // A Monday in the account's time zone, and already Tuesday in the device's.
+    startFakeClock('2027-01-04T20:00:00+01:00');
+    await openTeamTask(team);
+    await pressButton(/^Due, /);
+  });
+
+  afterEach(stopFakeClock);
+
+  test.each([
+    ['Today', '2027-01-04T08:30:00.000Z'],
+    ['Tomorrow', '2027-01-05T08:30:00.000Z'],
+    ['Next Monday', '2027-01-11T08:30:00.000Z'],
+  ])('is set by the preset %s to %s', async (presetLabel, expectedDueAt) => {
+    await pressControl('radio', presetLabel);
+
+    await expectMemberToSee(team, { dueAt: expectedDueAt });
+  });
+
+  test('is removed by Clear', async () => {
+    await pressButton('Clear due date');
+
+    await expectMemberToSee(team, { dueAt: null });
+  });
 });
 
 test('a picked due date defaults to 17:00 in the time zone of the account', async () => {
