@@ -34,10 +34,20 @@ export function BoardActionSection({ access }: { access: BoardAccess }): ReactEl
           <ListRow icon="crown-outline" label="Transfer ownership" onPress={() => setOverlay('transfer')} />
         )}
         {isOwner && !board.archived && (
-          <ListRow icon="archive-arrow-down-outline" label="Archive board" onPress={actions.archiveBoard} />
+          <ListRow
+            icon="archive-arrow-down-outline"
+            label="Archive board"
+            hasChevron={false}
+            onPress={actions.archiveBoard}
+          />
         )}
         {isOwner && board.archived && (
-          <ListRow icon="archive-arrow-up-outline" label="Unarchive board" onPress={actions.unarchiveBoard} />
+          <ListRow
+            icon="archive-arrow-up-outline"
+            label="Unarchive board"
+            hasChevron={false}
+            onPress={actions.unarchiveBoard}
+          />
         )}
       </RowGroup>
       <RowGroup>

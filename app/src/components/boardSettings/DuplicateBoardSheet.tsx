@@ -31,8 +31,8 @@ function CopySummary({ taskCount }: { taskCount: number }): ReactElement {
   return (
     <FactRow
       icon="content-copy"
-      title={`${formatCount(taskCount, 'task')} in To Do, assigned to you`}
-      description="Checklists start unticked. Dates, files, comments and members aren’t copied."
+      title={`Copies ${formatCount(taskCount, 'task')}`}
+      description="Each starts in To Do, assigned to you, with its checklist unticked. Dates, files, comments and members aren’t copied."
     />
   );
 }

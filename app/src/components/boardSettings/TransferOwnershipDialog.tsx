@@ -1,5 +1,6 @@
 import type { Member } from '@weeklane/domain';
 import type { ReactElement } from 'react';
+import { useShowToast } from '../../context/ToastContext';
 import { useMutate } from '../../hooks/data/useMutate';
 import { Dialog } from '../overlays/Dialog';
 
@@ -11,11 +12,14 @@ interface TransferOwnershipDialogProps {
 
 export function TransferOwnershipDialog({ nextOwner, onCancel, onFinish }: TransferOwnershipDialogProps): ReactElement {
   const mutate = useMutate();
+  const showToast = useShowToast();
   const { boardId, userId, displayName } = nextOwner;
 
   function transferOwnership(): void {
     onFinish();
-    mutate({ type: 'transferOwnership', args: { boardId, userId } });
+    if (mutate({ type: 'transferOwnership', args: { boardId, userId } })) {
+      showToast({ message: `${displayName} is now the owner` });
+    }
   }
 
   return (

@@ -5,6 +5,7 @@ import { useSession } from '../../context/SessionContext';
 import { useThemedStyles } from '../../context/ThemeContext';
 import { useAccountTime } from '../../context/TimeContext';
 import { useIsLargeFontScale } from '../../hooks/layout/useIsLargeFontScale';
+import { useLineLimit } from '../../hooks/layout/useLineLimit';
 import { formatCount } from '../../services/formatting/formatCount';
 import type { Theme } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
@@ -38,6 +39,7 @@ export function BoardCard({ summary, onPress }: { summary: BoardSummary; onPress
   const { board, members, taskCounts, overdueTaskCount } = summary;
   const openTaskText = formatCount(summary.openTaskCount, 'open task');
   const isLargeFontScale = useIsLargeFontScale();
+  const nameLineLimit = useLineLimit(2);
   const rolePill = <RolePill isOwner={board.ownerId === userId} />;
 
   return (
@@ -50,7 +52,7 @@ export function BoardCard({ summary, onPress }: { summary: BoardSummary; onPress
       <View style={styles.heading}>
         <BoardBadge board={board} size={46} />
         <View style={styles.titles}>
-          <Text variant="cardTitle" numberOfLines={2}>
+          <Text variant="cardTitle" numberOfLines={nameLineLimit}>
             {board.name}
           </Text>
           <Text variant="detail" color="onSurfaceVariant">

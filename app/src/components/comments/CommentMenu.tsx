@@ -35,7 +35,7 @@ export function CommentMenu({ comment, canChange, onClose }: CommentMenuProps): 
     return (
       <Dialog
         title="Delete this comment?"
-        message="It’s removed for everyone on the board, and you won’t be able to get it back."
+        message="It will be removed for everyone on the board. This can’t be undone."
         actions={[{ label: 'Delete', variant: 'destructive', onPress: handleDelete }]}
         onClose={onClose}
       />

@@ -22,7 +22,12 @@ export function DeletedTaskList({ board }: { board: Board }): ReactElement {
     return (
       <ScrollContent>
         {errorMessage ? (
-          <EmptyState icon="cloud-off-outline" title="This list needs a connection" message={errorMessage}>
+          <EmptyState
+            icon="cloud-off-outline"
+            tone="warning"
+            title="This list needs a connection"
+            message={errorMessage}
+          >
             <Button label="Try again" isCompact onPress={loadTasks} />
           </EmptyState>
         ) : (

@@ -47,7 +47,7 @@ export function MyTasksCard(): ReactElement {
             {summary}
           </Text>
         </View>
-        {overdueText !== null && <Pill label={overdueText} tone="danger" />}
+        {overdueText !== null && <Pill label={overdueText} tone="danger" icon="alert-circle" />}
       </View>
       <Icon name="chevron-right" />
     </Touchable>

@@ -28,7 +28,7 @@ function NewTaskForm({ board, onClose }: NewTaskSheetProps): ReactElement {
     }
     onClose();
     showToast({
-      message: `Added to ${board.name}`,
+      message: `Added to “${board.name}”`,
       action: { label: 'Open', onPress: () => navigation.navigate('TaskDetail', { boardId: board.id, taskId }) },
     });
   }

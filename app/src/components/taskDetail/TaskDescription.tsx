@@ -44,7 +44,12 @@ export function TaskDescription({ task, isReadOnly }: TaskSectionProps): ReactEl
   return (
     <>
       {/* Not accessible itself, because a screen reader could then not reach the links inside it. */}
-      <Pressable accessible={false} onPress={isReadOnly ? undefined : startEditing} style={styles.description}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={isReadOnly ? undefined : startEditing}
+        style={styles.description}
+      >
         <LinkedText
           text={description}
           color="onSurfaceVariant"

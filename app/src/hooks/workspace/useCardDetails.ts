@@ -1,4 +1,4 @@
-import { summarizeCard, toLocalDateTime, type Member, type Task } from '@weeklane/domain';
+import { summarizeCard, toLocalDate, type Member, type Task } from '@weeklane/domain';
 import { useAccountTime } from '../../context/TimeContext';
 import { useData } from '../data/useData';
 
@@ -18,7 +18,7 @@ export function useCardDetails(task: Task): CardDetails {
 
   return {
     assignee,
-    dueText: task.dueAt && formatter.formatRelativeDate(toLocalDateTime(task.dueAt, timeZone).date),
+    dueText: task.dueAt && formatter.formatRelativeDate(toLocalDate(task.dueAt, timeZone)),
     checklistText: itemCount > 0 ? `${doneCount}/${itemCount}` : null,
     isChecklistComplete: doneCount === itemCount,
     commentCount,

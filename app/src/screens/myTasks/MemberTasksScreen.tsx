@@ -52,11 +52,7 @@ export function MemberTasksScreen({ navigation, route }: StackScreenProps<'Membe
         rows={rows}
         header={<SharedBoardsSection userId={userId} />}
         emptyState={
-          <EmptyState
-            icon="check-all"
-            title="No open tasks"
-            message="Open one of your boards in common to assign them a task."
-          />
+          <EmptyState icon="check-all" title="No open tasks" message="Open a board above to assign them one." />
         }
       />
     </Screen>

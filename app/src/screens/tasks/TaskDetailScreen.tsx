@@ -42,7 +42,7 @@ export function TaskDetailScreen({ navigation, route }: StackScreenProps<'TaskDe
               message="Its tasks can be read, but not changed."
             />
           )}
-          <View>
+          <View style={styles.summary}>
             <TaskTitle {...sectionProps} />
             <TaskDescription {...sectionProps} />
             <TaskFields {...sectionProps} />
@@ -65,4 +65,6 @@ export function TaskDetailScreen({ navigation, route }: StackScreenProps<'TaskDe
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
+  /** Cancels the padding of the title's input. */
+  summary: { marginTop: -spacing.sm },
 });

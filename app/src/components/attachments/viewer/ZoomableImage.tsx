@@ -7,9 +7,9 @@ import Animated from 'react-native-reanimated';
 import { useTheme } from '../../../context/ThemeContext';
 import { useAttachmentImageSource } from '../../../hooks/attachments/useAttachmentImageSource';
 import { useImageGestures } from '../../../hooks/attachments/useImageGestures';
-import { spacing } from '../../../styles/tokens';
 import { Button } from '../../controls/Button';
 import { EmptyState } from '../../feedback/EmptyState';
+import { ScrollContent } from '../../layout/ScrollContent';
 
 const FADE_DURATION_MS = 150;
 const ZOOM_ACTIONS = [{ name: 'toggleZoom', label: 'Zoom in or out' }];
@@ -27,15 +27,16 @@ export function ZoomableImage({ attachment, onSwipe }: ZoomableImageProps): Reac
 
   if (loadStatus === 'failed') {
     return (
-      <View style={styles.failure}>
+      <ScrollContent>
         <EmptyState
           icon="image-off-outline"
+          tone="warning"
           title="This photo didn’t load"
           message="Check your connection and try again."
         >
           <Button label="Try again" isCompact onPress={() => setLoadStatus('loading')} />
         </EmptyState>
-      </View>
+      </ScrollContent>
     );
   }
 
@@ -78,5 +79,4 @@ const styles = StyleSheet.create({
     height: '200%',
     transform: [{ scale: 0.5 }],
   },
-  failure: { flex: 1, justifyContent: 'center', padding: spacing.gutter },
 });

@@ -1,6 +1,7 @@
 import type { Task } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLineLimit } from '../../../hooks/layout/useLineLimit';
 import type { CardDetails } from '../../../hooks/workspace/useCardDetails';
 import type { IconName } from '../../../styles/icons';
 import type { ColorName } from '../../../styles/theme';
@@ -32,11 +33,12 @@ function CardBadge({ icon, text, color }: { icon: IconName; text: string; color:
 
 export function CardContent({ task, details, isOverdue }: CardContentProps): ReactElement {
   const { assignee, dueText, checklistText, isChecklistComplete, commentCount } = details;
+  const titleLineLimit = useLineLimit(3);
   return (
     <>
       <View style={styles.titleRow}>
         {task.status === 'done' && <FirstLineIcon textVariant="cardTitle" name="check-circle" color="accent" />}
-        <Text variant="cardTitle" numberOfLines={3} style={styles.title}>
+        <Text variant="cardTitle" numberOfLines={titleLineLimit} style={styles.title}>
           {task.title}
         </Text>
       </View>

@@ -56,7 +56,7 @@ function createStyles({ colors }: Theme) {
       paddingLeft: 14,
       paddingRight: spacing.xs,
     },
-    title: { flexShrink: 1 },
+    title: { flexShrink: 1, marginVertical: spacing.sm },
     count: { flexGrow: 1 },
   });
 }
