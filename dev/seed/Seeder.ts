@@ -3,8 +3,8 @@ import {
   addDaysToDate,
   DEFAULT_WORKING_HOURS,
   getIsoWeekday,
-  MINUTE_MS,
   MINUTES_PER_HOUR,
+  parseMinuteOfDay,
   toInstant,
   toLocalDate,
   toLocalDateTime,
@@ -62,7 +62,7 @@ export class Seeder {
   getInstant(seedTime: SeedTime): string {
     const [, time] = seedTime;
     return toInstant(
-      { date: this.getDate(seedTime), minuteOfDay: Date.parse(`1970-01-01T${time}Z`) / MINUTE_MS },
+      { date: this.getDate(seedTime), minuteOfDay: parseMinuteOfDay(time) },
       this.timeZone,
     );
   }

@@ -1,5 +1,5 @@
 import type { DateTimePickerProps } from '@weeklane/app/src/services/device/DateTimePickerProps';
-import { MINUTE_MS, type LocalDateTime } from '@weeklane/domain';
+import { MINUTE_MS, parseMinuteOfDay, type LocalDateTime } from '@weeklane/domain';
 
 /** Returns YYYY-MM-DD or HH:MM. */
 export function formatPickerText({ mode, value }: DateTimePickerProps): string {
@@ -12,5 +12,5 @@ export function parsePickerText({ mode, value }: DateTimePickerProps, text: stri
   }
   return mode === 'date'
     ? { ...value, date: text }
-    : { ...value, minuteOfDay: Date.parse(`1970-01-01T${text}Z`) / MINUTE_MS };
+    : { ...value, minuteOfDay: parseMinuteOfDay(text) };
 }

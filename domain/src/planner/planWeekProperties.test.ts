@@ -4,7 +4,8 @@ import { expect, test } from 'vitest';
 import { buildEvent } from '../../test/builders';
 import { twoHourScenarios, weekScenarios, type PlannerScenario } from '../../test/plannerScenarios';
 import type { CalendarEvent } from '../events/eventSchemas';
-import { addMinutesToInstant, countMinutesBetween, MINUTE_MS } from '../time/durations';
+import { addMinutesToInstant, countMinutesBetween } from '../time/durations';
+import { parseMinuteOfDay } from '../time/localDates';
 import type { InstantRange } from '../time/timeZones';
 import { planWeek, type WeekPlan } from './planWeek';
 
@@ -38,8 +39,7 @@ function listSteps({ start, end }: InstantRange): InstantRange[] {
 }
 
 function isWorkingStep({ start }: InstantRange, { workingHours, timeZone }: PlannerScenario): boolean {
-  const wallClockTime = new Date(start).toLocaleTimeString('en-GB', { timeZone });
-  const minuteOfDay = Date.parse(`1970-01-01T${wallClockTime}Z`) / MINUTE_MS;
+  const minuteOfDay = parseMinuteOfDay(new Date(start).toLocaleTimeString('en-GB', { timeZone }));
   return (
     workingHours.weekdays.includes(Number(formatInTimeZone(start, timeZone, 'i'))) &&
     minuteOfDay >= workingHours.startMinute &&

@@ -33,6 +33,11 @@ export function getMinuteOfDay(wallClockMs: number): number {
   return Math.floor((wallClockMs - toEpochDay(wallClockMs) * DAY_MS) / MINUTE_MS);
 }
 
+/** `timeText` is HH:MM or HH:MM:SS. */
+export function parseMinuteOfDay(timeText: string): number {
+  return getMinuteOfDay(Date.parse(`1970-01-01T${timeText}Z`));
+}
+
 export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {
   return toUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }
