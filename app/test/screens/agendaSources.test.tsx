@@ -5,6 +5,7 @@ import type { FakeServices } from '@weeklane/dev/app/fakes/createFakeServices';
 import { TestUser } from '@weeklane/dev/testing/TestUser';
 import { AppState } from 'react-native';
 import { openTab, pickDateOrTime, pressButton, pressControl } from '../support/actions';
+import { createDeviceWithWorkCalendar } from '../support/createDeviceWithWorkCalendar';
 import { startFakeClock, stopFakeClock } from '../support/fakeClock';
 import { API_URL, createDevice, renderApp } from '../support/renderApp';
 
@@ -42,10 +43,8 @@ async function openPicker(device: FakeServices) {
 }
 
 async function renderHomeWithWorkCalendar() {
-  const user = await TestUser.signUp(API_URL);
-  const device = createDeviceWithCalendars(user);
-  device.deviceCalendars.permission = 'granted';
-  device.storage.values.set(`user:${user.id}:preference:selectedDeviceCalendarIds`, '["work"]');
+  const device = createDeviceWithWorkCalendar(await TestUser.signUp(API_URL));
+  device.deviceCalendars.events = listSampleEvents('2027-01-12', 'Europe/Berlin');
   await renderApp(device);
   await screen.findByRole('button', { name: DEVICE_EVENT_LABEL });
   return device;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { refreshDeviceCalendars } from '../../hooks/deviceCalendars/useDeviceCalendarQuery';
 import { useSelectedCalendarIds } from '../../hooks/deviceCalendars/useSelectedCalendarIds';
 import type { DeviceCalendar } from '../../services/deviceCalendars/DeviceCalendarService';
 import { findNearestColor } from '../../services/deviceCalendars/findNearestColor';
@@ -9,11 +10,6 @@ import { Section } from '../layout/Section';
 import { IconTile } from '../rows/IconTile';
 import { RowGroup } from '../rows/RowGroup';
 import { SwitchRow } from '../rows/SwitchRow';
-
-interface DeviceCalendarListProps {
-  calendars: DeviceCalendar[];
-  onRefresh: () => void;
-}
 
 function CalendarSwitch({ calendar }: { calendar: DeviceCalendar }): ReactElement {
   const [selectedIds, setSelectedIds] = useSelectedCalendarIds();
@@ -28,7 +24,7 @@ function CalendarSwitch({ calendar }: { calendar: DeviceCalendar }): ReactElemen
   );
 }
 
-export function DeviceCalendarList({ calendars, onRefresh }: DeviceCalendarListProps): ReactElement {
+export function DeviceCalendarList({ calendars }: { calendars: DeviceCalendar[] }): ReactElement {
   if (calendars.length === 0) {
     return (
       <EmptyState
@@ -36,7 +32,7 @@ export function DeviceCalendarList({ calendars, onRefresh }: DeviceCalendarListP
         title="No calendars on this phone"
         message="Add an account in your phone’s calendar app, and its calendars show up here."
       >
-        <Button label="Check again" icon="refresh" variant="secondary" onPress={onRefresh} />
+        <Button label="Check again" icon="refresh" variant="secondary" onPress={refreshDeviceCalendars} />
       </EmptyState>
     );
   }

@@ -2,6 +2,7 @@ import { listAgendaDays, type AgendaDay, type DateRange } from '@weeklane/domain
 import { useAccountTime, useNow } from '../../context/TimeContext';
 import { useData } from '../data/useData';
 import { usePullToRefresh } from '../data/usePullToRefresh';
+import { refreshDeviceCalendars } from '../deviceCalendars/useDeviceCalendarQuery';
 import { useDeviceEvents } from '../deviceCalendars/useDeviceEvents';
 import { usePreloadAdjacentAgendas } from './usePreloadAdjacentAgendas';
 
@@ -16,13 +17,13 @@ export interface Agenda {
 export function useAgendaDays(dateRange: DateRange): Agenda {
   const { timeZone } = useAccountTime();
   const now = useNow();
-  const { events: deviceEvents, isLoaded, isUnavailable, refreshEvents } = useDeviceEvents(dateRange);
+  const { events: deviceEvents, isLoaded, isUnavailable } = useDeviceEvents(dateRange);
   const days = useData((data) => listAgendaDays(data, { dateRange, timeZone, now, deviceEvents }));
   const { refreshing, onRefresh: syncAccount } = usePullToRefresh();
   usePreloadAdjacentAgendas(dateRange);
 
   function refreshAgenda(): void {
-    refreshEvents();
+    refreshDeviceCalendars();
     syncAccount();
   }
 

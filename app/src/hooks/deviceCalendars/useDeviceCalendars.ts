@@ -3,7 +3,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useShowToast } from '../../context/ToastContext';
 import type { CalendarPermission, DeviceCalendar } from '../../services/deviceCalendars/DeviceCalendarService';
 import { readDeviceCalendars } from '../../services/deviceCalendars/readDeviceCalendars';
-import { useForegroundQuery } from './useForegroundQuery';
+import { refreshDeviceCalendars, useDeviceCalendarQuery } from './useDeviceCalendarQuery';
 
 export type DeviceCalendarStatus = CalendarPermission | 'loading' | 'error';
 
@@ -11,7 +11,6 @@ interface DeviceCalendarState {
   status: DeviceCalendarStatus;
   calendars: DeviceCalendar[];
   requestPermission: () => void;
-  refreshCalendars: () => void;
 }
 
 /** While `isEnabled` is false nothing is read, and `status` stays `loading`. */
@@ -19,18 +18,17 @@ export function useDeviceCalendars({ isEnabled = true } = {}): DeviceCalendarSta
   const { deviceCalendars } = useServices();
   const showToast = useShowToast();
   const readCalendars = useCallback(() => readDeviceCalendars(deviceCalendars), [deviceCalendars]);
-  const { status, result, rerunQuery } = useForegroundQuery(readCalendars, isEnabled);
+  const { status, result } = useDeviceCalendarQuery(readCalendars, isEnabled);
 
   function requestPermission(): void {
     deviceCalendars
       .requestPermission()
-      .then(rerunQuery, () => showToast({ message: 'This phone couldn’t ask for calendar access. Try again.' }));
+      .then(refreshDeviceCalendars, () => showToast({ message: 'This phone couldn’t ask for calendar access. Try again.' }));
   }
 
   return {
     status: status === 'error' ? status : (result?.permission ?? 'loading'),
     calendars: result?.calendars ?? [],
     requestPermission,
-    refreshCalendars: rerunQuery,
   };
 }

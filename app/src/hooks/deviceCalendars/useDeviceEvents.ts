@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useAccountTime } from '../../context/TimeContext';
 import { readDeviceEvents } from '../../services/deviceCalendars/readDeviceCalendars';
-import { useForegroundQuery } from './useForegroundQuery';
+import { useDeviceCalendarQuery } from './useDeviceCalendarQuery';
 import { useSelectedCalendarIds } from './useSelectedCalendarIds';
 
 interface DeviceEventState {
@@ -13,7 +13,6 @@ interface DeviceEventState {
   isLoaded: boolean;
   /** True when calendars are selected, but the permission is missing or the read failed. */
   isUnavailable: boolean;
-  refreshEvents: () => void;
 }
 
 const NO_EVENTS: DeviceEvent[] = [];
@@ -27,12 +26,11 @@ export function useDeviceEvents({ firstDate, lastDate }: DateRange): DeviceEvent
     () => readDeviceEvents(deviceCalendars, { calendarIds, dateRange: { firstDate, lastDate }, timeZone }),
     [deviceCalendars, calendarIds, firstDate, lastDate, timeZone],
   );
-  const { status, result, rerunQuery } = useForegroundQuery(readEvents, calendarIds.length > 0);
+  const { status, result } = useDeviceCalendarQuery(readEvents, calendarIds.length > 0);
 
   return {
     events: result?.events ?? NO_EVENTS,
     isLoaded: status !== 'loading',
     isUnavailable: status === 'error' || (result !== null && result.permission !== 'granted'),
-    refreshEvents: rerunQuery,
   };
 }

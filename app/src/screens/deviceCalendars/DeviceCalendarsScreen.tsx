@@ -8,17 +8,18 @@ import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { refreshDeviceCalendars } from '../../hooks/deviceCalendars/useDeviceCalendarQuery';
 import { useDeviceCalendars } from '../../hooks/deviceCalendars/useDeviceCalendars';
 
 export function DeviceCalendarsScreen(): ReactElement {
-  const { status, calendars, requestPermission, refreshCalendars } = useDeviceCalendars();
+  const { status, calendars, requestPermission } = useDeviceCalendars();
   return (
     <Screen header={<StackHeader title="Phone calendars" />}>
       <ScrollContent>
         {status === 'loading' && <Skeleton />}
         {status === 'undetermined' && <CalendarAccessIntro onContinue={requestPermission} />}
         {status === 'denied' && <CalendarAccessDenied />}
-        {status === 'granted' && <DeviceCalendarList calendars={calendars} onRefresh={refreshCalendars} />}
+        {status === 'granted' && <DeviceCalendarList calendars={calendars} />}
         {status === 'error' && (
           <EmptyState
             icon="calendar-alert-outline"
@@ -26,7 +27,7 @@ export function DeviceCalendarsScreen(): ReactElement {
             title="Couldn’t read your calendars"
             message="Something went wrong on this phone. Your Weeklane events aren’t affected."
           >
-            <Button label="Try again" icon="refresh" onPress={refreshCalendars} />
+            <Button label="Try again" icon="refresh" onPress={refreshDeviceCalendars} />
           </EmptyState>
         )}
       </ScrollContent>

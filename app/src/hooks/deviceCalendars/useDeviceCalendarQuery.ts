@@ -1,4 +1,5 @@
-import { useEffect, useReducer, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import { useForegroundListener } from '../device/useForegroundListener';
 
 type Query<Result> = () => Promise<Result>;
@@ -13,18 +14,24 @@ interface QueryState<Result> {
   status: 'disabled' | 'loading' | 'success' | 'error';
   /** While `status` is `loading`, this is the result of the previous query. */
   result: Result | null;
-  rerunQuery: () => void;
+}
+
+const refreshCountStore = createStore(() => 0);
+
+/** Runs every mounted query again, so that no two parts of the app show different reads of the same calendars. */
+export function refreshDeviceCalendars(): void {
+  refreshCountStore.setState((refreshCount) => refreshCount + 1);
 }
 
 /** Runs `query` when its identity changes and whenever the app returns to the foreground. */
-export function useForegroundQuery<Result extends object>(
+export function useDeviceCalendarQuery<Result extends object>(
   query: Query<Result>,
   isEnabled: boolean,
 ): QueryState<Result> {
   const [settledQuery, setSettledQuery] = useState<SettledQuery<Result> | null>(null);
-  const [rerunCount, rerunQuery] = useReducer((count: number) => count + 1, 0);
+  const refreshCount = useStore(refreshCountStore);
 
-  useForegroundListener(rerunQuery);
+  useForegroundListener(refreshDeviceCalendars);
 
   useEffect(() => {
     if (!isEnabled) {
@@ -40,14 +47,14 @@ export function useForegroundQuery<Result extends object>(
     return () => {
       isCurrent = false;
     };
-  }, [query, isEnabled, rerunCount]);
+  }, [query, isEnabled, refreshCount]);
 
   if (!isEnabled) {
-    return { status: 'disabled', result: null, rerunQuery };
+    return { status: 'disabled', result: null };
   }
   const result = settledQuery?.result ?? null;
   if (settledQuery?.query !== query) {
-    return { status: 'loading', result, rerunQuery };
+    return { status: 'loading', result };
   }
-  return { status: result === null ? 'error' : 'success', result, rerunQuery };
+  return { status: result === null ? 'error' : 'success', result };
 }
