@@ -1,8 +1,8 @@
-import type { TaskBlock } from '@weeklane/domain';
+import { buildEventDeletion, type TaskBlock } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccountTime } from '../../../context/TimeContext';
-import { useDeleteBlock } from '../../../hooks/planner/useDeleteBlock';
+import { useEventActions } from '../../../hooks/events/useEventActions';
 import { Button } from '../../controls/Button';
 import { formatSlot } from '../plannerText';
 import { PagedSection } from './PagedSection';
@@ -18,7 +18,7 @@ interface BlockSectionProps {
 
 export function BlockSection({ label, actionLabel, toastMessage, taskBlocks }: BlockSectionProps): ReactElement {
   const accountTime = useAccountTime();
-  const deleteBlock = useDeleteBlock(toastMessage);
+  const { applyWithUndo } = useEventActions();
 
   function renderRow({ task, block }: TaskBlock): ReactElement {
     const slotText = formatSlot(block, accountTime);
@@ -27,7 +27,7 @@ export function BlockSection({ label, actionLabel, toastMessage, taskBlocks }: B
         variant="link"
         label={actionLabel}
         accessibilityLabel={`${actionLabel}, ${task.title}, ${slotText}`}
-        onPress={() => deleteBlock(block.id)}
+        onPress={() => applyWithUndo(buildEventDeletion(block.id), toastMessage)}
         style={styles.button}
       />
     );
