@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createTeam, type TestTeam } from '@weeklane/dev/testing/createTeam';
 import { TestUser } from '@weeklane/dev/testing/TestUser';
 import { waitUntil } from '@weeklane/dev/testing/waitUntil';
-import { countUnreadEntries, DAY_MS } from '@weeklane/domain';
+import { addDaysToDate, countUnreadEntries, DAY_MS, getDatePart } from '@weeklane/domain';
 import { runBackgroundSync } from '../../src/store/notifications/runBackgroundSync';
 import { pressButton } from '../support/actions';
 import { API_URL, createDevice, renderApp } from '../support/renderApp';
@@ -90,6 +90,26 @@ test('tapping a reminder opens the event from a cold start', async () => {
   await renderApp(device);
 
   expect(await screen.findByDisplayValue('Dentist')).toBeOnTheScreen();
+});
+
+test('tapping the reminder of a series opens that occurrence', async () => {
+  const user = await TestUser.signUp(API_URL);
+  const start = new Date(Date.now() - DAY_MS).toISOString();
+  await user.createEvent({
+    start,
+    end: start,
+    reminderMin: 15,
+    recurrence: { rule: 'FREQ=WEEKLY;COUNT=3', timeZone: 'UTC', extraStarts: [] },
+    exceptions: { [addDaysToDate(getDatePart(start), 14)]: { title: 'Hygienist' } },
+  });
+  const { localNotifications } = await renderApp(await createSyncedDevice(user));
+  const reminder = await waitUntil(() =>
+    [...localNotifications.scheduledById.values()].find(({ title }) => title === 'Hygienist'),
+  );
+
+  await act(() => localNotifications.fireTap(reminder));
+
+  expect(await screen.findByDisplayValue('Hygienist')).toBeOnTheScreen();
 });
 
 test('after a denied prompt the banner opens the system settings', async () => {

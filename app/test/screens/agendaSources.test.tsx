@@ -1,28 +1,19 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildSystemEvent } from '@weeklane/dev/app/deviceCalendars/buildSystemEvent';
 import { listSampleEvents, SAMPLE_CALENDARS } from '@weeklane/dev/app/deviceCalendars/sampleCalendars';
 import type { FakeServices } from '@weeklane/dev/app/fakes/createFakeServices';
 import { TestUser } from '@weeklane/dev/testing/TestUser';
-import { AppState } from 'react-native';
 import { openTab, pickDateOrTime, pressButton, pressControl } from '../support/actions';
 import { createDeviceWithWorkCalendar } from '../support/createDeviceWithWorkCalendar';
+import { emitForegroundEvent } from '../support/emitForegroundEvent';
 import { startFakeClock, stopFakeClock } from '../support/fakeClock';
 import { API_URL, createDevice, renderApp } from '../support/renderApp';
 
 const DEVICE_EVENT_LABEL = 'Sprint review, 11:00 – 12:00, Work';
 const BLOCK_LABEL = 'Send draft, 15:00 – 16:00, Time block · Client A';
 
-const addAppStateListener = jest.spyOn(AppState, 'addEventListener');
-
-beforeEach(() => {
-  addAppStateListener.mockClear();
-  startFakeClock('2027-01-12T09:41:00+01:00');
-});
+beforeEach(() => startFakeClock('2027-01-12T09:41:00+01:00'));
 afterEach(stopFakeClock);
-
-function emitForegroundEvent() {
-  return act(() => addAppStateListener.mock.calls.forEach(([, listener]) => listener('active')));
-}
 
 function emitRefreshEvent() {
   return fireEvent(screen.getByRole('button', { name: DEVICE_EVENT_LABEL }), 'refresh');

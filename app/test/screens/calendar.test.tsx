@@ -1,9 +1,10 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { TestUser } from '@weeklane/dev/testing/TestUser';
-import { AppState, Text } from 'react-native';
+import { Text } from 'react-native';
 import { z } from 'zod';
 import { VirtualList } from '../../src/components/lists/VirtualList';
 import { openTab, pickDateOrTime, pressButton, pressControl, typeText } from '../support/actions';
+import { emitForegroundEvent } from '../support/emitForegroundEvent';
 import { startFakeClock, stopFakeClock } from '../support/fakeClock';
 import { API_URL, createDevice, renderApp } from '../support/renderApp';
 
@@ -49,15 +50,22 @@ describe('Home', () => {
     expect(screen.getByRole('checkbox', { name: 'Complete Send draft' })).not.toBeChecked();
   });
 
-  test('today and the overdue count advance at midnight', async () => {
-    const addAppStateListener = jest.spyOn(AppState, 'addEventListener').mockClear();
-    await renderWithTask('2027-01-12T23:59:59+01:00');
+  test('a task counts as overdue once its deadline has passed', async () => {
+    await renderWithTask('2027-01-12T17:00:00+01:00');
 
-    // A foreground event makes the app read the new time. Its own timer then crosses midnight.
-    jest.setSystemTime(new Date('2027-01-12T23:59:58+01:00'));
-    await act(() => addAppStateListener.mock.calls.forEach(([, listener]) => listener('active')));
+    jest.setSystemTime(new Date('2027-01-12T17:01:00+01:00'));
+    await emitForegroundEvent();
 
     expect(await findButton('View 1 overdue task')).toBeVisible();
+  });
+
+  test('the selected day advances at midnight', async () => {
+    await renderWithTask('2027-01-12T17:00:00+01:00');
+
+    // A foreground event makes the app read the new time. Its own timer then crosses midnight.
+    jest.setSystemTime(new Date('2027-01-12T23:59:59+01:00'));
+    await emitForegroundEvent();
+
     expect(await screen.findByRole('button', { name: 'Wednesday 13 January', selected: true })).toBeVisible();
   });
 

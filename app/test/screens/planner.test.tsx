@@ -167,6 +167,16 @@ test('moving the deadline removes the risk', async () => {
   expect(screen.getByText('Everything fits')).toBeOnTheScreen();
 });
 
+test('Reassign on a risk card assigns the task to another member', async () => {
+  await createWednesdayEvent(team);
+  await openPlanner();
+
+  await pressButton('Reassign, Send draft');
+  await pressControl('radio', 'Jon O.');
+
+  await expectMemberToSee(team, { assigneeId: team.member.id });
+});
+
 test('suggestions follow a change of working hours', async () => {
   await openPlanner();
 

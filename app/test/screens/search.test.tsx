@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { addChecklistItems } from '@weeklane/dev/testing/addChecklistItems';
+import { addComment } from '@weeklane/dev/testing/addComment';
 import { createTeam } from '@weeklane/dev/testing/createTeam';
 import { TEST_TIME_ZONE } from '@weeklane/dev/testing/testTimeZone';
 import { TestUser } from '@weeklane/dev/testing/TestUser';
@@ -21,6 +22,17 @@ test('a checklist item result opens its task', async () => {
   await pressButton('Café photos, Send draft, Client A');
 
   expect(await screen.findByDisplayValue('Send draft')).toBeOnTheScreen();
+});
+
+test('a comment result expands the activity of its task up to that comment', async () => {
+  const { owner, member, task } = await createTeam(API_URL);
+  await addComment(member, task, 'Use the warmer green');
+  await Promise.all(Array.from({ length: 10 }, () => addComment(owner, task, 'A later comment')));
+  await runSearch(owner, 'warmer');
+
+  await pressButton('Use the warmer green, Jon O., Send draft, Client A');
+
+  expect(await screen.findByRole('button', { name: 'Options for the comment by Jon O.' })).toBeOnTheScreen();
 });
 
 test('a board result opens the board', async () => {
