@@ -51,6 +51,9 @@ test('first event', async ({ page }) => {
 
   await openTab(page, 'Home');
   await getButton(page, 'New event').click();
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'event-quick-sheet-error');
+
   await getField(page, 'Title').fill('Dentist');
   await captureScreen(page, 'event-quick-sheet');
 
@@ -100,6 +103,27 @@ test('long text and deletion on another device', async ({ page }) => {
   await user.applyMutations({ type: 'deleteEvent', args: { eventId } });
   await expect(getButton(page, 'Save as a new event')).toBeVisible();
   await captureScreen(page, 'event-deleted-remotely');
+});
+
+test('event that is deleted while its editor has no changes', async ({ page }) => {
+  const user = await TestUser.signUp(getTestApiUrl());
+  const eventId = await user.createEvent({ start: '2027-08-10T15:00:00+02:00', end: '2027-08-10T16:00:00+02:00' });
+  await openAppInAugust(page, user);
+  await getButton(page, /^Dentist/).click();
+
+  await user.applyMutations({ type: 'deleteEvent', args: { eventId } });
+  await expect(getButton(page, 'Save')).toBeHidden();
+  await captureScreen(page, 'event-missing');
+});
+
+test('completion of the last overdue task', async ({ page }) => {
+  const user = await TestUser.signUp(getTestApiUrl());
+  await user.createTask(await user.createBoard(), { title: LONG_TITLE, dueAt: '2027-08-09T17:00:00+02:00' });
+  await openAppInAugust(page, user);
+  await getButton(page, 'View 1 overdue task').click();
+
+  await page.getByRole('checkbox').click();
+  await captureScreen(page, 'home-overdue-empty');
 });
 
 test('first download', async ({ page }) => {

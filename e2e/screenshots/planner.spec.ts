@@ -47,6 +47,11 @@ test('nothing to plan', async ({ page }) => {
 
   await getButton(page, 'Working hours').click();
   await captureScreen(page, 'planner-working-hours');
+
+  await getButton(page, /^End, /).click();
+  await getField(page, 'Picked time').fill('08:00');
+  await getButton(page, 'Done').click();
+  await captureScreen(page, 'planner-working-hours-error');
 });
 
 test('no estimates', async ({ page }) => {
