@@ -26,9 +26,12 @@ export function createEvent(
 
 export function updateEvent(
   { data, actorId, writeTime }: RuleContext,
-  { eventId, ...changes }: MutationArgs['updateEvent'],
+  { eventId, requiredEventId, ...changes }: MutationArgs['updateEvent'],
 ): RuleResult {
   const event = requireOwnEvent(data.events.get(eventId), eventId, actorId);
+  if (requiredEventId !== undefined) {
+    requireOwnEvent(data.events.get(requiredEventId), requiredEventId, actorId);
+  }
   const { row, supersededFields } = mergeFields(event, changes, writeTime);
   assertValidEvent(row);
   return { writes: [{ operation: 'update', collection: 'events', row }], supersededFields };

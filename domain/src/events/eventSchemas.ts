@@ -92,7 +92,11 @@ export const eventArgsSchemas = {
     taskId: idSchema.nullish(),
     exceptions: z.record(occurrenceKeySchema, eventExceptionSchema).optional(),
   }),
-  updateEvent: eventReferenceSchema.extend(seriesFieldsSchema.partial().shape),
+  updateEvent: eventReferenceSchema.extend({
+    ...seriesFieldsSchema.partial().shape,
+    /** The mutation is rejected unless this event exists too. */
+    requiredEventId: idSchema.optional(),
+  }),
   updateEventOccurrence: eventReferenceSchema.extend({
     ...eventExceptionSchema.shape,
     occurrenceKey: occurrenceKeySchema,

@@ -1,7 +1,7 @@
 import { TestUser } from '@weeklane/dev/testing/TestUser';
-import { startServerForFile } from '@weeklane/dev/testing/vitestFixtures';
-import { addDaysToDate, MAX_EVENT_EXCEPTION_COUNT } from '@weeklane/domain';
-import { expect, test } from 'vitest';
+import { openDevice, startServerForFile } from '@weeklane/dev/testing/vitestFixtures';
+import { addDaysToDate, buildSeriesUpdate, getSeriesPosition, isEventSeries, MAX_EVENT_EXCEPTION_COUNT } from '@weeklane/domain';
+import { assert, describe, expect, test } from 'vitest';
 
 const DAILY = { rule: 'FREQ=DAILY', timeZone: 'Europe/Berlin', extraStarts: [] };
 
@@ -47,4 +47,33 @@ test('an exception beyond MAX_EVENT_EXCEPTION_COUNT is rejected', async () => {
   });
 
   expect(result?.error?.code).toBe('exception_limit');
+});
+
+describe('a split whose second series is rejected by the server', () => {
+  /** The second series gets the id of another user's event, which the device cannot know. */
+  async function applyRejectedSplit() {
+    const user = await TestUser.signUp(server.url);
+    const eventId = await user.createEvent({ recurrence: DAILY });
+    const device = await openDevice(user);
+    const series = device.data.events.get(eventId);
+    assert(series && isEventSeries(series));
+    const position = getSeriesPosition(series, '2027-03-01');
+    const { mutations } = buildSeriesUpdate(position, { title: 'Demo' }, 'following', await owner.createEvent());
+    await device.applyMutations(...mutations);
+    return { user, device, eventId };
+  }
+
+  test('does not end the first series', async () => {
+    const { user, eventId } = await applyRejectedSplit();
+
+    expect((await user.downloadData()).events.get(eventId)?.recurrence).toEqual(DAILY);
+  });
+
+  test('is one failed change', async () => {
+    const { device } = await applyRejectedSplit();
+
+    expect(device.getStatus().failedChanges).toMatchObject([
+      { rootEntry: { subjectName: 'Demo' }, dependentEntries: [{ mutation: { type: 'updateEvent' } }] },
+    ]);
+  });
 });

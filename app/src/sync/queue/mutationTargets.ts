@@ -8,6 +8,7 @@ interface RowReference {
 /** The arguments that name a row, each child before its parent. */
 const ID_ARGUMENTS: [string, Collection][] = [
   ['eventId', 'events'],
+  ['requiredEventId', 'events'],
   ['itemId', 'checklistItems'],
   ['attachmentId', 'attachments'],
   ['commentId', 'comments'],
@@ -16,7 +17,7 @@ const ID_ARGUMENTS: [string, Collection][] = [
   ['sourceBoardId', 'boards'],
 ];
 
-/** Lists the row that the mutation targets, then its ancestors. */
+/** Lists the row that the mutation targets, then the rows that it depends on. */
 function listRowReferences(mutation: MutationInput): RowReference[] {
   const args: Record<string, unknown> = mutation.args;
   return ID_ARGUMENTS.flatMap(([argumentName, collection]) => {
@@ -51,7 +52,7 @@ export function isRestoreMutation(mutation: MutationInput): boolean {
   return mutation.type.startsWith('restore');
 }
 
-/** True when `mutation` targets the row that `earlierMutation` creates or restores, or a descendant of it. */
+/** True when an argument of `mutation` names the row that `earlierMutation` creates or restores. */
 export function isDependentOn(mutation: MutationInput, earlierMutation: MutationInput): boolean {
   const providesRow = isCreateMutation(earlierMutation) || isRestoreMutation(earlierMutation);
   const providedId = getTargetId(earlierMutation);

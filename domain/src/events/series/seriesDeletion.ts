@@ -20,14 +20,17 @@ function truncateRule({ series, schedule, startMs }: SeriesPosition): string | n
   return setRuleUntil(ruleText, endMs - 1, { start: series.start, timeZone });
 }
 
-/** Ends the series before the occurrence. Later exceptions stay in the row without effect, ready for an undo. */
-export function buildSeriesTruncation(position: SeriesPosition): UndoableMutations {
+/**
+ * Ends the series before the occurrence. Later exceptions stay in the row without effect, ready for an undo.
+ * `requiredEventId` is the event that replaces the later occurrences. If its creation is rejected, they stay.
+ */
+export function buildSeriesTruncation(position: SeriesPosition, requiredEventId?: string): UndoableMutations {
   const { series, schedule, startMs } = position;
   const { id: eventId, recurrence } = series;
   const extraStarts = recurrence.extraStarts.filter((key) => schedule.parseOccurrenceKey(key) < startMs);
   const truncatedRecurrence = { ...recurrence, rule: truncateRule(position), extraStarts };
   return {
-    mutations: [{ type: 'updateEvent', args: { eventId, recurrence: truncatedRecurrence } }],
+    mutations: [{ type: 'updateEvent', args: { eventId, recurrence: truncatedRecurrence, requiredEventId } }],
     undoMutations: [{ type: 'updateEvent', args: { eventId, recurrence } }],
   };
 }

@@ -74,7 +74,7 @@ function getFollowingFields(
 function buildSeriesSplit(position: SeriesPosition, changes: EventChanges, eventId: string): UndoableMutations {
   const fields =
     changes.recurrence === null ? getSingleEventFields(position, changes) : getFollowingFields(position, changes);
-  const truncation = buildSeriesTruncation(position);
+  const truncation = buildSeriesTruncation(position, eventId);
   return {
     mutations: [{ type: 'createEvent', args: { eventId, ...fields } }, ...truncation.mutations],
     undoMutations: [...truncation.undoMutations, { type: 'deleteEvent', args: { eventId } }],
