@@ -126,6 +126,16 @@ test('completion of the last overdue task', async ({ page }) => {
   await captureScreen(page, 'home-overdue-empty');
 });
 
+test('week that "Only mine" empties', async ({ page }) => {
+  const user = await TestUser.signUp(getTestApiUrl());
+  await user.createTask(await user.createBoard(), { assigneeId: null, dueAt: '2027-08-11T17:00:00+02:00' });
+  await openAppInAugust(page, user);
+  await openTab(page, 'Schedule');
+
+  await page.getByRole('radio', { name: 'Only mine' }).click();
+  await captureScreen(page, 'schedule-only-mine-empty');
+});
+
 test('first download', async ({ page }) => {
   await page.route(/\/sync\b/, () => undefined);
   await openApp(page, await signInSeededUser('mira'));

@@ -203,6 +203,28 @@ describe('event editor', () => {
 });
 
 describe('Schedule', () => {
+  test('an empty week adds an event to its selected day', async () => {
+    await renderWithTask('2027-01-20T17:00:00+01:00');
+    await openTab('Schedule');
+    await pressButton('Thursday 14 January');
+
+    await pressButton('Add event');
+    await typeText('Title', 'Concert');
+    await pressButton('Save');
+
+    expect(await findButton('Thursday 14 January, 1 event')).toBeSelected();
+  });
+
+  test('a week that "Only mine" empties offers to show all deadlines', async () => {
+    await renderWithTask('2027-01-12T17:00:00+01:00');
+    await openTab('Schedule');
+    await pressControl('radio', 'Only mine');
+
+    await pressButton('Show all deadlines');
+
+    expect(await findButton(/^Send draft/)).toBeVisible();
+  });
+
   test('"Only mine" still applies after a restart', async () => {
     const device = await renderWithTask('2027-01-12T17:00:00+01:00');
     await openTab('Schedule');

@@ -1,4 +1,4 @@
-import { filterAgendaByAssignee, listTimelineRows, type DateRange, type TimelineRow } from '@weeklane/domain';
+import { filterAgendaByAssignee, listTimelineRows, type DateRange, type AgendaDay, type TimelineRow } from '@weeklane/domain';
 import { useMemo } from 'react';
 import { z } from 'zod';
 import { useSession } from '../../context/SessionContext';
@@ -12,6 +12,9 @@ type DeadlineFilter = z.output<typeof deadlineFilterSchema>;
 
 interface WeekSchedule extends Agenda {
   rows: TimelineRow[];
+  /** False until the device events have loaded. */
+  isEmpty: boolean;
+  hasHiddenDeadlines: boolean;
   deadlineFilter: DeadlineFilter;
   setDeadlineFilter: (deadlineFilter: DeadlineFilter) => void;
 }
@@ -21,6 +24,10 @@ const DEADLINE_FILTER_PREFERENCE: Preference<DeadlineFilter> = {
   schema: deadlineFilterSchema,
   defaultValue: 'all',
 };
+
+function countItems(days: AgendaDay[]): number {
+  return days.reduce((total, day) => total + day.items.length, 0);
+}
 
 export function useWeekSchedule(weekRange: DateRange): WeekSchedule {
   const { userId } = useSession();
@@ -35,5 +42,5 @@ export function useWeekSchedule(weekRange: DateRange): WeekSchedule {
   );
   const rows = useMemo(() => listTimelineRows(days, now, timeZone), [days, now, timeZone]);
 
-  return { ...agenda, days, rows, deadlineFilter, setDeadlineFilter };
+  return { ...agenda, days, rows, isEmpty: agenda.areDeviceEventsLoaded && countItems(days) === 0, hasHiddenDeadlines: countItems(days) < countItems(unfilteredDays), deadlineFilter, setDeadlineFilter };
 }

@@ -1,16 +1,18 @@
 import { getWeekRange, isDateInRange, type LocalDate } from '@weeklane/domain';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PeriodControls } from '../../components/calendar/PeriodControls';
 import { SwipePager } from '../../components/calendar/SwipePager';
 import { WeekdayLabels } from '../../components/calendar/WeekdayLabels';
 import { WeekStrip } from '../../components/calendar/WeekStrip';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
+import { QuickEventSheet } from '../../components/events/QuickEventSheet';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { PlanWeekButton } from '../../components/planner/PlanWeekButton';
+import { EmptyWeek } from '../../components/schedule/EmptyWeek';
 import { Timeline, type TimelineHandle } from '../../components/schedule/Timeline';
 import { useAccountTime } from '../../context/TimeContext';
 import { useSelectedDate } from '../../hooks/calendar/useSelectedDate';
@@ -27,12 +29,14 @@ export function ScheduleScreen(): ReactElement {
   const { formatter, today } = useAccountTime();
   const { selectedDate, selectDate, changeWeek } = useSelectedDate();
   const weekRange = getWeekRange(selectedDate);
-  const { days, rows, areDeviceEventsLoaded, pullToRefresh, deadlineFilter, setDeadlineFilter } =
+  const { days, rows, isEmpty, hasHiddenDeadlines, areDeviceEventsLoaded, pullToRefresh, deadlineFilter, setDeadlineFilter } =
     useWeekSchedule(weekRange);
   const hasCompleteCopy = useSyncStatus((status) => status.hasCompleteCopy);
+  const [isAddingEvent, setIsAddingEvent] = useState(false);
   const timelineRef = useRef<TimelineHandle>(null);
   // Timeline computes its initial scroll index once, so the rows before `selectedDate` must be final when it mounts.
   const areEarlierRowsLoaded = areDeviceEventsLoaded || selectedDate === weekRange.firstDate;
+  const isLoaded = hasCompleteCopy && areEarlierRowsLoaded;
 
   function showDate(date: LocalDate): void {
     selectDate(date);
@@ -64,7 +68,20 @@ export function ScheduleScreen(): ReactElement {
           onChange={setDeadlineFilter}
         />
       </View>
-      {hasCompleteCopy && areEarlierRowsLoaded ? (
+      {!isLoaded && (
+        <ScrollContent>
+          <Skeleton />
+        </ScrollContent>
+      )}
+      {isLoaded && isEmpty && (
+        <EmptyWeek
+          hasHiddenDeadlines={hasHiddenDeadlines}
+          pullToRefresh={pullToRefresh}
+          onShowAllDeadlines={() => setDeadlineFilter('all')}
+          onAddEvent={() => setIsAddingEvent(true)}
+        />
+      )}
+      {isLoaded && !isEmpty && (
         <Timeline
           key={`${weekRange.firstDate}:${deadlineFilter}`}
           ref={timelineRef}
@@ -74,16 +91,15 @@ export function ScheduleScreen(): ReactElement {
           onTopDateChange={selectDate}
           onNextWeekPress={() => changeWeek(1)}
         />
-      ) : (
-        <ScrollContent>
-          <Skeleton />
-        </ScrollContent>
       )}
       <PlanWeekButton />
+      {isAddingEvent && (
+        <QuickEventSheet initialDate={selectedDate} onSubmit={selectDate} onClose={() => setIsAddingEvent(false)} />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.xs },
 });
