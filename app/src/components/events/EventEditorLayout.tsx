@@ -1,4 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { EventFieldErrors } from '@weeklane/domain';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { EditorExit } from '../../hooks/events/useEditorExit';
 import { Button } from '../controls/Button';
 import { Screen } from '../layout/Screen';
@@ -9,6 +12,9 @@ import { Dialog } from '../overlays/Dialog';
 interface EventEditorLayoutProps {
   title: string;
   headerAction?: ReactNode;
+  /** Shown above the save button, so that it is visible at any scroll offset. */
+  warning?: ReactNode;
+  errors: EventFieldErrors;
   saveLabel?: string;
   onSave: () => void;
   discardPrompt: EditorExit['discardPrompt'];
@@ -18,14 +24,40 @@ interface EventEditorLayoutProps {
 export function EventEditorLayout({
   title,
   headerAction,
+  warning,
+  errors,
   saveLabel = 'Save',
   onSave,
   discardPrompt,
   children,
 }: EventEditorLayoutProps): ReactElement {
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const animated = !useReducedMotion();
+
+  /** The title and the times are at the top of the form, and the notes at its end. */
+  function scrollToError(): void {
+    if (errors.title ?? errors.end) {
+      scrollRef.current?.scrollTo({ y: 0, animated });
+    } else if (errors.notes) {
+      scrollRef.current?.scrollToEnd({ animated });
+    }
+  }
+
+  function submitForm(): void {
+    scrollToError();
+    onSave();
+  }
+
+  const footer = (
+    <>
+      {warning}
+      <Button label={saveLabel} onPress={submitForm} />
+    </>
+  );
+
   return (
     <Screen header={<StackHeader title={title} action={headerAction} isModal />}>
-      <ScrollContent footer={<Button label={saveLabel} onPress={onSave} />}>{children}</ScrollContent>
+      <ScrollContent scrollRef={scrollRef} footer={footer}>{children}</ScrollContent>
       {discardPrompt && (
         <Dialog
           title="Discard your changes?"

@@ -3,17 +3,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { EVENT_ERROR_MESSAGES } from '../../config/eventLabels';
 import type { EventForm } from '../../hooks/events/useEventForm';
+import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { typography } from '../../styles/tokens';
 import { TextField } from '../forms/TextField';
 import { Section } from '../layout/Section';
+import { PermissionBanner } from '../notifications/PermissionBanner';
 import { ColorPicker } from '../pickers/ColorPicker';
-import { RecurrenceField } from '../recurrence/RecurrenceField';
+import { EventRecurrenceRow } from '../recurrence/EventRecurrenceRow';
 import { IconTile } from '../rows/IconTile';
 import { ListRow } from '../rows/ListRow';
 import { RowGroup } from '../rows/RowGroup';
 import { EventTimeFields } from './EventTimeFields';
 import { EventTitleField } from './EventTitleField';
-import { ReminderField } from './ReminderField';
+import { ReminderRow } from './ReminderRow';
 
 interface EventFormFieldsProps {
   form: EventForm;
@@ -36,6 +38,7 @@ function LinkedTaskCard({ task, board }: LinkedTask): ReactElement {
 
 export function EventFormFields({ form, canRecur = true, linkedTask }: EventFormFieldsProps): ReactElement {
   const { values, errors, recurrenceForm, setValues } = form;
+  const permission = useNotificationPermission();
   return (
     <>
       {linkedTask ? (
@@ -51,12 +54,15 @@ export function EventFormFields({ form, canRecur = true, linkedTask }: EventForm
         />
       )}
       <EventTimeFields times={values.times} endError={errors.end} onChange={(times) => setValues({ times })} />
-      {canRecur && <RecurrenceField form={recurrenceForm} />}
-      <ReminderField
+      <RowGroup>
+{canRecur && <EventRecurrenceRow form={recurrenceForm} />}
+      <ReminderRow
         value={values.reminderMin}
         isAllDay={values.times.allDay}
         onChange={(reminderMin) => setValues({ reminderMin })}
       />
+</RowGroup>
+{values.reminderMin !== null && permission.status === 'denied' && <PermissionBanner />}
       {!linkedTask && (
         <Section label="Colour">
           <ColorPicker value={values.color} onChange={(color) => setValues({ color })} />

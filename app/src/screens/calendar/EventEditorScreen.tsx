@@ -27,18 +27,12 @@ function EventEditor({ target, isDeleted }: { target: EditedOccurrence; isDelete
       headerAction={
         !isDeleted && <IconButton icon="trash-can-outline" label="Delete event" color="danger" onPress={deleteEvent} />
       }
+      warning={isDeletedRemotely && <Banner tone="warning" icon="delete-alert-outline" title="Deleted on another device" />}
+      errors={form.errors}
       saveLabel={isDeletedRemotely ? 'Save as a new event' : 'Save'}
       onSave={saveEvent}
       discardPrompt={discardPrompt}
     >
-      {isDeletedRemotely && (
-        <Banner
-          tone="warning"
-          icon="delete-alert-outline"
-          title="Deleted on another device"
-          message="Your changes are still here. Save them as a new event to keep them."
-        />
-      )}
       <EventFormFields form={form} linkedTask={linkedTask} canRecur={!isTimeBlock && !isSavedAsSingleEvent} />
       {scopePrompt && <SeriesScopeDialog {...scopePrompt} />}
     </EventEditorLayout>

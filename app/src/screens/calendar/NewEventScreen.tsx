@@ -18,7 +18,7 @@ export function NewEventScreen({ route }: StackScreenProps<'NewEvent'>): ReactEl
   }
 
   return (
-    <EventEditorLayout title="New event" onSave={saveEvent} discardPrompt={discardPrompt}>
+    <EventEditorLayout title="New event" errors={form.errors} onSave={saveEvent} discardPrompt={discardPrompt}>
       <EventFormFields form={form} />
     </EventEditorLayout>
   );

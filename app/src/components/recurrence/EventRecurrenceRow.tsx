@@ -5,7 +5,6 @@ import { useAccountTime } from '../../context/TimeContext';
 import type { RecurrenceForm } from '../../hooks/events/useEventForm';
 import { getTimeZoneCity } from '../../services/formatting/timeZoneOptions';
 import { ListRow } from '../rows/ListRow';
-import { RowGroup } from '../rows/RowGroup';
 import { describeRecurrence } from './describeRecurrence';
 import { RecurrenceSheet } from './RecurrenceSheet';
 
@@ -20,12 +19,11 @@ function useRecurrenceSummary({ recurrence, anchor }: RecurrenceForm): string | 
   return isInOtherZone ? `${description} (${getTimeZoneCity(anchor.timeZone)} time)` : description;
 }
 
-export function RecurrenceField({ form }: { form: RecurrenceForm }): ReactElement {
+export function EventRecurrenceRow({ form }: { form: RecurrenceForm }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const summary = useRecurrenceSummary(form);
   return (
     <>
-      <RowGroup>
         <ListRow
           label="Repeat"
           icon="repeat"
@@ -33,7 +31,6 @@ export function RecurrenceField({ form }: { form: RecurrenceForm }): ReactElemen
           detail={summary}
           onPress={() => setIsSheetOpen(true)}
         />
-      </RowGroup>
       {isSheetOpen && <RecurrenceSheet form={form} summary={summary} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

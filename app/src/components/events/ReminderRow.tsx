@@ -3,12 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { REMINDER_LABELS } from '../../config/eventLabels';
 import { useAccountTime } from '../../context/TimeContext';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
-import { PermissionBanner } from '../notifications/PermissionBanner';
 import { OptionSheet } from '../overlays/OptionSheet';
 import { ListRow } from '../rows/ListRow';
-import { RowGroup } from '../rows/RowGroup';
 
-interface ReminderFieldProps {
+interface ReminderRowProps {
   value: ReminderMinutes | null;
   isAllDay: boolean;
   onChange: (value: ReminderMinutes | null) => void;
@@ -20,7 +18,7 @@ function getReminderLabel(reminderMin: ReminderMinutes | null): string {
 
 const REMINDER_OPTIONS = [null, ...REMINDER_MINUTES].map((value) => ({ value, label: getReminderLabel(value) }));
 
-export function ReminderField({ value, isAllDay, onChange }: ReminderFieldProps): ReactElement {
+export function ReminderRow({ value, isAllDay, onChange }: ReminderRowProps): ReactElement {
   const { formatter } = useAccountTime();
   const permission = useNotificationPermission();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -35,7 +33,6 @@ export function ReminderField({ value, isAllDay, onChange }: ReminderFieldProps)
 
   return (
     <>
-      <RowGroup>
         <ListRow
           label="Reminder"
           icon={hasReminder ? 'bell-ring-outline' : 'bell-outline'}
@@ -45,8 +42,6 @@ export function ReminderField({ value, isAllDay, onChange }: ReminderFieldProps)
           }
           onPress={() => setIsSheetOpen(true)}
         />
-      </RowGroup>
-      {hasReminder && permission.status === 'denied' && <PermissionBanner />}
       {isSheetOpen && (
         <OptionSheet
           title="Reminder"
