@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { PRIORITY_BADGES } from '../../config/taskLabels';
 import { useThemedStyles } from '../../context/ThemeContext';
 import { useAccountTime, useNow } from '../../context/TimeContext';
+import { useIsLargeFontScale } from '../../hooks/layout/useIsLargeFontScale';
 import { useLineLimit } from '../../hooks/layout/useLineLimit';
 import { describeAgendaTask } from '../../services/formatting/agendaText';
 import { spacing } from '../../styles/tokens';
@@ -29,6 +30,7 @@ export function TaskButton({ agendaTask, badge, trailing }: TaskButtonProps): Re
   const { formatter } = useAccountTime();
   const now = useNow();
   const titleLineLimit = useLineLimit(2);
+  const isLargeFontScale = useIsLargeFontScale();
   const { task, board } = agendaTask;
   const isDone = task.status === 'done';
 
@@ -48,7 +50,7 @@ export function TaskButton({ agendaTask, badge, trailing }: TaskButtonProps): Re
         >
           {task.title}
         </Text>
-        <View style={styles.pills}>
+        <View style={[styles.pills, isLargeFontScale && styles.wrappingPills]}>
           <Pill label={board.name} tone={board.color} />
           {!isDone && (badge ?? <PriorityPill priority={task.priority} />)}
           {task.recurrence !== null && <Icon name="repeat" size={15} />}
@@ -63,10 +65,10 @@ const styles = StyleSheet.create({
   doneTitle: { textDecorationLine: 'line-through' },
   pills: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.xs,
     marginTop: spacing.xs,
     marginBottom: 2,
   },
+  wrappingPills: { flexWrap: 'wrap' },
 });

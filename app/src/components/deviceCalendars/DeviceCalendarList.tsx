@@ -48,8 +48,8 @@ export function DeviceCalendarList({ calendars }: { calendars: DeviceCalendar[] 
       <Banner
         tone="info"
         icon="cellphone-lock"
-        title="Show on Home and Schedule"
-        message="Their events are read-only and never leave this phone. Plan my week works around them."
+        title="Pick the calendars to show"
+        message="Their events show on Home and Schedule and count as busy time. They never leave this phone."
       />
       {accountNames.map((accountName) => (
         <Section key={accountName} label={accountName}>

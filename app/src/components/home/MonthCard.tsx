@@ -78,8 +78,7 @@ function createStyles({ card }: Theme) {
   return StyleSheet.create({
     card: {
       ...card,
-      paddingBottom: 6,
-      paddingHorizontal: spacing.xs,
+      padding: spacing.xs,
       borderRadius: radius.large,
       overflow: 'hidden',
     },

@@ -1,6 +1,7 @@
 import type { TimelineRow } from '@weeklane/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../styles/tokens';
 import { MIN_ROW_HEIGHT } from '../agenda/agendaRowStyles';
 import { Button } from '../controls/Button';
 import { FLOATING_BUTTON_CLEARANCE } from '../controls/FloatingAddButton';
@@ -19,7 +20,11 @@ export function TimelineFooter({ rows, listHeight, onNextWeekPress }: TimelineFo
   const lastDayItemCount = rows.filter((row) => row.kind === 'item' && row.date === lastDate).length;
   return (
     <View style={{ minHeight: Math.max(listHeight - lastDayItemCount * MIN_ROW_HEIGHT, MIN_FOOTER_HEIGHT) }}>
-      <Button label="Show next week" icon="arrow-right" variant="link" onPress={onNextWeekPress} />
+      <Button label="Show next week" icon="arrow-right" variant="link" onPress={onNextWeekPress} style={styles.button} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { alignSelf: 'flex-start', marginHorizontal: spacing.gutter },
+});

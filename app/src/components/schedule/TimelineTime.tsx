@@ -5,7 +5,7 @@ import type { ColorName } from '../../styles/theme';
 import { COMPACT_MAX_FONT_SCALE } from '../../styles/tokens';
 import { Text } from '../primitives/Text';
 
-const WIDTH_FOR_24_HOUR_CLOCK = 48;
+const WIDTH_FOR_24_HOUR_CLOCK = 52;
 const WIDTH_FOR_12_HOUR_CLOCK = 68;
 
 /** The first column of the timeline. Its width is the same in every row, so that the markers line up. */

@@ -15,9 +15,9 @@ export function DeviceCalendarsScreen(): ReactElement {
   const { status, calendars, requestPermission } = useDeviceCalendars();
   return (
     <Screen header={<StackHeader title="Phone calendars" />}>
-      <ScrollContent>
+{status === 'undetermined' ? <CalendarAccessIntro onContinue={requestPermission} /> : (
+<ScrollContent>
         {status === 'loading' && <Skeleton />}
-        {status === 'undetermined' && <CalendarAccessIntro onContinue={requestPermission} />}
         {status === 'denied' && <CalendarAccessDenied />}
         {status === 'granted' && <DeviceCalendarList calendars={calendars} />}
         {status === 'error' && (
@@ -30,7 +30,7 @@ export function DeviceCalendarsScreen(): ReactElement {
             <Button label="Try again" icon="refresh" onPress={refreshDeviceCalendars} />
           </EmptyState>
         )}
-      </ScrollContent>
+      </ScrollContent>)}
     </Screen>
   );
 }
