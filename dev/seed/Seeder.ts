@@ -61,10 +61,7 @@ export class Seeder {
 
   getInstant(seedTime: SeedTime): string {
     const [, time] = seedTime;
-    return toInstant(
-      { date: this.getDate(seedTime), minuteOfDay: parseMinuteOfDay(time) },
-      this.timeZone,
-    );
+    return toInstant({ date: this.getDate(seedTime), minuteOfDay: parseMinuteOfDay(time) }, this.timeZone);
   }
 
   getUserId(loginName: LoginName): string {

@@ -10,7 +10,5 @@ export function parsePickerText({ mode, value }: DateTimePickerProps, text: stri
   if (!text) {
     return value;
   }
-  return mode === 'date'
-    ? { ...value, date: text }
-    : { ...value, minuteOfDay: parseMinuteOfDay(text) };
+  return mode === 'date' ? { ...value, date: text } : { ...value, minuteOfDay: parseMinuteOfDay(text) };
 }

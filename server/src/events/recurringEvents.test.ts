@@ -1,6 +1,12 @@
 import { TestUser } from '@weeklane/dev/testing/TestUser';
 import { openDevice, startServerForFile } from '@weeklane/dev/testing/vitestFixtures';
-import { addDaysToDate, buildSeriesUpdate, getSeriesPosition, isEventSeries, MAX_EVENT_EXCEPTION_COUNT } from '@weeklane/domain';
+import {
+  addDaysToDate,
+  buildSeriesUpdate,
+  getSeriesPosition,
+  isEventSeries,
+  MAX_EVENT_EXCEPTION_COUNT,
+} from '@weeklane/domain';
 import { assert, describe, expect, test } from 'vitest';
 
 const DAILY = { rule: 'FREQ=DAILY', timeZone: 'Europe/Berlin', extraStarts: [] };

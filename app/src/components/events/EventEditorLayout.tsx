@@ -57,7 +57,9 @@ export function EventEditorLayout({
 
   return (
     <Screen header={<StackHeader title={title} action={headerAction} isModal />}>
-      <ScrollContent scrollRef={scrollRef} footer={footer}>{children}</ScrollContent>
+      <ScrollContent scrollRef={scrollRef} footer={footer}>
+        {children}
+      </ScrollContent>
       {discardPrompt && (
         <Dialog
           title="Discard your changes?"

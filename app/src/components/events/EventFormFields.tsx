@@ -55,14 +55,14 @@ export function EventFormFields({ form, canRecur = true, linkedTask }: EventForm
       )}
       <EventTimeFields times={values.times} endError={errors.end} onChange={(times) => setValues({ times })} />
       <RowGroup>
-{canRecur && <EventRecurrenceRow form={recurrenceForm} />}
-      <ReminderRow
-        value={values.reminderMin}
-        isAllDay={values.times.allDay}
-        onChange={(reminderMin) => setValues({ reminderMin })}
-      />
-</RowGroup>
-{values.reminderMin !== null && permission.status === 'denied' && <PermissionBanner />}
+        {canRecur && <EventRecurrenceRow form={recurrenceForm} />}
+        <ReminderRow
+          value={values.reminderMin}
+          isAllDay={values.times.allDay}
+          onChange={(reminderMin) => setValues({ reminderMin })}
+        />
+      </RowGroup>
+      {values.reminderMin !== null && permission.status === 'denied' && <PermissionBanner />}
       {!linkedTask && (
         <Section label="Colour">
           <ColorPicker value={values.color} onChange={(color) => setValues({ color })} />

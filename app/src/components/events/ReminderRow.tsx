@@ -33,15 +33,15 @@ export function ReminderRow({ value, isAllDay, onChange }: ReminderRowProps): Re
 
   return (
     <>
-        <ListRow
-          label="Reminder"
-          icon={hasReminder ? 'bell-ring-outline' : 'bell-outline'}
-          value={getReminderLabel(value)}
-          detail={
-            hasReminder && isAllDay ? `Counted from ${formatter.formatMinuteOfDay(ALL_DAY_REMINDER_MINUTE)}` : undefined
-          }
-          onPress={() => setIsSheetOpen(true)}
-        />
+      <ListRow
+        label="Reminder"
+        icon={hasReminder ? 'bell-ring-outline' : 'bell-outline'}
+        value={getReminderLabel(value)}
+        detail={
+          hasReminder && isAllDay ? `Counted from ${formatter.formatMinuteOfDay(ALL_DAY_REMINDER_MINUTE)}` : undefined
+        }
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
         <OptionSheet
           title="Reminder"

@@ -24,13 +24,13 @@ export function EventRecurrenceRow({ form }: { form: RecurrenceForm }): ReactEle
   const summary = useRecurrenceSummary(form);
   return (
     <>
-        <ListRow
-          label="Repeat"
-          icon="repeat"
-          value={summary === undefined ? NO_RECURRENCE_LABEL : undefined}
-          detail={summary}
-          onPress={() => setIsSheetOpen(true)}
-        />
+      <ListRow
+        label="Repeat"
+        icon="repeat"
+        value={summary === undefined ? NO_RECURRENCE_LABEL : undefined}
+        detail={summary}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && <RecurrenceSheet form={form} summary={summary} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

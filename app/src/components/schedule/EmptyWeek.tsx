@@ -13,15 +13,28 @@ interface EmptyWeekProps {
   onAddEvent: () => void;
 }
 
-export function EmptyWeek({ hasHiddenDeadlines, pullToRefresh, onShowAllDeadlines, onAddEvent }: EmptyWeekProps): ReactElement {
+export function EmptyWeek({
+  hasHiddenDeadlines,
+  pullToRefresh,
+  onShowAllDeadlines,
+  onAddEvent,
+}: EmptyWeekProps): ReactElement {
   return (
     <ScrollView refreshControl={<RefreshControl {...pullToRefresh} />} contentContainerStyle={styles.content}>
       {hasHiddenDeadlines ? (
-        <EmptyState icon="filter-outline" title="Nothing of yours this week" message="The deadlines aren’t assigned to you.">
+        <EmptyState
+          icon="filter-outline"
+          title="Nothing of yours this week"
+          message="The deadlines aren’t assigned to you."
+        >
           <Button label="Show all deadlines" variant="secondary" isCompact onPress={onShowAllDeadlines} />
         </EmptyState>
       ) : (
-        <EmptyState icon="calendar-check-outline" title="Nothing this week" message="Events and deadlines show up here.">
+        <EmptyState
+          icon="calendar-check-outline"
+          title="Nothing this week"
+          message="Events and deadlines show up here."
+        >
           <Button label="Add event" icon="plus" variant="secondary" isCompact onPress={onAddEvent} />
         </EmptyState>
       )}

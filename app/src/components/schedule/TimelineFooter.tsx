@@ -20,7 +20,13 @@ export function TimelineFooter({ rows, listHeight, onNextWeekPress }: TimelineFo
   const lastDayItemCount = rows.filter((row) => row.kind === 'item' && row.date === lastDate).length;
   return (
     <View style={{ minHeight: Math.max(listHeight - lastDayItemCount * MIN_ROW_HEIGHT, MIN_FOOTER_HEIGHT) }}>
-      <Button label="Show next week" icon="arrow-right" variant="link" onPress={onNextWeekPress} style={styles.button} />
+      <Button
+        label="Show next week"
+        icon="arrow-right"
+        variant="link"
+        onPress={onNextWeekPress}
+        style={styles.button}
+      />
     </View>
   );
 }

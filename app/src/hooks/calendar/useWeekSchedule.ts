@@ -1,4 +1,10 @@
-import { filterAgendaByAssignee, listTimelineRows, type DateRange, type AgendaDay, type TimelineRow } from '@weeklane/domain';
+import {
+  filterAgendaByAssignee,
+  listTimelineRows,
+  type AgendaDay,
+  type DateRange,
+  type TimelineRow,
+} from '@weeklane/domain';
 import { useMemo } from 'react';
 import { z } from 'zod';
 import { useSession } from '../../context/SessionContext';
@@ -42,5 +48,13 @@ export function useWeekSchedule(weekRange: DateRange): WeekSchedule {
   );
   const rows = useMemo(() => listTimelineRows(days, now, timeZone), [days, now, timeZone]);
 
-  return { ...agenda, days, rows, isEmpty: agenda.areDeviceEventsLoaded && countItems(days) === 0, hasHiddenDeadlines: countItems(days) < countItems(unfilteredDays), deadlineFilter, setDeadlineFilter };
+  return {
+    ...agenda,
+    days,
+    rows,
+    isEmpty: agenda.areDeviceEventsLoaded && countItems(days) === 0,
+    hasHiddenDeadlines: countItems(days) < countItems(unfilteredDays),
+    deadlineFilter,
+    setDeadlineFilter,
+  };
 }

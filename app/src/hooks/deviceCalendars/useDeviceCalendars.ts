@@ -23,7 +23,9 @@ export function useDeviceCalendars({ isEnabled = true } = {}): DeviceCalendarSta
   function requestPermission(): void {
     deviceCalendars
       .requestPermission()
-      .then(refreshDeviceCalendars, () => showToast({ message: 'This phone couldn’t ask for calendar access. Try again.' }));
+      .then(refreshDeviceCalendars, () =>
+        showToast({ message: 'This phone couldn’t ask for calendar access. Try again.' }),
+      );
   }
 
   return {

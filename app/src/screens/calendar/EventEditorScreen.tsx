@@ -27,7 +27,9 @@ function EventEditor({ target, isDeleted }: { target: EditedOccurrence; isDelete
       headerAction={
         !isDeleted && <IconButton icon="trash-can-outline" label="Delete event" color="danger" onPress={deleteEvent} />
       }
-      warning={isDeletedRemotely && <Banner tone="warning" icon="delete-alert-outline" title="Deleted on another device" />}
+      warning={
+        isDeletedRemotely && <Banner tone="warning" icon="delete-alert-outline" title="Deleted on another device" />
+      }
       errors={form.errors}
       saveLabel={isDeletedRemotely ? 'Save as a new event' : 'Save'}
       onSave={saveEvent}

@@ -29,8 +29,16 @@ export function ScheduleScreen(): ReactElement {
   const { formatter, today } = useAccountTime();
   const { selectedDate, selectDate, changeWeek } = useSelectedDate();
   const weekRange = getWeekRange(selectedDate);
-  const { days, rows, isEmpty, hasHiddenDeadlines, areDeviceEventsLoaded, pullToRefresh, deadlineFilter, setDeadlineFilter } =
-    useWeekSchedule(weekRange);
+  const {
+    days,
+    rows,
+    isEmpty,
+    hasHiddenDeadlines,
+    areDeviceEventsLoaded,
+    pullToRefresh,
+    deadlineFilter,
+    setDeadlineFilter,
+  } = useWeekSchedule(weekRange);
   const hasCompleteCopy = useSyncStatus((status) => status.hasCompleteCopy);
   const [isAddingEvent, setIsAddingEvent] = useState(false);
   const timelineRef = useRef<TimelineHandle>(null);

@@ -15,22 +15,25 @@ export function DeviceCalendarsScreen(): ReactElement {
   const { status, calendars, requestPermission } = useDeviceCalendars();
   return (
     <Screen header={<StackHeader title="Phone calendars" />}>
-{status === 'undetermined' ? <CalendarAccessIntro onContinue={requestPermission} /> : (
-<ScrollContent>
-        {status === 'loading' && <Skeleton />}
-        {status === 'denied' && <CalendarAccessDenied />}
-        {status === 'granted' && <DeviceCalendarList calendars={calendars} />}
-        {status === 'error' && (
-          <EmptyState
-            icon="calendar-alert-outline"
-            tone="warning"
-            title="Couldn’t read your calendars"
-            message="Something went wrong on this phone. Your Weeklane events aren’t affected."
-          >
-            <Button label="Try again" icon="refresh" onPress={refreshDeviceCalendars} />
-          </EmptyState>
-        )}
-      </ScrollContent>)}
+      {status === 'undetermined' ? (
+        <CalendarAccessIntro onContinue={requestPermission} />
+      ) : (
+        <ScrollContent>
+          {status === 'loading' && <Skeleton />}
+          {status === 'denied' && <CalendarAccessDenied />}
+          {status === 'granted' && <DeviceCalendarList calendars={calendars} />}
+          {status === 'error' && (
+            <EmptyState
+              icon="calendar-alert-outline"
+              tone="warning"
+              title="Couldn’t read your calendars"
+              message="Something went wrong on this phone. Your Weeklane events aren’t affected."
+            >
+              <Button label="Try again" icon="refresh" onPress={refreshDeviceCalendars} />
+            </EmptyState>
+          )}
+        </ScrollContent>
+      )}
     </Screen>
   );
 }

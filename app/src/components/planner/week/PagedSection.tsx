@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Section } from '../../layout/Section';
 import { RowGroup } from '../../rows/RowGroup';
+import { AnimatedPlanItem } from './AnimatedPlanItem';
 import { PagedList } from './PagedList';
 
 interface PagedSectionProps<Item> {
@@ -15,12 +16,14 @@ export function PagedSection<Item>({ label, items, renderRow }: PagedSectionProp
     return null;
   }
   return (
-    <Section label={label} trailingLabel={String(items.length)}>
-      <PagedList
-        label={label}
-        items={items}
-        renderItems={(visibleItems) => <RowGroup>{visibleItems.map(renderRow)}</RowGroup>}
-      />
-    </Section>
+    <AnimatedPlanItem>
+      <Section label={label} trailingLabel={String(items.length)}>
+        <PagedList
+          label={label}
+          items={items}
+          renderItems={(visibleItems) => <RowGroup>{visibleItems.map(renderRow)}</RowGroup>}
+        />
+      </Section>
+    </AnimatedPlanItem>
   );
 }

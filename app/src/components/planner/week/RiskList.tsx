@@ -5,6 +5,7 @@ import { useData } from '../../../hooks/data/useData';
 import { spacing } from '../../../styles/tokens';
 import { TaskSheet, type TaskSheetName } from '../../tasks/TaskSheet';
 import { RiskCard } from '../RiskCard';
+import { AnimatedPlanItem } from './AnimatedPlanItem';
 import { PagedList } from './PagedList';
 
 /** The list owns the open sheet, which must outlive the card of a task that stops being at risk. */
@@ -14,7 +15,11 @@ export function RiskList({ risks }: { risks: TaskRisk[] }): ReactElement {
 
   function renderCard(risk: TaskRisk): ReactElement {
     const taskId = risk.task.id;
-    return <RiskCard key={taskId} risk={risk} onOpenSheet={(name) => setOpenSheet({ name, taskId })} />;
+    return (
+      <AnimatedPlanItem key={taskId}>
+        <RiskCard risk={risk} onOpenSheet={(name) => setOpenSheet({ name, taskId })} />
+      </AnimatedPlanItem>
+    );
   }
 
   return (

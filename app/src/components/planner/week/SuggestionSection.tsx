@@ -7,6 +7,7 @@ import { Section } from '../../layout/Section';
 import { Touchable } from '../../primitives/Touchable';
 import { RowGroup } from '../../rows/RowGroup';
 import { formatSlot } from '../plannerText';
+import { AnimatedPlanItem } from './AnimatedPlanItem';
 import { TaskSummary } from './TaskSummary';
 
 interface SuggestionRowProps {
@@ -41,12 +42,14 @@ export function SuggestionSection({ suggestions, selection }: SuggestionSectionP
     return null;
   }
   return (
-    <Section label="Suggested time">
-      <RowGroup>
-        {suggestions.map((suggestion) => (
-          <SuggestionRow key={suggestion.task.id} suggestion={suggestion} selection={selection} />
-        ))}
-      </RowGroup>
-    </Section>
+    <AnimatedPlanItem>
+      <Section label="Suggested time">
+        <RowGroup>
+          {suggestions.map((suggestion) => (
+            <SuggestionRow key={suggestion.task.id} suggestion={suggestion} selection={selection} />
+          ))}
+        </RowGroup>
+      </Section>
+    </AnimatedPlanItem>
   );
 }
