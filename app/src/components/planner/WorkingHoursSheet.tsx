@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useAccountTime } from '../../context/TimeContext';
 import { useWorkingHoursForm } from '../../hooks/planner/useWorkingHoursForm';
+import { Button } from '../controls/Button';
 import { WeekdayToggles } from '../controls/WeekdayToggles';
 import { FieldError } from '../forms/FieldError';
 import { Sheet } from '../overlays/Sheet';
@@ -19,7 +20,7 @@ export function WorkingHoursSheet({ onClose }: { onClose: () => void }): ReactEl
 
   return (
     <>
-      <Sheet title="Working hours" onClose={onClose}>
+      <Sheet title="Working hours" action={<Button label="OK" variant="link" onPress={onClose} />} onClose={onClose}>
         <Text color="onSurfaceVariant">Weeklane suggests time for your tasks only within these hours.</Text>
         <WeekdayToggles selectedWeekdays={workingHours.weekdays} onToggle={toggleWeekday} />
         <RowGroup>

@@ -22,6 +22,7 @@ export function ChartLegend(): ReactElement {
       <View style={styles.entries}>
         <LegendEntry label="Events" color="onSurfaceVariant" />
         <LegendEntry label="Task time" color="accent" />
+        <LegendEntry label="Free" color="outline" />
       </View>
       <Text variant="caption" color="onSurfaceVariant">
         Tap a day to leave it out

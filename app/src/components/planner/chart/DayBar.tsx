@@ -84,7 +84,7 @@ function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     column: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xs },
     plot: { height: CHART_HEIGHT, justifyContent: 'flex-end' },
-    track: { ...trackShape, justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: colors.surfaceVariant },
+    track: { ...trackShape, justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: colors.outline },
     excludedTrack: {
       ...trackShape,
       flex: 1,

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../../context/ThemeContext';
 import { useAccountTime } from '../../../context/TimeContext';
+import { useIsLargeFontScale } from '../../../hooks/layout/useIsLargeFontScale';
 import { useExcludedDates } from '../../../hooks/planner/useExcludedDates';
 import { formatDuration } from '../../../services/formatting/formatDuration';
 import type { Theme } from '../../../styles/theme';
@@ -17,13 +18,14 @@ interface LoadChartProps {
   selectedSlots: InstantRange[];
 }
 
-function describeLoad({ days, remainingMinutes, freeMinutes }: WeekPlan): string {
+/** ["4 h of work", "27 h free"]. */
+function listLoadPhrases({ days, remainingMinutes, freeMinutes }: WeekPlan): string[] {
   const blockedMinutes = days.reduce((total, day) => total + day.blockedMinutes, 0);
   const freeText = `${freeMinutes === 0 ? '0 h' : formatDuration(freeMinutes)} free`;
   if (remainingMinutes > 0) {
-    return `${formatDuration(remainingMinutes)} ${blockedMinutes > 0 ? 'to plan' : 'of work'}, ${freeText}`;
+    return [`${formatDuration(remainingMinutes)} ${blockedMinutes > 0 ? 'to plan' : 'of work'}`, freeText];
   }
-  return blockedMinutes > 0 ? `${formatDuration(blockedMinutes)} blocked, ${freeText}` : freeText;
+  return blockedMinutes > 0 ? [`${formatDuration(blockedMinutes)} blocked`, freeText] : [freeText];
 }
 
 function sumSlotMinutes(slots: InstantRange[], date: LocalDate, timeZone: string): number {
@@ -36,13 +38,14 @@ export function LoadChart({ plan, selectedSlots }: LoadChartProps): ReactElement
   const styles = useThemedStyles(createStyles);
   const { timeZone } = useAccountTime();
   const { toggleDate } = useExcludedDates();
+  const phraseSeparator = useIsLargeFontScale() ? ',\n' : ', ';
   const workingDays = plan.days.filter((day) => day.workingMinutes > 0);
   const scaleMinutes = Math.max(...plan.days.map((day) => day.workingMinutes));
 
   return (
     <View style={styles.card}>
       <Text variant="section" role="heading">
-        {describeLoad(plan)}
+        {listLoadPhrases(plan).join(phraseSeparator)}
       </Text>
       {workingDays.length > 0 && (
         <>

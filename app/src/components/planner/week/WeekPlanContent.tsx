@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { getPlanStatus, type WeekPlan } from '@weeklane/domain';
 import type { ReactElement } from 'react';
+import { useIsLargeFontScale } from '../../../hooks/layout/useIsLargeFontScale';
 import { useAddBlocks } from '../../../hooks/planner/useAddBlocks';
 import { useSuggestionSelection } from '../../../hooks/planner/useSuggestionSelection';
 import { formatCount } from '../../../services/formatting/formatCount';
@@ -21,6 +22,16 @@ interface WeekPlanContentProps {
   onEditWorkingHours: () => void;
 }
 
+function AddBlocksButton({ blockCount, onPress }: { blockCount: number; onPress: () => void }): ReactElement {
+  const isLargeFontScale = useIsLargeFontScale();
+  if (blockCount === 0) {
+    return <Button label="No blocks selected" isDisabled onPress={onPress} />;
+  }
+  const shortLabel = `Add ${formatCount(blockCount, 'block')}`;
+  const label = `${shortLabel} to my calendar`;
+  return <Button label={isLargeFontScale ? shortLabel : label} accessibilityLabel={label} onPress={onPress} />;
+}
+
 export function WeekPlanContent({
   plan,
   isDeviceCalendarUnavailable,
@@ -29,14 +40,9 @@ export function WeekPlanContent({
   const navigation = useNavigation();
   const selection = useSuggestionSelection(plan.suggestions);
   const addBlocks = useAddBlocks();
-  const blockCount = selection.selectedBlocks.length;
 
   const addButton = plan.suggestions.length > 0 && (
-    <Button
-      label={blockCount === 0 ? 'No blocks selected' : `Add ${formatCount(blockCount, 'block')} to my calendar`}
-      isDisabled={blockCount === 0}
-      onPress={() => addBlocks(selection.selectedBlocks)}
-    />
+    <AddBlocksButton blockCount={selection.selectedBlocks.length} onPress={() => addBlocks(selection.selectedBlocks)} />
   );
 
   return (
