@@ -177,6 +177,16 @@ test('Reassign on a risk card assigns the task to another member', async () => {
   await expectMemberToSee(team, { assigneeId: team.member.id });
 });
 
+test('a risk card has no Reassign on a board with one member', async () => {
+  await createWednesdayEvent(team);
+  await team.member.applyMutations({ type: 'leaveBoard', args: { boardId: team.boardId } });
+
+  await openPlanner();
+
+  expect(screen.getByRole('button', { name: 'Move deadline, Send draft' })).toBeOnTheScreen();
+  expect(screen.queryByText('Reassign')).toBeNull();
+});
+
 test('suggestions follow a change of working hours', async () => {
   await openPlanner();
 

@@ -1,6 +1,7 @@
-import { isTaskOverdue, type TaskRisk } from '@weeklane/domain';
+import { isTaskOverdue, listCurrentMembers, type TaskRisk } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { useAccountTime, useNow } from '../../context/TimeContext';
+import { useData } from '../../hooks/data/useData';
 import { Banner } from '../feedback/Banner';
 import type { TaskSheetName } from '../tasks/TaskSheet';
 import { describeRisk } from './plannerText';
@@ -15,15 +16,15 @@ interface RiskAction {
   sheetName: TaskSheetName;
 }
 
-const RISK_ACTIONS: RiskAction[] = [
-  { label: 'Move deadline', sheetName: 'dueDate' },
-  { label: 'Reassign', sheetName: 'assignee' },
-];
+const MOVE_DEADLINE_ACTION: RiskAction = { label: 'Move deadline', sheetName: 'dueDate' };
+const REASSIGN_ACTION: RiskAction = { label: 'Reassign', sheetName: 'assignee' };
 
 export function RiskCard({ risk, onOpenSheet }: RiskCardProps): ReactElement {
   const isOverdue = isTaskOverdue(risk.task, useNow());
   const { title, message } = describeRisk(risk, isOverdue, useAccountTime());
-  const actions = RISK_ACTIONS.map(({ label, sheetName }) => ({
+  const hasOtherMembers = useData((data) => listCurrentMembers(data, risk.task.boardId).length > 1);
+  const riskActions = hasOtherMembers ? [MOVE_DEADLINE_ACTION, REASSIGN_ACTION] : [MOVE_DEADLINE_ACTION];
+  const actions = riskActions.map(({ label, sheetName }) => ({
     label,
     accessibilityLabel: `${label}, ${risk.task.title}`,
     onPress: () => onOpenSheet(sheetName),
