@@ -1,21 +1,9 @@
-import {
-  countCharacters,
-  countDaysBetween,
-  DAYS_PER_WEEK,
-  toLocalDate,
-  truncateText,
-  type InstantRange,
-  type TaskRisk,
-} from '@weeklane/domain';
+import { countDaysBetween, DAYS_PER_WEEK, toLocalDate, type InstantRange, type TaskRisk } from '@weeklane/domain';
 import type { AccountTime } from '../../context/TimeContext';
 import { formatDuration } from '../../services/formatting/formatDuration';
+import { quoteTitle } from '../../services/formatting/quoteTitle';
 
 const MAX_QUOTED_TITLE_LENGTH = 50;
-
-function quoteTitle(title: string): string {
-  const isTooLong = countCharacters(title) > MAX_QUOTED_TITLE_LENGTH;
-  return isTooLong ? `“${truncateText(title, MAX_QUOTED_TITLE_LENGTH).trimEnd()}…”` : `“${title}”`;
-}
 
 /** "9:00 – 12:00". */
 export function formatSlotTimes({ start, end }: InstantRange, { formatter }: AccountTime): string {
@@ -45,19 +33,20 @@ export function describeRisk(
   isOverdue: boolean,
   accountTime: AccountTime,
 ): { title: string; message: string } {
+  const quotedTitle = quoteTitle(task.title, MAX_QUOTED_TITLE_LENGTH);
   const hasBlocks = remainingMinutes !== task.estimateMinutes;
   const neededText = `It needs ${hasBlocks ? 'another ' : ''}${formatDuration(remainingMinutes)}`;
   const deadlineText = formatDeadline(dueAt, accountTime);
   if (isOverdue) {
     return {
-      title: `${quoteTitle(task.title)} is overdue`,
+      title: `${quotedTitle} is overdue`,
       message: `${neededText} and was due ${deadlineText}. Set a new deadline to plan it.`,
     };
   }
   const freeMinutes = remainingMinutes - missingMinutes;
   const freeText = freeMinutes === 0 ? 'no free time left' : `${formatDuration(freeMinutes)} free`;
   return {
-    title: `${quoteTitle(task.title)} is ${formatDuration(missingMinutes)} short`,
+    title: `${quotedTitle} is ${formatDuration(missingMinutes)} short`,
     message: `${neededText} and you have ${freeText} before ${deadlineText}.`,
   };
 }

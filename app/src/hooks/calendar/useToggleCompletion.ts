@@ -3,6 +3,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { STATUS_LABELS } from '../../config/taskLabels';
 import { useSession } from '../../context/SessionContext';
 import { useShowToast } from '../../context/ToastContext';
+import { quoteTitle } from '../../services/formatting/quoteTitle';
 import { useMutate } from '../data/useMutate';
 
 /** Returns a function that completes or reopens a task, and offers Undo. */
@@ -20,7 +21,7 @@ export function useToggleCompletion(): (task: Task) => void {
       void notificationAsync(NotificationFeedbackType.Success);
     }
     showToast({
-      message: `“${task.title}” moved to ${STATUS_LABELS[move.status]}`,
+      message: `${quoteTitle(task.title)} moved to ${STATUS_LABELS[move.status]}`,
       action: { label: 'Undo', onPress: () => mutate({ type: 'moveTask', args: undoMove }) },
     });
   };

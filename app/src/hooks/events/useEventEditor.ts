@@ -13,6 +13,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { formatCount } from '../../services/formatting/formatCount';
+import { quoteTitle } from '../../services/formatting/quoteTitle';
 import { useEditorExit, type EditorExit } from './useEditorExit';
 import { useEventActions } from './useEventActions';
 import { useEventForm, type EventForm } from './useEventForm';
@@ -51,7 +52,7 @@ export function useEventEditor({ occurrence, position }: EditedOccurrence, isDel
   const { createEvent, updateEvent, applyWithUndo } = useEventActions();
   const [splitEventId] = useState(useServices().createId);
   const [pendingAction, setPendingAction] = useState<ScopePrompt['action'] | null>(null);
-  const deletionMessage = `“${occurrence.title}” deleted`;
+  const deletionMessage = `${quoteTitle(occurrence.title)} deleted`;
 
   function finishAction(isApplied: boolean): void {
     setPendingAction(null);
@@ -67,7 +68,7 @@ export function useEventEditor({ occurrence, position }: EditedOccurrence, isDel
 
   function updateSeries(seriesPosition: SeriesPosition, scope: SeriesScope): void {
     const update = buildSeriesUpdate(seriesPosition, form.changedFields, scope, splitEventId);
-    finishAction(applyWithUndo(update, `“${form.fields.title}” changed`));
+    finishAction(applyWithUndo(update, `${quoteTitle(form.fields.title)} changed`));
   }
 
   function deleteFromSeries(seriesPosition: SeriesPosition, scope: SeriesScope): void {
