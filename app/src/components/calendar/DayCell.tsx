@@ -19,7 +19,7 @@ interface DayCellProps {
 }
 
 export const DAY_CELL_HEIGHT = MIN_TOUCH_TARGET;
-const CIRCLE_SIZE = 32;
+const CIRCLE_SIZE = 30;
 const DOT_SIZE = 5;
 
 function getNumberColor({ isSelected, isOutsideMonth }: DayCellProps, isToday: boolean): ColorName {
@@ -68,7 +68,7 @@ export const DayCell = memo(function DayCell(props: DayCellProps): ReactElement 
 });
 
 const styles = StyleSheet.create({
-  cell: { alignSelf: 'stretch', alignItems: 'center', gap: 2, height: DAY_CELL_HEIGHT, paddingTop: 2 },
+  cell: { alignSelf: 'stretch', alignItems: 'center', gap: 1, height: DAY_CELL_HEIGHT, paddingTop: 3 },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,
