@@ -21,9 +21,11 @@ test('search', async ({ page }) => {
   await captureScreen(page, 'search-empty');
 
   await getField(page, 'Search Weeklane').fill('zeppelin');
+  await expect(page.getByText('Nothing found')).toBeVisible();
   await captureScreen(page, 'search-no-results');
 
   await getField(page, 'Search Weeklane').fill('the');
+  await expect(getButton(page, 'Show more tasks')).toBeVisible();
   await captureScreen(page, 'search-many-results');
 
   await getField(page, 'Search Weeklane').fill('homepage draft');
@@ -48,9 +50,28 @@ test('search with a result of every kind', async ({ page, context }) => {
   await openSearch(page, owner);
 
   await getField(page, 'Search Weeklane').fill('cafe');
+  await expect(getButton(page, /^Photo shoot/)).toBeVisible();
   await captureScreen(page, 'search');
 
   await context.setOffline(true);
   await page.getByRole('radio', { name: 'Tasks' }).click();
   await captureScreen(page, 'search-offline');
+});
+
+test('search with more matches than the list holds', async ({ page }) => {
+  const { owner, boardId } = await createTeam(getTestApiUrl());
+  await Promise.all(
+    Array.from({ length: 51 }, (_, index) => owner.createTask(boardId, { title: `Invoice ${index + 1}` })),
+  );
+  await openSearch(page, owner);
+  await getField(page, 'Search Weeklane').fill('invoice');
+
+  await getButton(page, /^Invoice/)
+    .first()
+    .hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(page.getByText('Showing 50 of 51')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await captureScreen(page, 'search-limit');
 });
