@@ -1,19 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { AttachmentRoutes } from './groups/attachmentScreens';
-import type { BoardRoutes } from './groups/boardScreens';
-import type { CalendarRoutes } from './groups/calendarScreens';
-import type { DeviceCalendarRoutes } from './groups/deviceCalendarScreens';
-import type { FirstRunRoutes } from './groups/firstRunScreens';
-import type { ImportRoutes } from './groups/importScreens';
-import type { NotificationRoutes } from './groups/notificationScreens';
-import type { PlannerRoutes } from './groups/plannerScreens';
-import type { ProfileRoutes } from './groups/profileScreens';
-import type { SearchRoutes } from './groups/searchScreens';
-import type { SettingsRoutes } from './groups/settingsScreens';
-import type { TaskRoutes } from './groups/taskScreens';
-import type { TeamRoutes } from './groups/teamScreens';
+import type { EventFields, PlanLimitCode, TaskReference } from '@weeklane/domain';
 
 export type AuthRoutes = {
   SignIn: undefined;
@@ -28,19 +16,49 @@ export type TabRoutes = {
   Profile: undefined;
 };
 
-export type StackRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & FirstRunRoutes &
-  BoardRoutes &
-  TaskRoutes &
-  SearchRoutes &
-  ImportRoutes &
-  DeviceCalendarRoutes &
-  PlannerRoutes &
-  SettingsRoutes &
-  ProfileRoutes &
-  AttachmentRoutes &
-  TeamRoutes &
-  NotificationRoutes &
-  CalendarRoutes;
+export type FirstRunRoutes = {
+  FirstRunCode: undefined;
+  FirstRunProfile: { timeZone: string } | undefined;
+  FirstRunTimeZone: { timeZone: string };
+};
+
+export type MainRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  ArchivedBoards: undefined;
+  BoardSettings: { boardId: string };
+  CalendarFeed: undefined;
+  CalendarImport: undefined;
+  ChangeEmail: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+  DeviceCalendars: undefined;
+  /** `originalStart` selects an occurrence of a series; the default is the first. */
+  EventEditor: { eventId: string; originalStart?: string | null };
+  ImageViewer: { taskId: string; attachmentId: string };
+  Inbox: undefined;
+  Invite: { boardId: string };
+  JoinBoard: { code: string } | undefined;
+  MemberTasks: { userId: string };
+  MyTasks: undefined;
+  NewEvent: { initialFields: EventFields };
+  OverdueTasks: undefined;
+  /** `isOwnerLimit` is true when `limitCode` belongs to the plan of a board owner other than the user. */
+  Paywall: { limitCode?: PlanLimitCode; isOwnerLimit?: boolean } | undefined;
+  PlanWeek: undefined;
+  Privacy: undefined;
+  RecentlyDeleted: { boardId: string };
+  Search: undefined;
+  Settings: undefined;
+  /** With `commentId` the screen scrolls to that comment. */
+  TaskDetail: TaskReference & { commentId?: string };
+  TimeZone: undefined;
+  TrelloImport: undefined;
+  UnsentChanges: undefined;
+  VerifyEmail: undefined;
+  Workspace: { boardId: string };
+};
+
+export type StackRoutes = FirstRunRoutes & MainRoutes;
 
 export type AuthScreenProps<Name extends keyof AuthRoutes> = NativeStackScreenProps<AuthRoutes, Name>;
 export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

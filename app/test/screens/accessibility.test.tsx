@@ -5,16 +5,12 @@ import { buildJpegHeader } from '@weeklane/dev/testing/buildJpegHeader';
 import { createTestEmail, TestUser } from '@weeklane/dev/testing/TestUser';
 import { uploadAttachment } from '@weeklane/dev/testing/uploadAttachment';
 import type { ComponentProps } from 'react';
-import type { FirstRunRoutes } from '../../src/navigation/groups/firstRunScreens';
-import type { AuthRoutes, StackRoutes, TabRoutes } from '../../src/navigation/routes';
+import type { AuthRoutes, FirstRunRoutes, MainRoutes, TabRoutes } from '../../src/navigation/routes';
 import { createApiClient } from '../../src/services/api/apiClient';
 import { signUp } from '../../src/services/api/authApi';
 import { API_URL, createDevice, renderApp } from '../support/renderApp';
 
 type HostElement = typeof screen.container;
-
-/** A new route fails the type check until it has an entry. The omitted routes have their own tests. */
-type MainRoutes = Omit<StackRoutes, 'Tabs' | 'ImageViewer' | keyof FirstRunRoutes>;
 
 /** A Pressable gives `onClick` to its host view. */
 const HANDLER_PROP_NAMES = ['onClick', 'onPress', 'onLongPress', 'onAccessibilityAction'];
@@ -68,7 +64,8 @@ async function listInaccessibleControls(routes: [name: string, params: object | 
   return inaccessibleControls;
 }
 
-async function buildMainRoutes(user: TestUser): Promise<MainRoutes> {
+/** A new route fails the type check until it has an entry. The omitted routes are opened separately. */
+async function buildMainRoutes(user: TestUser): Promise<Omit<MainRoutes, 'Tabs' | 'ImageViewer'>> {
   const data = await user.downloadData();
   const task = data.tasks.listAll().find(({ title }) => title === 'Send homepage draft');
   const member = data.members.listAll().find(({ userId }) => userId !== user.id);
@@ -128,7 +125,7 @@ describe('every control has a role and a label', () => {
     const user = await TestUser.signUp(API_URL);
     const task = await user.createTask(await user.createBoard());
     const image = await uploadAttachment(user, task, { mimeType: 'image/jpeg', content: buildJpegHeader(512, 512) });
-    const params: StackRoutes['ImageViewer'] = { taskId: task.taskId, attachmentId: image.id };
+    const params: MainRoutes['ImageViewer'] = { taskId: task.taskId, attachmentId: image.id };
     await renderApp(createDevice(user));
 
     expect(await listInaccessibleControls([['ImageViewer', params]])).toEqual([]);

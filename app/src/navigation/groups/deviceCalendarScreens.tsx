@@ -1,8 +1,0 @@
-import { DeviceCalendarsScreen } from '../../screens/deviceCalendars/DeviceCalendarsScreen';
-import { Stack } from '../Stack';
-
-export type DeviceCalendarRoutes = {
-  DeviceCalendars: undefined;
-};
-
-export const deviceCalendarScreens = <Stack.Screen name="DeviceCalendars" component={DeviceCalendarsScreen} />;
