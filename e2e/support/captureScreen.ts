@@ -2,6 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, type Page } from '@playwright/test';
 import { emulateFontScale } from './emulateFontScale';
+import { expectAccessibleControls } from './expectAccessibleControls';
 
 const OUTPUT_DIRECTORY = join(import.meta.dirname, '../../screenshots');
 
@@ -32,7 +33,10 @@ async function takeStableScreenshot(page: Page): Promise<Buffer> {
   return image;
 }
 
-/** Writes screenshots/<screenName>.<variant>.png for each variant, and leaves the page in the default one. */
+/**
+ * Writes screenshots/<screenName>.<variant>.png for each variant, and leaves the page in the default one.
+ * It also checks the controls, because only the screenshot tests open every sheet and dialog.
+ */
 export async function captureScreen(page: Page, screenName: string): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   await page.evaluate(() => document.fonts.ready);
@@ -41,4 +45,5 @@ export async function captureScreen(page: Page, screenName: string): Promise<voi
     await writeFile(join(OUTPUT_DIRECTORY, `${screenName}.${variant.name}.png`), await takeStableScreenshot(page));
   }
   await applyVariant(page, DEFAULT_VARIANT);
+  await expectAccessibleControls(page, screenName);
 }
