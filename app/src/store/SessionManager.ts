@@ -1,6 +1,6 @@
 import { memoizeByReference, userSchema, type AuthResponse } from '@weeklane/domain';
 import { createStore } from 'zustand/vanilla';
-import { ApiError } from '../services/api/apiClient';
+import { ignoreApiError } from '../services/api/apiClient';
 import { endServerSession } from '../services/api/authApi';
 import { clearStorage, createPrefixedStorage, readValue } from '../services/storage/KeyValueStorage';
 import { parseStoredJson } from '../services/storage/parseStoredJson';
@@ -17,13 +17,6 @@ export type SessionState =
   | { status: 'signedIn'; session: Session; passwordPrompt: PasswordPrompt | null };
 
 export const SIGNED_IN_USER_KEY = 'signedInUser';
-
-/** The token is already gone from the device, and the server expires a session that it could not end. */
-function ignoreApiError(error: unknown): void {
-  if (!(error instanceof ApiError)) {
-    throw error;
-  }
-}
 
 /** Opens, replaces and ends the device's one session. Its operations run one at a time. */
 export class SessionManager {
@@ -73,6 +66,7 @@ export class SessionManager {
       if (session) {
         await this.endSession(null);
         await clearStorage(session.storage);
+        // The token is already deleted from the device, and the server expires the session if this request fails.
         void endServerSession(session.api).catch(ignoreApiError);
       }
     });

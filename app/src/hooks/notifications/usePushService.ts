@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
-import { ApiError } from '../../services/api/apiClient';
+import { ignoreApiError } from '../../services/api/apiClient';
 import { useSyncStatus } from '../data/useSyncStatus';
 
 /** Registers the push token once the server is reachable. A payload holds only ids, so receiving one starts a sync. */
@@ -15,17 +15,9 @@ export function usePushService(): void {
   useEffect(() => pushService.onReceive(() => void engine.sync()), [pushService, engine]);
 
   useEffect(() => {
-    if (!isOnline || isRegistered) {
-      return;
+    if (isOnline && !isRegistered) {
+      // A failed request is retried after the next reconnect.
+      pushService.registerToken().then(() => setIsRegistered(true), ignoreApiError);
     }
-    pushService.registerToken().then(
-      () => setIsRegistered(true),
-      (error: unknown) => {
-        // A failed request is retried after the next reconnect.
-        if (!(error instanceof ApiError)) {
-          throw error;
-        }
-      },
-    );
   }, [pushService, isOnline, isRegistered]);
 }

@@ -2,7 +2,7 @@ import type { Dataset } from '@weeklane/domain';
 import { useEffect, useState } from 'react';
 import { useSession } from '../../context/SessionContext';
 import { fetchUsedStorageBytes } from '../../services/api/accountApi';
-import { ApiError } from '../../services/api/apiClient';
+import { ignoreApiError } from '../../services/api/apiClient';
 import { useData } from '../data/useData';
 import { useSyncStatus } from '../data/useSyncStatus';
 
@@ -25,11 +25,7 @@ export function useUsedStorageBytes(): number {
 
   useEffect(() => {
     if (isOnline) {
-      fetchUsedStorageBytes(api).then(setServerBytes, (error: unknown) => {
-        if (!(error instanceof ApiError)) {
-          throw error;
-        }
-      });
+      fetchUsedStorageBytes(api).then(setServerBytes, ignoreApiError);
     }
   }, [api, isOnline, syncedBytes]);
 

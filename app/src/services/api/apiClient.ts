@@ -5,11 +5,20 @@ import type { z } from 'zod';
 export type ApiClient = AxiosInstance;
 
 const DEFAULT_TIMEOUT_MS = 15_000;
-const NO_RESPONSE_STATUS_CODE = 0;
+
+/** The `statusCode` of a DomainError that no HTTP response caused. */
+export const NO_RESPONSE_STATUS_CODE = 0;
 
 /** Every failed request rejects with this. `code` is `server_unreachable` when the API sent no response. */
 export class ApiError extends DomainError {
   retryAfterMs = 0;
+}
+
+/** A rejection handler for a request whose failure needs no action. It rethrows any other error. */
+export function ignoreApiError(error: unknown): void {
+  if (!(error instanceof ApiError)) {
+    throw error;
+  }
 }
 
 function toApiError(error: unknown): unknown {

@@ -1,13 +1,11 @@
 import { DomainError, type Plan, type PlanClaim } from '@weeklane/domain';
-import type { ApiClient } from '../api/apiClient';
+import { NO_RESPONSE_STATUS_CODE, type ApiClient } from '../api/apiClient';
 
 export type BillingErrorCode = 'purchase_cancelled' | 'purchase_failed' | 'store_unavailable';
 
-const NO_HTTP_STATUS_CODE = 0;
-
 export class BillingError extends DomainError {
   constructor(code: BillingErrorCode, message: string) {
-    super(NO_HTTP_STATUS_CODE, code, message);
+    super(NO_RESPONSE_STATUS_CODE, code, message);
   }
 }
 

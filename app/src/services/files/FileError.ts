@@ -1,8 +1,7 @@
 import { DomainError } from '@weeklane/domain';
+import { NO_RESPONSE_STATUS_CODE } from '../api/apiClient';
 
 type FileErrorCode = 'camera_denied' | 'camera_unavailable' | 'file_unreadable' | 'file_unwritable' | 'file_unopenable';
-
-const NO_RESPONSE_STATUS_CODE = 0;
 
 /** A failure of the device's camera, pickers or file system. */
 export class FileError extends DomainError {
