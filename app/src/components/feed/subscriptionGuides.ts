@@ -1,6 +1,6 @@
 import type { HelpGuide } from '../imports/HelpCard';
 
-const PASTE_STEP = 'Paste the address. Changes can take some hours to show there.';
+const PASTE_STEP = 'Paste the address. Changes can take up to a day to show there.';
 
 export const SUBSCRIPTION_GUIDES: HelpGuide[] = [
   {
