@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import type { FakeServices } from '@weeklane/dev/app/fakes/createFakeServices';
 import { buildJpegHeader } from '@weeklane/dev/testing/buildJpegHeader';
 import { createTeam } from '@weeklane/dev/testing/createTeam';
 import { TestUser } from '@weeklane/dev/testing/TestUser';
+import { State, type PanGesture } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { openTab, pressButton } from '../support/actions';
 import { API_URL, createDevice, renderApp } from '../support/renderApp';
 
@@ -47,6 +49,16 @@ test('a picked photo becomes the avatar', async () => {
   await addAvatar(device);
 
   expect(await screen.findByRole('button', { name: 'Change profile photo' })).toBeOnTheScreen();
+});
+
+test('a horizontal swipe dismisses a toast', async () => {
+  await addAvatar(await openProfile(await TestUser.signUp(API_URL)));
+
+  await act(() =>
+    fireGestureHandler<PanGesture>(getByGestureTestId('toast-swipe'), [{ state: State.END, translationX: -100 }]),
+  );
+
+  expect(screen.queryByText('Photo updated')).toBeNull();
 });
 
 test('the avatar is removed after a confirmation', async () => {

@@ -1,14 +1,11 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useThemedStyles } from '../../context/ThemeContext';
 import { ToastContext, type Toast } from '../../context/ToastContext';
-import type { Theme } from '../../styles/theme';
-import { MIN_TOUCH_TARGET, radius, spacing } from '../../styles/tokens';
-import { Text } from '../primitives/Text';
-import { Touchable } from '../primitives/Touchable';
+import { spacing } from '../../styles/tokens';
+import { ToastCard } from './ToastCard';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
@@ -20,9 +17,15 @@ const BOTTOM_CLEARANCE = 136;
 const KEYBOARD_CLEARANCE = 84;
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<Toast | null>(null);
+  const toastCountRef = useRef(0);
+  const [toast, setToast] = useState<(Toast & { key: number }) | null>(null);
+
+  // A new `key` replays the entering animation, so that a replacement with the same message is noticeable.
+  const showToast = useCallback((newToast: Toast) => {
+    toastCountRef.current += 1;
+    setToast({ ...newToast, key: toastCountRef.current });
+  }, []);
 
   useEffect(() => {
     if (!toast) {
@@ -33,30 +36,16 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     return () => clearTimeout(timer);
   }, [toast]);
 
-  function runAction(): void {
-    setToast(null);
-    toast?.action?.onPress();
-  }
-
   return (
-    <ToastContext value={setToast}>
+    <ToastContext value={showToast}>
       {children}
       <KeyboardStickyView
         offset={{ opened: insets.bottom + BOTTOM_CLEARANCE - KEYBOARD_CLEARANCE }}
         style={[styles.host, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}
       >
         {toast && (
-          <Animated.View entering={FadeInDown} exiting={FadeOut} style={styles.toast}>
-            <Text role="alert" color="onInverseSurface" numberOfLines={4} style={styles.message}>
-              {toast.message}
-            </Text>
-            {toast.action && (
-              <Touchable label={toast.action.label} onPress={runAction} style={styles.action}>
-                <Text variant="bodyStrong" color="inverseAccent">
-                  {toast.action.label}
-                </Text>
-              </Touchable>
-            )}
+          <Animated.View key={toast.key} entering={FadeInDown} exiting={FadeOut}>
+            <ToastCard toast={toast} onDismiss={() => setToast(null)} />
           </Animated.View>
         )}
       </KeyboardStickyView>
@@ -64,24 +53,6 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
-function createStyles({ colors, raisedShadow }: Theme) {
-  return StyleSheet.create({
-    host: { position: 'absolute', left: spacing.gutter, right: spacing.gutter, pointerEvents: 'box-none' },
-    toast: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.md,
-      paddingHorizontal: spacing.lg,
-      borderRadius: radius.medium,
-      backgroundColor: colors.inverseSurface,
-      boxShadow: raisedShadow,
-    },
-    message: { flex: 1, marginVertical: 14 },
-    action: {
-      minHeight: MIN_TOUCH_TARGET,
-      minWidth: MIN_TOUCH_TARGET,
-      alignItems: 'flex-end',
-      justifyContent: 'center',
-    },
-  });
-}
+const styles = StyleSheet.create({
+  host: { position: 'absolute', left: spacing.gutter, right: spacing.gutter, pointerEvents: 'box-none' },
+});
