@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -26,6 +27,17 @@ export const IsInsideSheetContext = createContext(false);
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel="Close sheet" />;
+}
+
+/** The library's default background and handle are announced as adjustable controls, but have no action. */
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  return <View style={styles.handle} />;
 }
 
 /**
@@ -66,8 +78,8 @@ export function Sheet({ title, action, onClose, children }: SheetProps): ReactEl
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       backdropComponent={SheetBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
@@ -92,8 +104,15 @@ export function Sheet({ title, action, onClose, children }: SheetProps): ReactEl
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
-    background: { borderRadius: radius.sheet, backgroundColor: colors.surface },
-    handle: { width: 36, backgroundColor: colors.outline },
+    background: { borderRadius: radius.sheet, backgroundColor: colors.surface, pointerEvents: 'none' },
+    handle: {
+      alignSelf: 'center',
+      width: 36,
+      height: 4,
+      marginVertical: 10,
+      borderRadius: radius.full,
+      backgroundColor: colors.outline,
+    },
     content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
     header: {
       flexDirection: 'row',
