@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import type { FakeServices } from '@weeklane/dev/app/fakes/createFakeServices';
 import { createBoards } from '@weeklane/dev/testing/createBoards';
 import { TestUser } from '@weeklane/dev/testing/TestUser';
 import { fetchSubscription } from '../../src/services/api/planApi';
 import { createBillingServices } from '../../src/services/billing/createBillingServices';
-import { openTab, pressButton } from '../support/actions';
+import { openTab, pressButton, typeText } from '../support/actions';
 import { API_URL, createDevice, renderApp } from '../support/renderApp';
 
 async function openPaywall(device: FakeServices): Promise<void> {
@@ -38,6 +38,30 @@ test('a purchase activates Pro', async () => {
   expect(await screen.findByRole('heading', { name: 'Welcome to Pro' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Pro, current plan')).toBeOnTheScreen();
   expect(await fetchSubscription(user.api)).toMatchObject({ plan: 'pro' });
+});
+
+test('Retry creates a rejected board after a purchase', async () => {
+  const user = await TestUser.signUp(API_URL);
+  await createBoards(user, 2);
+  const { connectivity } = await renderApp(createDevice(user));
+  await openTab('Boards');
+  await screen.findByText('Board 2');
+  await act(() => connectivity.setOnline(false));
+  await pressButton('New board');
+  await typeText('Board name', 'Client D');
+  await pressButton('Create board');
+  await act(() => user.createBoard());
+  await act(() => connectivity.setOnline(true));
+
+  await pressButton('Get Pro');
+  await screen.findByRole('heading', { name: 'Welcome to Pro' });
+  await pressButton('1 change not saved');
+  await screen.findByText('You have room for it now that you’re on Pro.');
+  await pressButton('Retry');
+
+  await waitFor(async () =>
+    expect((await user.downloadData()).boards.listAll()).toContainEqual(expect.objectContaining({ name: 'Client D' })),
+  );
 });
 
 test.each([
