@@ -9,6 +9,9 @@ import { requestAccountDeletion } from '../../src/services/api/accountApi';
 import { confirmEmail, signInWithPassword } from '../../src/services/api/authApi';
 import { openTab, pressButton, pressControl, typeText } from '../support/actions';
 import { API_URL, createDevice, renderApp } from '../support/renderApp';
+import { openTeamTask } from '../support/taskActions';
+
+const TEXT_FILE = { name: 'notes.txt', mimeType: 'text/plain', content: Buffer.from('hello') };
 
 async function openSettingsOnDevice(device: FakeServices): Promise<FakeServices> {
   await renderApp(device);
@@ -153,6 +156,22 @@ test('signing out warns about an unsent change', async () => {
   expect(await screen.findByText('1 change not sent yet')).toBeVisible();
 });
 
+test('signing out warns about a queued upload', async () => {
+  const { connectivity, files } = await openTeamTask(await createTeam(API_URL));
+  await act(() => connectivity.setOnline(false));
+  files.queuePickedFile(TEXT_FILE);
+  await pressButton('Add file');
+  await screen.findByText(/Uploads when online/);
+  await pressButton('Back');
+  await pressButton('Back');
+  await openTab('Profile');
+  await pressButton(/^Settings, /);
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText('1 file not uploaded yet')).toBeVisible();
+});
+
 test('signing out warns about a rejected change', async () => {
   const { owner, member } = await createTeam(API_URL);
   await requestAccountDeletion(member.api);
@@ -170,7 +189,7 @@ test('signing out warns about a rejected change', async () => {
 test('signing out leaves no data or file of the user on the device', async () => {
   const user = await TestUser.signUp(API_URL);
   const device = await openSettings(user);
-  device.files.createFile({ name: 'notes.txt', mimeType: 'text/plain', content: Buffer.from('hello') }, user.id);
+  device.files.createFile(TEXT_FILE, user.id);
 
   await pressButton('Sign out');
   await fireEvent.press(within(screen.getByLabelText('Sign out?')).getByRole('button', { name: 'Sign out' }));

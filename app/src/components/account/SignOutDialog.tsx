@@ -44,7 +44,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
       message={
         hasUnsavedWork
           ? 'Some of your work is only on this phone. Signing out deletes it for good.'
-          : 'Everything is saved in your account. Your data, files and reminders will be removed from this phone.'
+          : 'Your events and boards are saved in your account. Drafts, downloads and reminders will be removed from this phone.'
       }
       actions={[
         {
