@@ -50,11 +50,20 @@ test('an unreachable server shows a retry message', async () => {
   failingServer.close();
 });
 
-test('the e-mailed code verifies a new account, and first run suggests the name from the device', async () => {
+test('the e-mailed code verifies a new account', async () => {
   const email = createTestEmail();
   await submitSignUp(email);
 
   await typeText('6-digit code', await waitForEmailCode(API_URL, email));
+  await screen.findByRole('heading', { name: 'Welcome to Weeklane' });
+
+  expect((await TestUser.signIn(API_URL, email)).auth.user.emailVerified).toBe(true);
+});
+
+test('first run suggests a display name from the device name', async () => {
+  await submitSignUp(createTestEmail());
+
+  await pressButton('Skip for now');
 
   expect(await screen.findByLabelText('Your name')).toHaveDisplayValue('Mira');
 });
