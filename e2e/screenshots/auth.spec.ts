@@ -29,6 +29,21 @@ test('sign in', async ({ page }) => {
   await captureScreen(page, 'auth-new-password');
 });
 
+test('sign-in while busy and offline', async ({ page, context }) => {
+  await openApp(page);
+  await getField(page, 'E-mail').fill('mira@example.com');
+  await getField(page, 'Password').fill(TEST_PASSWORD);
+  await context.setOffline(true);
+  await getButton(page, 'Sign in').click();
+  await expect(page.getByText('We can’t reach Weeklane.')).toBeVisible();
+  await captureScreen(page, 'auth-sign-in-offline');
+
+  await context.setOffline(false);
+  await page.route('**/auth/login', () => undefined);
+  await getButton(page, 'Sign in').click();
+  await captureScreen(page, 'auth-sign-in-busy');
+});
+
 test('sign up and first run', async ({ page }) => {
   await openApp(page);
   await getButton(page, 'Create an account').click();
@@ -42,6 +57,9 @@ test('sign up and first run', async ({ page }) => {
   await captureScreen(page, 'auth-first-run-code');
 
   await getButton(page, 'Skip for now').click();
+  await getField(page, 'Your name').fill('Maximiliane Featherstonehaugh-Wolkenberger');
+  await captureScreen(page, 'auth-first-run-name-too-long');
+
   await getField(page, 'Your name').fill('Mira K.');
   await captureScreen(page, 'auth-first-run-profile');
 

@@ -83,6 +83,12 @@ test('calendar import', async ({ page, context }) => {
   await captureWhenVisible(page, 'Connect to the internet', 'import-calendar-offline');
 });
 
+test('calendar feed while it loads', async ({ page }) => {
+  await page.route('**/me/feed', () => undefined);
+  await getButton(page, /^Calendar feed/).click();
+  await captureScreen(page, 'feed-loading');
+});
+
 test('calendar feed', async ({ page, context }) => {
   await getButton(page, /^Calendar feed/).click();
   await captureWhenVisible(page, 'Create feed address', 'feed-off');

@@ -22,6 +22,13 @@ test('inbox', async ({ page }) => {
   await captureScreen(page, 'inbox');
 });
 
+test('inbox during the first download', async ({ page }) => {
+  await page.route('**/sync*', () => undefined);
+  await openBoardsWithPermission(page, await signInSeededUser('mira'), 'granted');
+  await getButton(page, 'Inbox').click();
+  await captureScreen(page, 'inbox-loading');
+});
+
 test('empty inbox before the permission prompt', async ({ page }) => {
   await openBoardsWithPermission(page, await signInSeededUser('sam'), 'undetermined');
   await getButton(page, 'Inbox').click();

@@ -5,7 +5,7 @@ import { createTeam } from '../../dev/testing/createTeam';
 import { getTestApiUrl } from '../../dev/testing/spawnTestServer';
 import { TestUser } from '../../dev/testing/TestUser';
 import { uploadAttachment } from '../../dev/testing/uploadAttachment';
-import { getButton, openApp, openTab } from '../support/app';
+import { getButton, getField, openApp, openTab } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { openTask } from '../support/taskDetail';
@@ -39,6 +39,26 @@ test('Paywall at the board limit', async ({ page }) => {
 
   await purchasePro(page, null, 'Welcome to Pro');
   await captureScreen(page, 'paywall-purchased');
+});
+
+test('Paywall after the server rejects a board', async ({ page, context }) => {
+  const user = await TestUser.signUp(getTestApiUrl());
+  await createBoards(user, 2);
+  await openApp(page, user);
+  await openTab(page, 'Boards');
+  await expect(page.getByText('Board 2')).toBeVisible();
+  await context.setOffline(true);
+  await getButton(page, 'New board').click();
+  await getField(page, 'Board name').fill('Client D');
+  await getButton(page, 'Create board').click();
+  await user.createBoard();
+  await context.setOffline(false);
+  await expect(getButton(page, 'Get Pro')).toBeVisible();
+  await captureScreen(page, 'paywall-rejected-board');
+
+  await purchasePro(page, null, 'Welcome to Pro');
+  await getButton(page, '1 change not saved').click();
+  await captureScreen(page, 'unsent-after-purchase');
 });
 
 test('Paywall at the member limit', async ({ page }) => {

@@ -61,6 +61,10 @@ test('profile of a new account', async ({ page, context }) => {
   await getButton(page, 'Change profile photo').click();
   await captureScreen(page, 'profile-photo-sheet');
 
+  await getButton(page, 'Remove photo').click();
+  await captureScreen(page, 'profile-photo-remove');
+  await getButton(page, 'Cancel').click();
+
   await context.setOffline(true);
   await getButton(page, 'Choose from library').click();
   await expect(page.getByText(/^We can’t reach Weeklane/)).toBeVisible();

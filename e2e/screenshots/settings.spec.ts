@@ -17,12 +17,19 @@ test('settings', async ({ page, context }) => {
   await openSettings(page);
   await captureScreen(page, 'settings');
 
+  await page.getByRole('radio', { name: 'System' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-middle');
+
   await page.getByText('Weeklane 1.').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-end');
 
   await getButton(page, 'Privacy').click();
   await captureScreen(page, 'settings-privacy');
   await getButton(page, 'Back').click();
+
+  await getButton(page, 'Sign out').click();
+  await captureScreen(page, 'settings-sign-out');
+  await getButton(page, 'Stay signed in').click();
 
   await context.setOffline(true);
   await page.getByRole('switch', { name: 'Due soon' }).click();
@@ -53,6 +60,9 @@ test('credential forms', async ({ page }) => {
 
   await getButton(page, /^Password, /).click();
   await captureScreen(page, 'settings-password');
+
+  await getButton(page, 'Save password').click();
+  await captureScreen(page, 'settings-password-invalid');
 });
 
 test('unverified account with the longest name', async ({ page }) => {
