@@ -1,5 +1,5 @@
-import { EMAIL_CODE_LIFETIME_MINUTES } from '@weeklane/domain';
 import type { ReactElement } from 'react';
+import { CodeSentMessage } from '../auth/CodeSentMessage';
 import { EmailCodeForm } from '../auth/EmailCodeForm';
 import { ScreenIntro } from '../layout/ScreenIntro';
 
@@ -12,11 +12,7 @@ interface EmailCodeStepProps {
 export function EmailCodeStep({ email, checkCode }: EmailCodeStepProps): ReactElement {
   return (
     <>
-      <ScreenIntro
-        icon="email-fast-outline"
-        title="Check your e-mail"
-        message={`We sent a code to ${email}. It works for ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`}
-      />
+      <ScreenIntro icon="email-fast-outline" title="Enter your code" message={<CodeSentMessage email={email} />} />
       <EmailCodeForm email={email} submitLabel="Confirm" checkCode={checkCode} />
     </>
   );

@@ -11,7 +11,7 @@ import { Text } from '../primitives/Text';
 
 interface AuthLayoutProps {
   title: string;
-  subtitle: string;
+  subtitle: ReactNode;
   onBack?: () => void;
   children: ReactNode;
 }
@@ -53,8 +53,8 @@ export function AuthLayout({ title, subtitle, onBack, children }: AuthLayoutProp
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.surface },
-    content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.xl },
-    heading: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.lg },
+    content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.sm },
+    heading: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.sm },
     title: { marginTop: spacing.md },
     subtitle: { alignSelf: 'stretch' },
     backButton: { position: 'absolute', left: 6, borderRadius: radius.full, backgroundColor: colors.surface },

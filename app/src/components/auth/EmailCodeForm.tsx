@@ -18,6 +18,7 @@ export function EmailCodeForm({ email, submitLabel, checkCode }: EmailCodeFormPr
     <>
       <CodeField
         label={`${EMAIL_CODE_LENGTH}-digit code`}
+        placeholder={'–'.repeat(EMAIL_CODE_LENGTH)}
         value={form.code}
         onChangeText={form.changeCode}
         errorMessage={form.errorMessage}

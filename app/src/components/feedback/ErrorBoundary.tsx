@@ -20,7 +20,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
       return this.props.children;
     }
     return (
-      <AuthLayout title="Something went wrong" subtitle="The changes that you’ve saved are still on this phone.">
+      <AuthLayout title="Something went wrong" subtitle="Everything you saved is still on this phone.">
         <Button label="Restart Weeklane" icon="refresh" onPress={() => this.setState({ hasError: false })} />
       </AuthLayout>
     );

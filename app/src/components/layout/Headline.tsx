@@ -6,7 +6,7 @@ import { Text } from '../primitives/Text';
 interface HeadlineProps {
   title: string;
   titleVariant?: 'section' | 'title';
-  message: string;
+  message: ReactNode;
   /** The badge above the title. */
   children: ReactNode;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import type { IconName } from '../../styles/icons';
@@ -10,7 +10,7 @@ import { Headline } from './Headline';
 export interface ScreenIntroProps {
   icon: IconName;
   title: string;
-  message: string;
+  message: ReactNode;
   tone?: Tone;
 }
 

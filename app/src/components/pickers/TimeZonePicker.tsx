@@ -7,8 +7,8 @@ import { useThemedStyles } from '../../context/ThemeContext';
 import { searchTimeZones, type TimeZoneOption } from '../../services/formatting/timeZoneOptions';
 import type { Theme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
-import { EmptyState } from '../feedback/EmptyState';
 import { TextField } from '../forms/TextField';
+import { ScreenIntro } from '../layout/ScreenIntro';
 import { VirtualList } from '../lists/VirtualList';
 import { Icon } from '../primitives/Icon';
 import { OptionRow } from '../rows/OptionRow';
@@ -67,7 +67,9 @@ export function TimeZonePicker({ value, onChange }: TimeZonePickerProps): ReactE
           />
         )}
         ListEmptyComponent={
-          <EmptyState icon="earth" title="No matching place" message="Try your country or a large city nearby." />
+          <View style={styles.noResults}>
+            <ScreenIntro icon="earth" title="No matching place" message="Try your country or a large city nearby." />
+          </View>
         }
       />
     </KeyboardAvoidingView>
@@ -78,6 +80,7 @@ function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     container: { flex: 1, backgroundColor: colors.surface },
     search: { padding: spacing.gutter, paddingBottom: spacing.sm },
+    noResults: { paddingTop: spacing.xl },
     searchIcon: { paddingRight: spacing.md },
   });
 }

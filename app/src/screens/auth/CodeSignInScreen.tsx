@@ -1,6 +1,6 @@
-import { EMAIL_CODE_LIFETIME_MINUTES } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { AuthLayout } from '../../components/auth/AuthLayout';
+import { CodeSentMessage } from '../../components/auth/CodeSentMessage';
 import { EmailCodeForm } from '../../components/auth/EmailCodeForm';
 import { useCodeSignIn } from '../../hooks/auth/useCodeSignIn';
 import type { AuthScreenProps } from '../../navigation/routes';
@@ -10,11 +10,7 @@ export function CodeSignInScreen({ navigation, route }: AuthScreenProps<'CodeSig
   const signInWithCode = useCodeSignIn(route.params);
 
   return (
-    <AuthLayout
-      title="Check your e-mail"
-      subtitle={`We sent a code to ${email}. It works for ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`}
-      onBack={() => navigation.goBack()}
-    >
+    <AuthLayout title="Enter your code" subtitle={<CodeSentMessage email={email} />} onBack={() => navigation.goBack()}>
       <EmailCodeForm email={email} submitLabel="Continue" checkCode={signInWithCode} />
     </AuthLayout>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AuthLayout } from '../../components/auth/AuthLayout';
+import { CodeSentMessage } from '../../components/auth/CodeSentMessage';
 import { EmailCodeForm } from '../../components/auth/EmailCodeForm';
 import { Button } from '../../components/controls/Button';
 import { useConfirmEmail } from '../../hooks/auth/useConfirmEmail';
@@ -12,7 +13,7 @@ export function FirstRunCodeScreen({ navigation }: StackScreenProps<'FirstRunCod
   const confirmEmail = useConfirmEmail();
 
   return (
-    <AuthLayout title="Verify your e-mail" subtitle={`Enter the code that we sent to ${email}.`}>
+    <AuthLayout title="Verify your address" subtitle={<CodeSentMessage email={email} />}>
       <EmailCodeForm email={email} submitLabel="Verify" checkCode={(code) => confirmEmail({ email, code })} />
       <Button label="Skip for now" variant="secondary" onPress={() => navigation.replace('FirstRunProfile')} />
     </AuthLayout>

@@ -18,7 +18,7 @@ export function PrivacyScreen(): ReactElement {
         <ScreenIntro
           icon="shield-lock-outline"
           title="Your data stays yours"
-          message="Weeklane has no ads, no analytics and no tracking."
+          message="No ads, no analytics and no tracking."
         />
         {PRIVACY_TOPICS.map(({ label, facts }) => (
           <Section key={label} label={label}>
