@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemedStyles } from '../../context/ThemeContext';
 import type { Theme } from '../../styles/theme';
@@ -18,6 +18,8 @@ interface DialogProps {
   children?: ReactNode;
 }
 
+const PADDING = 20;
+
 /** A question that is open while it is mounted. It appears above sheets. */
 export function Dialog({
   title,
@@ -29,6 +31,16 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  // The buttons stay visible below long content, except when the keyboard leaves room only for the focused field.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const buttons = (
+    <View style={styles.actions}>
+      {actions.map((action) => (
+        <Button key={action.label} isCompact {...action} />
+      ))}
+      <Button label={closeLabel} variant="secondary" isCompact onPress={onClose} />
+    </View>
+  );
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -38,23 +50,17 @@ export function Dialog({
           onAccessibilityEscape={onClose}
           style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}
         >
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            <Text variant="section" role="heading">
-              {title}
-            </Text>
-            {message !== undefined && <Text color="onSurfaceVariant">{message}</Text>}
-            {children}
-            <View style={styles.actions}>
-              {actions.map((action) => (
-                <Button key={action.label} isCompact {...action} />
-              ))}
-              <Button label={closeLabel} variant="secondary" isCompact onPress={onClose} />
+          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} persistentScrollbar>
+            <View style={styles.content}>
+              <Text variant="section" role="heading">
+                {title}
+              </Text>
+              {message !== undefined && <Text color="onSurfaceVariant">{message}</Text>}
+              {children}
             </View>
+            {isKeyboardVisible && buttons}
           </ScrollView>
+          {!isKeyboardVisible && buttons}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -78,7 +84,7 @@ function createStyles({ colors, raisedShadow }: Theme) {
       backgroundColor: colors.surface,
       boxShadow: raisedShadow,
     },
-    content: { gap: spacing.md, padding: 20 },
-    actions: { gap: spacing.sm, marginTop: spacing.xs },
+    content: { gap: spacing.md, padding: PADDING, paddingBottom: spacing.xs },
+    actions: { gap: spacing.sm, padding: PADDING, paddingTop: spacing.md },
   });
 }
