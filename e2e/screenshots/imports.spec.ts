@@ -57,7 +57,7 @@ test('Trello import', async ({ page }) => {
   await page.getByRole('radio', { name: 'Review' }).click();
 
   await getButton(page, 'Import 24 cards').click();
-  await captureWhenVisible(page, 'What came in', 'import-trello-summary');
+  await captureWhenVisible(page, 'What was imported', 'import-trello-summary');
 });
 
 test('import progress', async ({ page }) => {

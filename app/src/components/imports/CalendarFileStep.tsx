@@ -43,7 +43,7 @@ export function CalendarFileStep(props: FileStepProps): ReactElement {
       <ScreenIntro
         icon="calendar-import"
         title="Bring your calendar along"
-        message="Events keep their repeats, reminders and notes. Importing a file again updates them, with no duplicates."
+        message="Events keep their repeats, reminders and notes. Importing again adds no duplicates."
       />
     </FileStepLayout>
   );

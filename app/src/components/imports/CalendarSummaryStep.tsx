@@ -33,14 +33,14 @@ export function CalendarSummaryStep({ result, onImportAnother }: CalendarSummary
         <ScreenIntro
           icon="check-bold"
           title={`${formatCount(result.importedCount, 'event')} imported`}
-          message="Everything that came in is on Home and Schedule."
+          message="Find your events on Home and Schedule."
         />
       ) : (
         <ScreenIntro
           icon="calendar-remove-outline"
           tone="warning"
           title="No events imported"
-          message="The file has no events that could come in. Check that you exported the right calendar."
+          message="We couldn’t read any events in this file. Check that you exported the right calendar."
         />
       )}
       {(hasEvents || result.warnings.length > 0) && <ImportWarnings warnings={result.warnings} />}

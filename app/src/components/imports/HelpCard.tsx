@@ -21,8 +21,8 @@ export function HelpCard({ title, guides }: { title: string; guides: HelpGuide[]
   return (
     <View style={styles.card}>
       <View style={styles.heading}>
-        <Icon name="lightbulb-on-outline" color="info" />
-        <Text variant="bodyStrong" color="info" role="heading" style={styles.text}>
+        <Icon name="lightbulb-on-outline" color="accent" />
+        <Text variant="cardTitle" role="heading" style={styles.text}>
           {title}
         </Text>
       </View>
@@ -37,7 +37,7 @@ export function HelpCard({ title, guides }: { title: string; guides: HelpGuide[]
       {selectedGuide?.steps.map((step, index) => (
         <View key={step} accessible style={styles.step}>
           <View style={styles.stepNumber}>
-            <Text variant="captionStrong" color="info" isCentered isTabular>
+            <Text variant="captionStrong" color="accent" isCentered isTabular>
               {index + 1}
             </Text>
           </View>
@@ -48,12 +48,12 @@ export function HelpCard({ title, guides }: { title: string; guides: HelpGuide[]
   );
 }
 
-function createStyles({ colors }: Theme) {
+function createStyles({ colors, card }: Theme) {
   return StyleSheet.create({
-    card: { gap: spacing.md, padding: spacing.lg, borderRadius: radius.large, backgroundColor: colors.infoContainer },
+    card: { ...card, gap: spacing.md, padding: spacing.lg, borderRadius: radius.large },
     heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-    stepNumber: { minWidth: 22, padding: 3, borderRadius: radius.full, backgroundColor: colors.surface },
+    stepNumber: { minWidth: 22, padding: 3, borderRadius: radius.full, backgroundColor: colors.accentContainer },
     text: { flex: 1 },
   });
 }

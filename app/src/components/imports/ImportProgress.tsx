@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { useTheme, useThemedStyles } from '../../context/ThemeContext';
+import { useTheme } from '../../context/ThemeContext';
 import type { ImportUpload } from '../../hooks/imports/useImportRequest';
 import { formatByteCount } from '../../services/formatting/formatByteCount';
-import type { Theme } from '../../styles/theme';
-import { radius, spacing } from '../../styles/tokens';
+import { spacing } from '../../styles/tokens';
 import { ProgressBar } from '../feedback/ProgressBar';
 import { Text } from '../primitives/Text';
 import { IconTile } from '../rows/IconTile';
 
 export function ImportProgress({ file, progress }: ImportUpload): ReactElement {
-  const styles = useThemedStyles(createStyles);
   const { colors } = useTheme();
   const percentage = Math.floor(progress * 100);
   const statusText =
@@ -23,7 +21,7 @@ export function ImportProgress({ file, progress }: ImportUpload): ReactElement {
       accessible
       role="progressbar"
       aria-label={`${file.name}, ${statusText}`}
-      style={styles.card}
+      style={styles.progress}
     >
       <View style={styles.row}>
         <IconTile icon="file-upload-outline" />
@@ -42,10 +40,8 @@ export function ImportProgress({ file, progress }: ImportUpload): ReactElement {
   );
 }
 
-function createStyles({ card }: Theme) {
-  return StyleSheet.create({
-    card: { ...card, gap: spacing.md, padding: spacing.lg, borderRadius: radius.large },
-    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    texts: { flex: 1 },
-  });
-}
+const styles = StyleSheet.create({
+  progress: { gap: spacing.md, paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+});

@@ -38,7 +38,7 @@ export function BoardPreviewCard({ preview: { boardName, lists } }: { preview: T
             <Text variant="section" color={STATUS_COLORS[status]} isTabular>
               {countCards(lists.filter((list) => list.status === status))}
             </Text>
-            <Text variant="captionStrong" color={STATUS_COLORS[status]}>
+            <Text variant="captionStrong" color={STATUS_COLORS[status]} isCentered>
               {STATUS_LABELS[status]}
             </Text>
           </View>
@@ -52,7 +52,13 @@ function createStyles({ card }: Theme) {
   return StyleSheet.create({
     card: { ...card, padding: spacing.lg, borderRadius: radius.large },
     columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.md },
-    column: { flexGrow: 1, minWidth: 60, alignItems: 'center', padding: spacing.sm, borderRadius: radius.medium },
-    halfWidthColumn: { flexBasis: '45%', paddingHorizontal: spacing.xs },
+    column: {
+      flexGrow: 1,
+      flexBasis: 0,
+      alignItems: 'center',
+      paddingVertical: spacing.sm,
+      borderRadius: radius.medium,
+    },
+    halfWidthColumn: { flexBasis: '45%' },
   });
 }

@@ -1,17 +1,22 @@
 import { TASK_STATUSES, type TaskStatus, type TrelloPreview, type TrelloPreviewList } from '@weeklane/domain';
 import { useState, type ReactElement } from 'react';
-import { STATUS_LABELS } from '../../../config/taskLabels';
+import { STATUS_COLORS, STATUS_LABELS } from '../../../config/taskLabels';
 import type { ImportStatus } from '../../../hooks/imports/useImportRequest';
 import { formatCount } from '../../../services/formatting/formatCount';
 import { Button } from '../../controls/Button';
 import { ScrollContent } from '../../layout/ScrollContent';
 import { OptionSheet } from '../../overlays/OptionSheet';
+import { Icon } from '../../primitives/Icon';
 import { ImportFooter } from '../ImportFooter';
 import { BoardPreviewCard } from './BoardPreviewCard';
 import { countCards } from './countCards';
 import { ListMappingSection } from './ListMappingSection';
 
-const STATUS_OPTIONS = TASK_STATUSES.map((value) => ({ value, label: STATUS_LABELS[value] }));
+const STATUS_OPTIONS = TASK_STATUSES.map((value) => ({
+  value,
+  label: STATUS_LABELS[value],
+  leading: <Icon name="circle" size={12} color={STATUS_COLORS[value]} />,
+}));
 
 interface TrelloMappingStepProps {
   preview: TrelloPreview;

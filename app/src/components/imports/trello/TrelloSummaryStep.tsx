@@ -35,7 +35,7 @@ export function TrelloSummaryStep({ boardName, result }: TrelloSummaryStepProps)
         title={`“${boardName}” is ready`}
         message="The tasks are assigned to you. Labels and attachment links are in their descriptions."
       />
-      <Section label="What came in">
+      <Section label="What was imported">
         <RowGroup>
           <ListRow icon="card-text-outline" label="Tasks" value={String(result.importedCount)} />
           <ListRow icon="checkbox-marked-outline" label="Checklist items" value={String(result.checklistItemCount)} />
