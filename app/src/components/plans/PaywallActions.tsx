@@ -11,6 +11,7 @@ interface PaywallActionsProps {
   billing: Billing;
   /** False when a purchase would raise no limit: the user has Pro, or the limit is another owner's. */
   isUpgradeOffered: boolean;
+  isRestoreOffered: boolean;
 }
 
 function PrimaryAction({ billing: { state, purchasePro }, isUpgradeOffered }: PaywallActionsProps): ReactElement {
@@ -41,13 +42,15 @@ export function PaywallActions(props: PaywallActionsProps): ReactElement {
         <BillingBanner state={state} />
         <PrimaryAction {...props} />
       </View>
-      <Button
-        label="Restore purchases"
-        variant="link"
-        isBusy={state.status === 'busy' && state.action === 'restore'}
-        isDisabled={state.status === 'busy' && state.action === 'purchase'}
-        onPress={restorePurchases}
-      />
+      {props.isRestoreOffered && (
+        <Button
+          label="Restore purchases"
+          variant="link"
+          isBusy={state.status === 'busy' && state.action === 'restore'}
+          isDisabled={state.status === 'busy' && state.action === 'purchase'}
+          onPress={restorePurchases}
+        />
+      )}
     </>
   );
 }

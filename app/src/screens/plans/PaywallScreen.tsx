@@ -19,10 +19,13 @@ export function PaywallScreen({ route }: StackScreenProps<'Paywall'>): ReactElem
   const limitCode = plan === initialPlan ? route.params?.limitCode : undefined;
   const isOwnerLimit = route.params?.isOwnerLimit === true;
   const hasActivatedPro = billing.state.status === 'completed' && billing.state.plan === 'pro';
-  const isUpgradeOffered = plan === 'free' && !hasActivatedPro && !isOwnerLimit;
+  const isRestoreOffered = !hasActivatedPro && !isOwnerLimit;
+  const isUpgradeOffered = isRestoreOffered && plan === 'free';
   // At a large font scale a footer with a banner would cover the whole screen.
   const hasFooter = !useIsLargeFontScale();
-  const actions = <PaywallActions billing={billing} isUpgradeOffered={isUpgradeOffered} />;
+  const actions = (
+    <PaywallActions billing={billing} isUpgradeOffered={isUpgradeOffered} isRestoreOffered={isRestoreOffered} />
+  );
 
   return (
     <Screen header={<StackHeader title="Plans" subtitle={description} isModal />}>
@@ -31,8 +34,8 @@ export function PaywallScreen({ route }: StackScreenProps<'Paywall'>): ReactElem
           icon={hasActivatedPro ? 'check-bold' : 'star-four-points'}
           {...getPaywallHeadline({ plan, billingState: billing.state, limitCode, isOwnerLimit })}
         />
-        <PlanComparison currentPlan={plan} />
         {!hasFooter && actions}
+        <PlanComparison currentPlan={plan} />
       </ScrollContent>
     </Screen>
   );
