@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeFontScale } from '../../hooks/layout/useIsLargeFontScale';
 import type { IconName } from '../../styles/icons';
 import type { ColorName } from '../../styles/theme';
 import { MIN_TOUCH_TARGET, radius, spacing } from '../../styles/tokens';
@@ -16,6 +17,7 @@ export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
+  /** Hidden at a large font scale, where `label` needs the whole width. */
   icon?: IconName;
   isCompact?: boolean;
   isBusy?: boolean;
@@ -35,6 +37,7 @@ const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background?
 export function Button(props: ButtonProps): ReactElement {
   const { label, variant = 'primary', icon, isCompact, isBusy } = props;
   const { colors } = useTheme();
+  const isLargeFontScale = useIsLargeFontScale();
   const { foreground, background } = VARIANT_COLORS[variant];
 
   return (
@@ -55,7 +58,7 @@ export function Button(props: ButtonProps): ReactElement {
       {isBusy ? (
         <ActivityIndicator color={colors[foreground]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} color={foreground} />
+        icon && !isLargeFontScale && <Icon name={icon} color={foreground} />
       )}
       <Text
         variant={variant === 'link' ? 'bodyStrong' : 'cardTitle'}

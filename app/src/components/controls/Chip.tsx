@@ -30,7 +30,7 @@ export function Chip({
 }: ChipProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const color = isSelected ? 'accent' : 'onSurface';
-  const leadingIcon = icon ?? (isSelected ? 'check' : undefined);
+  const leadingIcon = icon ?? (isSelected && !trailingIcon ? 'check' : undefined);
 
   return (
     <Touchable

@@ -74,6 +74,7 @@ function createStyles({ colors }: Theme) {
       flexShrink: 1,
       minHeight: MIN_TOUCH_TARGET,
       paddingHorizontal: spacing.sm,
+      paddingVertical: 6,
       justifyContent: 'center',
     },
     selection: { flex: 1, margin: 3, borderRadius: radius.medium - 3 },

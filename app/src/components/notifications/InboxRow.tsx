@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../context/ThemeContext';
+import { useLineLimit } from '../../hooks/layout/useLineLimit';
 import type { InboxItem } from '../../hooks/notifications/useInbox';
 import type { Theme } from '../../styles/theme';
 import { MIN_TOUCH_TARGET, radius, spacing } from '../../styles/tokens';
@@ -17,6 +18,7 @@ interface InboxRowProps {
 
 export function InboxRow({ item, onOpen, onMarkRead }: InboxRowProps): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const titleLineLimit = useLineLimit(2);
   const { notification, task, board, description, timeText, dayHeading } = item;
   const isUnread = notification.readAt === null;
 
@@ -35,7 +37,7 @@ export function InboxRow({ item, onOpen, onMarkRead }: InboxRowProps): ReactElem
         >
           <InboxEntryIcon entry={item} />
           <View style={styles.body}>
-            <Text variant={isUnread ? 'bodyStrong' : 'body'} numberOfLines={2} style={styles.title}>
+            <Text variant={isUnread ? 'bodyStrong' : 'body'} numberOfLines={titleLineLimit} style={styles.title}>
               {task.title}
             </Text>
             <Text variant="detail" color={isUnread ? 'onSurface' : 'onSurfaceVariant'}>

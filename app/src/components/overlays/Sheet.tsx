@@ -111,7 +111,8 @@ function createStyles({ colors }: Theme) {
       height: 4,
       marginVertical: 10,
       borderRadius: radius.full,
-      backgroundColor: colors.outline,
+      backgroundColor: colors.onSurfaceVariant,
+      opacity: 0.4,
     },
     content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
     header: {
@@ -121,6 +122,6 @@ function createStyles({ colors }: Theme) {
       minHeight: MIN_TOUCH_TARGET,
       marginTop: -spacing.xs,
     },
-    title: { flex: 1 },
+    title: { flex: 1, paddingVertical: spacing.sm },
   });
 }

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 import { useThemedStyles } from '../../context/ThemeContext';
 import type { Toast } from '../../context/ToastContext';
+import { useLineLimit } from '../../hooks/layout/useLineLimit';
 import type { Theme } from '../../styles/theme';
 import { MIN_TOUCH_TARGET, radius, spacing } from '../../styles/tokens';
 import { Text } from '../primitives/Text';
@@ -16,6 +17,7 @@ const DISMISSAL_DISTANCE = 64;
 /** A horizontal swipe dismisses it, to uncover the content below before its timeout. */
 export function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const lineLimit = useLineLimit(4);
   const offsetX = useSharedValue(0);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
@@ -39,7 +41,7 @@ export function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () =>
   return (
     <GestureDetector gesture={swipeGesture}>
       <Animated.View onAccessibilityEscape={onDismiss} style={[styles.card, offsetStyle]}>
-        <Text role="alert" color="onInverseSurface" numberOfLines={4} style={styles.message}>
+        <Text role="alert" color="onInverseSurface" numberOfLines={lineLimit} style={styles.message}>
           {toast.message}
         </Text>
         {toast.action && (

@@ -77,6 +77,6 @@ export function TeamSection(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.xs },
-  member: { width: 72, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.md },
-  name: { alignSelf: 'stretch', paddingHorizontal: spacing.xs },
+  member: { minWidth: 72, maxWidth: 136, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.md },
+  name: { alignSelf: 'stretch', paddingHorizontal: spacing.sm },
 });
