@@ -4,6 +4,7 @@ export * from './boardSchemas';
 export * from './boardSummaries';
 export * from './cardMoves';
 export * from './cardSummary';
+export * from './listTasksToCopy';
 export * from './members';
 export * from './permissions';
 export * from './taskFilter';

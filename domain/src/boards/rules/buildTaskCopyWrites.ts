@@ -1,8 +1,9 @@
 import { deriveId } from '../../common/deriveId';
 import { POSITION_STEP, sortByPosition } from '../../common/positions';
 import type { RowWrite, RuleContext } from '../../sync/rules';
-import { TASK_STATUSES, type Task } from '../../tasks/taskSchemas';
+import type { Task } from '../../tasks/taskSchemas';
 import { buildNewTask, buildTaskInsertWrites } from '../../tasks/taskWrites';
+import { listTasksToCopy } from '../listTasksToCopy';
 
 function buildChecklistCopyWrites({ data, writeTime }: RuleContext, sourceTaskId: string, task: Task): RowWrite[] {
   return sortByPosition(data.checklistItems.listBy('taskId', sourceTaskId)).map((sourceItem, index) => ({
@@ -21,12 +22,11 @@ function buildChecklistCopyWrites({ data, writeTime }: RuleContext, sourceTaskId
 }
 
 /**
- * Copies every task of `sourceBoardId` into the first column of `boardId`, column by column, assigned to the actor.
+ * Copies the tasks of `sourceBoardId` into the first column of `boardId`, assigned to the actor.
  * The ids are derived, so a mutation of a copy that was queued offline finds the same row on the server.
  */
 export function buildTaskCopyWrites(context: RuleContext, sourceBoardId: string, boardId: string): RowWrite[] {
-  const sortedTasks = sortByPosition(context.data.tasks.listBy('boardId', sourceBoardId));
-  const sourceTasks = TASK_STATUSES.flatMap((status) => sortedTasks.filter((task) => task.status === status));
+  const sourceTasks = listTasksToCopy(context.data, sourceBoardId);
 
   return sourceTasks.flatMap(({ id: sourceTaskId, title, description, priority, estimateMinutes }, index) => {
     const task = buildNewTask(context, {

@@ -86,6 +86,24 @@ test('copied tasks are ordered by source column, then by position', () => {
   expect(listCopiedTasks(data).map((task) => task.title)).toEqual(['A', 'B', 'C', 'D']);
 });
 
+test('only the latest instance of a recurring task is copied', () => {
+  const latestTask = buildTask({ title: 'February invoice' });
+  const completedTask = buildTask({ title: 'January invoice', status: 'done', successorId: latestTask.id });
+  const data = buildDataset({ tasks: [completedTask, latestTask] });
+
+  duplicateBoard(data);
+
+  expect(listCopiedTasks(data)).toMatchObject([{ title: 'February invoice' }]);
+});
+
+test('a task whose successor was deleted is copied', () => {
+  const data = buildDataset({ tasks: [buildTask({ title: 'Invoice', status: 'done', successorId: createTestId() })] });
+
+  duplicateBoard(data);
+
+  expect(listCopiedTasks(data)).toMatchObject([{ title: 'Invoice' }]);
+});
+
 test('a copied checklist keeps its order and is unchecked', () => {
   const task = buildTask();
   const itemFields = { boardId: BOARD_ID, taskId: task.id, done: true, updatedAt: NOW };
