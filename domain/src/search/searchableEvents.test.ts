@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { buildEvent, NOW } from '../../test/builders';
+import { buildEvent, createTestId, NOW } from '../../test/builders';
 import type { CalendarEvent } from '../events/eventSchemas';
 import { findNearestOccurrence, listSearchableEvents } from './searchableEvents';
 
@@ -53,4 +53,14 @@ test('an occurrence with the text of its series is not searchable separately', (
   const series = buildSeries('FREQ=WEEKLY', { exceptions: { '2026-12-10': { title: 'Stand-up', color: 'pink' } } });
 
   expect(listSearchableEvents([series])).toEqual([series]);
+});
+
+test('a time block without notes is not searchable', () => {
+  expect(listSearchableEvents([buildEvent({ taskId: createTestId() })])).toEqual([]);
+});
+
+test('a time block with notes is searchable', () => {
+  const block = buildEvent({ taskId: createTestId(), notes: 'Bring the samples' });
+
+  expect(listSearchableEvents([block])).toEqual([block]);
 });

@@ -18,13 +18,18 @@ export function isEditedOccurrence(event: SearchableEvent): event is EventOccurr
 function listEditedOccurrences(event: CalendarEvent): EventOccurrence[] {
   return Object.entries(event.exceptions).flatMap(([occurrenceKey, exception]) => {
     const { title = event.title, notes = event.notes } = exception;
-    const hasOwnText = title !== event.title || notes !== event.notes;
-    return hasOwnText ? (findEventOccurrence(event, occurrenceKey) ?? []) : [];
+    const isTextEdited = title !== event.title || notes !== event.notes;
+    return isTextEdited ? (findEventOccurrence(event, occurrenceKey) ?? []) : [];
   });
 }
 
+/** A time block has the title of its task, which is a search result itself. */
+function hasOwnText(event: CalendarEvent): boolean {
+  return event.taskId === null || event.notes !== null;
+}
+
 export const listSearchableEvents = memoizeByReference((events: readonly CalendarEvent[]): SearchableEvent[] => [
-  ...events,
+  ...events.filter(hasOwnText),
   ...events.filter((event) => event.recurrence !== null).flatMap(listEditedOccurrences),
 ]);
 
