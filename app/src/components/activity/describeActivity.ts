@@ -32,6 +32,6 @@ export function describeActivity(activity: Activity, formatters: ActivityFormatt
     case 'due':
       return toValue === null
         ? 'removed the due date'
-        : `set the due date to ${formatters.formatter.formatRelativeDateTime(toValue)}`;
+        : `set the due date to ${formatters.formatter.formatDateTime(toValue)}`;
   }
 }

@@ -78,6 +78,12 @@ export class DateFormatter {
     );
   }
 
+  /** "12 Jan, 12:00". */
+  formatDateTime(instant: string): string {
+    const { date, minuteOfDay } = toLocalDateTime(instant, this.options.timeZone);
+    return `${this.formatShortDate(date)}, ${this.formatMinuteOfDay(minuteOfDay)}`;
+  }
+
   /** "Today, 12:00". */
   formatRelativeDateTime(instant: string): string {
     const { date, minuteOfDay } = toLocalDateTime(instant, this.options.timeZone);
