@@ -1,4 +1,4 @@
-import { INVITE_LIFETIME_DAYS, isValidInviteCode, normalizeInviteCode } from '@weeklane/domain';
+import { formatInviteCode, INVITE_LIFETIME_DAYS, isValidInviteCode, normalizeInviteCode } from '@weeklane/domain';
 import escapeHtml from 'escape-html';
 import { z } from 'zod';
 import type { ServerConfig } from '../config';
@@ -18,7 +18,7 @@ function renderInvite(config: ServerConfig, code: string): string {
   return `
     <h1>You’re invited to a board</h1>
     <p>An invite works for one person and lasts ${INVITE_LIFETIME_DAYS} days.</p>
-    <div class="code">${escapeHtml(code)}</div>
+    <div class="code">${escapeHtml(formatInviteCode(code))}</div>
     <a class="primary" href="weeklane://join/${escapeHtml(code)}">Open in Weeklane</a>
     <p>New to Weeklane? Install it on your phone and open this link again, or tap “Enter code” on its Boards tab.</p>
     ${renderDownloadLink('Get it for iPhone', config.IOS_DOWNLOAD_URL)}

@@ -12,6 +12,12 @@ test('the page links to the app with the normalized code', async () => {
   expect(response.body).toContain('href="weeklane://join/ABCD2345"');
 });
 
+test('the page shows the code in the format of the app and the e-mail', async () => {
+  const response = await server.api.inject('/join/ABCD2345');
+
+  expect(response.body).toContain('>ABCD-2345<');
+});
+
 test('the page shows only the configured download links', async () => {
   const response = await server.api.inject('/join/ABCD2345');
 
