@@ -40,3 +40,13 @@ div:has(+ input[role='switch']:checked) {
 [style*='overflow: hidden']:has([role='dialog']) {
   overflow: clip !important;
 }
+
+/* A covered screen keeps its layout, as it does on iOS and Android. With display: none, its lists lose their offsets. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+}
+
+[aria-hidden='true'][style*='display: none'],
+[aria-hidden='true'][style*='display: none'] * {
+  visibility: hidden !important;
+}
