@@ -1,4 +1,10 @@
-import { isValidRequiredText, MAX_BOARD_NAME_LENGTH, truncateText, type Board } from '@weeklane/domain';
+import {
+  isValidRequiredText,
+  listTasksToCopy,
+  MAX_BOARD_NAME_LENGTH,
+  truncateText,
+  type Board,
+} from '@weeklane/domain';
 import { useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useData } from '../data/useData';
@@ -23,7 +29,7 @@ function getDefaultName(sourceName: string): string {
 export function useDuplicateBoardForm({ id: sourceBoardId, name: sourceName }: Board): DuplicateBoardForm {
   const mutate = useMutate();
   const [boardId] = useState(useServices().createId);
-  const taskCount = useData((data) => data.tasks.listBy('boardId', sourceBoardId).length);
+  const taskCount = useData((data) => listTasksToCopy(data, sourceBoardId).length);
   const nameDraft = usePrefilledDraft(`duplicateBoardName:${sourceBoardId}`, getDefaultName(sourceName));
   const name = nameDraft.text;
 
