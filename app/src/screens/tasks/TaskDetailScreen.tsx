@@ -17,6 +17,7 @@ import { TaskMenuButton } from '../../components/taskDetail/TaskMenuButton';
 import { TaskTitle } from '../../components/taskDetail/TaskTitle';
 import { useCommentScroll } from '../../hooks/comments/useCommentScroll';
 import { useData } from '../../hooks/data/useData';
+import { useMarkTaskNotificationsRead } from '../../hooks/notifications/useMarkTaskNotificationsRead';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../styles/tokens';
 
@@ -25,6 +26,7 @@ export function TaskDetailScreen({ navigation, route }: StackScreenProps<'TaskDe
   const task = useData((data) => data.tasks.get(route.params.taskId));
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const { contentRef, scrollToAnchor, scrollToEnd } = useCommentScroll(scrollRef);
+  useMarkTaskNotificationsRead(route.params.taskId);
   if (!board || !task) {
     return <MissingContentScreen kind={board ? 'Task' : 'Board'} />;
   }
