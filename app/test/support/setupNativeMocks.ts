@@ -3,7 +3,8 @@ import { configure } from '@testing-library/react-native';
 import axios from 'axios';
 import { ScrollView } from 'react-native';
 
-configure({ asyncUtilTimeout: 15_000 });
+// With a cold cache, the first wait for a screen includes compiling its modules.
+configure({ asyncUtilTimeout: 60_000 });
 
 // React Native's XMLHttpRequest needs a device, so real HTTP goes through axios's Node.js adapter.
 axios.defaults.adapter = jest.requireActual<typeof axios>('axios/dist/node/axios.cjs').getAdapter('http');
