@@ -33,7 +33,9 @@ function createProject(platform, testPattern) {
     resolver: 'react-native-worklets/jest/resolver.js',
     // Jest does not resolve the wildcard `exports` of this package.
     moduleNameMapper: { '^chrono-node/en$': require.resolve('chrono-node/en') },
-    transform: { '\\.[jt]sx?$': ['babel-jest', { caller, configFile: require.resolve('./test/support/babel.config.cjs') }] },
+    transform: {
+      '\\.[jt]sx?$': ['babel-jest', { caller, configFile: require.resolve('./test/support/babel.config.cjs') }],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     setupFiles: ['<rootDir>/test/support/setupRuntime.ts', 'react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupNativeMocks.ts', '<rootDir>/test/support/setupConsoleCheck.ts'],
