@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { createTeam } from '@weeklane/dev/testing/createTeam';
-import { TestUser } from '@weeklane/dev/testing/TestUser';
+import { createTestEmail, TestUser } from '@weeklane/dev/testing/TestUser';
 import { startServerForFile } from '@weeklane/dev/testing/vitestFixtures';
+import { waitUntil } from '@weeklane/dev/testing/waitUntil';
 import { sortByPosition } from '@weeklane/domain';
 import { expect, onTestFinished, test } from 'vitest';
 import { openPool } from '../database/connection';
+import { lockUser, saveUser } from '../users/accounts';
 import { pushMutation } from './pushMutation';
 import { runSyncTransaction } from './SyncTransaction';
 
@@ -143,4 +145,19 @@ test('concurrent profile changes on shared boards do not deadlock', async () => 
   );
 
   expect(results.flat().map((result) => result.statusCode)).toEqual([200, 200, 200, 200, 200, 200]);
+});
+
+test('a change of address does not deadlock with a mutation that waits for the same user', async () => {
+  const user = await TestUser.signUp(server.url);
+  const lockWaitsSql = "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+
+  const { results } = await runSyncTransaction(server.context, async (transaction) => {
+    const storedUser = await lockUser(transaction, user.id);
+    const results = user.pushMutations({ type: 'updateNotificationPrefs', args: { assigned: false } });
+    await waitUntil(async () => (await server.context.pool.query(lockWaitsSql)).rowCount);
+    await saveUser(transaction, { ...storedUser, email: createTestEmail() });
+    return { results };
+  });
+
+  expect(await results).toMatchObject([{ statusCode: 200 }]);
 });

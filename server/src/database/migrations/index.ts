@@ -11,6 +11,7 @@ import { CALENDAR_FEEDS_SCRIPT } from './010_calendar_feeds';
 import { COMMENTS_SCRIPT } from './011_comments';
 import { TASK_COUNTER_SCRIPT } from './012_task_counter';
 import { SYNC_JSON_SCRIPT } from './013_sync_json';
+import { DEFERRED_RESULT_KEY_SCRIPT } from './014_deferred_result_key';
 
 /** Applied in name order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -27,4 +28,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   '011_comments': COMMENTS_SCRIPT,
   '012_task_counter': TASK_COUNTER_SCRIPT,
   '013_sync_json': SYNC_JSON_SCRIPT,
+  '014_deferred_result_key': DEFERRED_RESULT_KEY_SCRIPT,
 };
