@@ -6,6 +6,7 @@ import { Server as SocketServer, type Socket } from 'socket.io';
 import { findSession } from '../auth/sessions';
 import type { Database } from '../database/schema';
 import { createAdapterPool } from './createAdapterPool';
+import { EventRelay } from './EventRelay';
 
 /** Reaches sockets on every server process. */
 export interface LiveUpdates {
@@ -23,9 +24,6 @@ interface LiveUpdatesOptions {
 
 /** A device sends nothing but its handshake. */
 const MAX_INCOMING_MESSAGE_BYTES = 4096;
-
-/** Asks the other server processes to emit an event to their own sockets. */
-const RELAY_EVENT_NAME = 'emitToUsers';
 
 /** The adapter reconnects within three seconds. */
 const ADAPTER_RECONNECT_MS = 4000;
@@ -65,18 +63,13 @@ export function createLiveUpdates({ httpServer, databaseUrl, database, logger }:
     );
   });
 
-  function emitLocally(userIds: string[], eventName: string, payload: object): void {
-    socketServer.local.to(userIds).emit(eventName, payload);
-  }
-  socketServer.on(RELAY_EVENT_NAME, emitLocally);
+  const relay = new EventRelay(socketServer);
 
   // socket.io treats an empty room list as every socket, hence the length checks.
   return {
     emitToUsers: (userIds, eventName, payload) => {
       if (userIds.length > 0) {
-        // A broadcast through the adapter would reach this process's sockets only after a round trip to PostgreSQL.
-        emitLocally([...userIds], eventName, payload);
-        socketServer.serverSideEmit(RELAY_EVENT_NAME, userIds, eventName, payload);
+        relay.emitEvent({ userIds: [...userIds], eventName, payload });
       }
     },
     disconnectSessions: (sessionIds) => {
@@ -85,6 +78,7 @@ export function createLiveUpdates({ httpServer, databaseUrl, database, logger }:
       }
     },
     close: async () => {
+      relay.sendBatch();
       await socketServer.close();
       // The adapter never releases a LISTEN connection that was still opening when it closed.
       await Promise.race([pool.end(), delay(POOL_END_TIMEOUT_MS, undefined, { ref: false })]);
