@@ -27,9 +27,11 @@ export function useFailureToasts(): void {
           return;
         }
         const { failure } = newChange;
+        const isListOpen = navigation.getState()?.routes.at(-1)?.name === 'UnsentChanges';
+        const openList = (): void => navigation.navigate('UnsentChanges', undefined, { pop: true });
         showToast({
           message: describeFailure(failure),
-          action: { label: 'View', onPress: () => navigation.navigate('UnsentChanges', undefined, { pop: true }) },
+          action: isListOpen ? undefined : { label: 'View', onPress: openList },
         });
         if (failure.kind === 'rejected' && isPlanLimitCode(failure.code)) {
           navigation.navigate('Paywall', { limitCode: failure.code });
