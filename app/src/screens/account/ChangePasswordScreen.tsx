@@ -19,7 +19,7 @@ export function ChangePasswordScreen(): ReactElement {
         <ScreenIntro
           icon="lock-outline"
           title={form.hasPassword ? 'Change your password' : 'Set a password'}
-          message="You stay signed in here. Your other devices are signed out."
+          message="You’ll stay signed in here, and your other devices will be signed out."
         />
         {form.hasPassword && (
           <PasswordField

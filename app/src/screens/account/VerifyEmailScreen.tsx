@@ -6,6 +6,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenIntro } from '../../components/layout/ScreenIntro';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { Text } from '../../components/primitives/Text';
 import { useEmailVerification } from '../../hooks/account/useEmailVerification';
 import type { StackScreenProps } from '../../navigation/routes';
 
@@ -21,8 +22,13 @@ export function VerifyEmailScreen({ navigation }: StackScreenProps<'VerifyEmail'
           <>
             <ScreenIntro
               icon="email-check-outline"
-              title="Confirm your address"
-              message={`We’ll send a code to ${verification.email} to check that it reaches you.`}
+              title="Verify your address"
+              message={
+                <>
+                  {'We’ll send a code to\n'}
+                  <Text variant="bodyStrong">{verification.email}</Text>
+                </>
+              }
             />
             <FieldError message={verification.errorMessage} />
             <Button label="Send code" isBusy={verification.isSending} onPress={verification.sendCode} />
