@@ -60,6 +60,20 @@ test('the e-mailed code verifies a new account', async () => {
   expect((await TestUser.signIn(API_URL, email)).auth.user.emailVerified).toBe(true);
 });
 
+test('first run continues with a corrected address', async () => {
+  const correctedEmail = createTestEmail();
+  await submitSignUp(createTestEmail());
+
+  await pressButton('Change e-mail');
+  await typeText('New e-mail', correctedEmail);
+  await pressButton('Send code');
+  await screen.findByLabelText('6-digit code');
+  await typeText('6-digit code', await waitForEmailCode(API_URL, correctedEmail));
+  await screen.findByRole('heading', { name: 'Welcome to Weeklane' });
+
+  expect((await TestUser.signIn(API_URL, correctedEmail)).auth.user.emailVerified).toBe(true);
+});
+
 test('first run suggests a display name from the device name', async () => {
   await submitSignUp(createTestEmail());
 

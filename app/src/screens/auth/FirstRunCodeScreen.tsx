@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { CodeSentMessage } from '../../components/auth/CodeSentMessage';
 import { EmailCodeForm } from '../../components/auth/EmailCodeForm';
-import { Button } from '../../components/controls/Button';
+import { ButtonPair } from '../../components/controls/ButtonPair';
 import { useConfirmEmail } from '../../hooks/auth/useConfirmEmail';
 import { useCurrentUser } from '../../hooks/data/useCurrentUser';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -15,7 +15,10 @@ export function FirstRunCodeScreen({ navigation }: StackScreenProps<'FirstRunCod
   return (
     <AuthLayout title="Verify your address" subtitle={<CodeSentMessage email={email} />}>
       <EmailCodeForm email={email} submitLabel="Verify" checkCode={(code) => confirmEmail({ email, code })} />
-      <Button label="Skip for now" variant="secondary" onPress={() => navigation.replace('FirstRunProfile')} />
+      <ButtonPair
+        first={{ label: 'Change e-mail', variant: 'secondary', onPress: () => navigation.navigate('ChangeEmail') }}
+        second={{ label: 'Skip for now', variant: 'secondary', onPress: () => navigation.replace('FirstRunProfile') }}
+      />
     </AuthLayout>
   );
 }
