@@ -10,7 +10,7 @@ import { Skeleton } from './Skeleton';
 
 const EXPLANATIONS = {
   Board: { title: 'This board is no longer available', message: 'Its owner deleted it, or you’re no longer a member.' },
-  Task: { title: 'This task was deleted', message: 'You can restore it from the board’s “Recently deleted” list.' },
+  Task: { title: 'This task was deleted', message: 'You can restore it from “Recently deleted” in Board settings.' },
   Event: { title: 'This event was deleted', message: 'It’s no longer on your calendar.' },
 };
 
