@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/primitives/Icon';
 import { Text } from '../components/primitives/Text';
+import { useRaisedToast } from '../hooks/feedback/useRaisedToast';
 import { BoardListScreen } from '../screens/boards/BoardListScreen';
 import { HomeScreen } from '../screens/calendar/HomeScreen';
 import { ScheduleScreen } from '../screens/calendar/ScheduleScreen';
@@ -29,6 +30,7 @@ function createTabOptions(label: string, focusedIcon: IconName, idleIcon: IconNa
 
 export function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
+  useRaisedToast();
   return (
     <Tab.Navigator
       screenOptions={{

@@ -3,28 +3,35 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ToastContext, type Toast } from '../../context/ToastContext';
+import { ToastContext, ToastPositionContext, type Toast } from '../../context/ToastContext';
 import { spacing } from '../../styles/tokens';
 import { ToastCard } from './ToastCard';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 
-/** Clears the tab bar and the floating button above it, so that a second tap on "+" never lands on Undo. */
-const BOTTOM_CLEARANCE = 136;
+/** Clears a footer button, a floating button or a composer. */
+const DEFAULT_CLEARANCE = 84;
 
-/** Clears a composer that sits on the keyboard. */
-const KEYBOARD_CLEARANCE = 84;
+/** Clears the tab bar and the floating button above it, so that a second tap on "+" never lands on Undo. */
+const RAISED_CLEARANCE = 136;
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   const toastCountRef = useRef(0);
   const [toast, setToast] = useState<(Toast & { key: number }) | null>(null);
+  const [raiseCount, setRaiseCount] = useState(0);
+  const bottom = insets.bottom + (raiseCount > 0 ? RAISED_CLEARANCE : DEFAULT_CLEARANCE);
 
   // A new `key` replays the entering animation, so that a replacement with the same message is noticeable.
   const showToast = useCallback((newToast: Toast) => {
     toastCountRef.current += 1;
     setToast({ ...newToast, key: toastCountRef.current });
+  }, []);
+
+  const raiseToast = useCallback(() => {
+    setRaiseCount((count) => count + 1);
+    return () => setRaiseCount((count) => count - 1);
   }, []);
 
   useEffect(() => {
@@ -38,11 +45,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      <KeyboardStickyView
-        offset={{ opened: insets.bottom + BOTTOM_CLEARANCE - KEYBOARD_CLEARANCE }}
-        style={[styles.host, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}
-      >
+      <ToastPositionContext value={raiseToast}>{children}</ToastPositionContext>
+      <KeyboardStickyView offset={{ opened: bottom - DEFAULT_CLEARANCE }} style={[styles.host, { bottom }]}>
         {toast && (
           <Animated.View key={toast.key} entering={FadeInDown} exiting={FadeOut}>
             <ToastCard toast={toast} onDismiss={() => setToast(null)} />

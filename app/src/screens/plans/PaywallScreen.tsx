@@ -6,6 +6,7 @@ import { PaywallActions } from '../../components/plans/PaywallActions';
 import { getPaywallHeadline } from '../../components/plans/paywallHeadlines';
 import { PaywallHero } from '../../components/plans/PaywallHero';
 import { PlanComparison } from '../../components/plans/PlanComparison';
+import { useRaisedToast } from '../../hooks/feedback/useRaisedToast';
 import { useIsLargeFontScale } from '../../hooks/layout/useIsLargeFontScale';
 import { useBilling } from '../../hooks/plans/useBilling';
 import { useCurrentPlan } from '../../hooks/plans/useCurrentPlan';
@@ -15,6 +16,7 @@ export function PaywallScreen({ route }: StackScreenProps<'Paywall'>): ReactElem
   const { plan, description } = useCurrentPlan();
   const billing = useBilling();
   const [initialPlan] = useState(plan);
+  useRaisedToast();
   // The limit in the route was met under `initialPlan`, and no longer applies after a plan change.
   const limitCode = plan === initialPlan ? route.params?.limitCode : undefined;
   const isOwnerLimit = route.params?.isOwnerLimit === true;
