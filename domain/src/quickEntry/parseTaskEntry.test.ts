@@ -27,6 +27,15 @@ test.each([
   expect(entry).toMatchObject({ title: 'Send draft', dueAt: { value: dueAt } });
 });
 
+test.each([
+  ['today', '2027-01-12T22:59:00.000Z'],
+  ['today 3pm', '2027-01-12T14:00:00.000Z'],
+])('after the default due time, "%s" is due at %s', (phrase, dueAt) => {
+  const entry = parseTaskEntry(`Send draft ${phrase}`, { ...ENTRY_CONTEXT, now: '2027-01-12T17:00:00.000Z' });
+
+  expect(entry.dueAt?.value).toBe(dueAt);
+});
+
 test('the current weekday is a week later once its due time has passed', () => {
   const entry = parseTaskEntry('Send draft tue', { ...ENTRY_CONTEXT, now: '2027-01-12T17:00:00.000Z' });
 

@@ -1,10 +1,10 @@
-import { getInitialDueDateTime } from '../tasks/dueDates';
+import { DEFAULT_DUE_MINUTE_OF_DAY, getDefaultDueDateTime } from '../tasks/dueDates';
 import type { TaskPriority } from '../tasks/taskSchemas';
 import { addDaysToDate } from '../time/localDates';
-import { toInstant, toLocalDateTime } from '../time/timeZones';
+import { toInstant, toLocalDateTime, type LocalDateTime } from '../time/timeZones';
 import type { EntryContext } from './EntryContext';
 import { maskIgnoredPhrases, maskSpans, removeSpans, type Token } from './textSpans';
-import { findScheduleToken } from './tokens/findScheduleToken';
+import { findScheduleToken, type EntrySchedule } from './tokens/findScheduleToken';
 import { findAssigneeToken, findPriorityToken, type Assignee } from './tokens/taskTokens';
 
 export interface TaskEntryContext extends EntryContext {
@@ -22,17 +22,21 @@ export interface ParsedTaskEntry {
 }
 
 /** A date without a time takes the default due time. A time without a date is its next occurrence. */
+function resolveDueDateTime({ date, minuteOfDay }: EntrySchedule, localNow: LocalDateTime): LocalDateTime {
+  if (minuteOfDay === undefined) {
+    return getDefaultDueDateTime(date ?? localNow.date, localNow);
+  }
+  return { date: date ?? addDaysToDate(localNow.date, minuteOfDay > localNow.minuteOfDay ? 0 : 1), minuteOfDay };
+}
+
 function findDueAtToken(text: string, context: EntryContext): Token<string> | undefined {
   const { now, timeZone } = context;
-  const localNow = toLocalDateTime(now, timeZone);
-  const defaultMinuteOfDay = getInitialDueDateTime(null, localNow.date, timeZone).minuteOfDay;
-  const schedule = findScheduleToken(text, context, defaultMinuteOfDay);
+  const schedule = findScheduleToken(text, context, DEFAULT_DUE_MINUTE_OF_DAY);
   if (!schedule) {
     return undefined;
   }
-  const minuteOfDay = schedule.value.minuteOfDay ?? defaultMinuteOfDay;
-  const date = schedule.value.date ?? addDaysToDate(localNow.date, minuteOfDay > localNow.minuteOfDay ? 0 : 1);
-  return { value: toInstant({ date, minuteOfDay }, timeZone), spans: schedule.spans };
+  const dueDateTime = resolveDueDateTime(schedule.value, toLocalDateTime(now, timeZone));
+  return { value: toInstant(dueDateTime, timeZone), spans: schedule.spans };
 }
 
 /** Parses "Send draft fri @mira !high". If no title would remain, the whole of `text` is the title. */

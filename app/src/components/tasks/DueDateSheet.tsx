@@ -1,15 +1,17 @@
 import {
   addDaysToDate,
+  getDefaultDueDateTime,
   getInitialDueDateTime,
   getNextMonday,
   toInstant,
+  toLocalDateTime,
   type LocalDate,
   type LocalDateTime,
 } from '@weeklane/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
-import { useAccountTime } from '../../context/TimeContext';
+import { useAccountTime, useNow } from '../../context/TimeContext';
 import { useTaskActions } from '../../hooks/tasks/useTaskActions';
 import type { DateTimePickerProps } from '../../services/device/DateTimePickerProps';
 import type { IconName } from '../../styles/icons';
@@ -32,6 +34,7 @@ function listPresets(today: LocalDate): { label: string; icon: IconName; date: L
 export function DueDateSheet({ task, onClose }: TaskSheetProps): ReactElement {
   const { DateTimePicker } = useServices();
   const { today, timeZone, formatter } = useAccountTime();
+  const localNow = toLocalDateTime(useNow(), timeZone);
   const { updateTask } = useTaskActions(task);
   const [pickerMode, setPickerMode] = useState<DateTimePickerProps['mode'] | null>(null);
   const hasDueDate = task.dueAt !== null;
@@ -47,6 +50,10 @@ export function DueDateSheet({ task, onClose }: TaskSheetProps): ReactElement {
   function saveDueDateAndClose(dateTime: LocalDateTime | null): void {
     onClose();
     saveDueDate(dateTime);
+  }
+
+  function applyPreset(date: LocalDate): void {
+    saveDueDateAndClose(hasDueDate ? { ...dueDateTime, date } : getDefaultDueDateTime(date, localNow));
   }
 
   return (
@@ -73,7 +80,7 @@ export function DueDateSheet({ task, onClose }: TaskSheetProps): ReactElement {
               icon={icon}
               detail={formatter.formatLongDate(date)}
               isSelected={hasDueDate && date === dueDateTime.date}
-              onPress={() => saveDueDateAndClose({ ...dueDateTime, date })}
+              onPress={() => applyPreset(date)}
             />
           ))}
         </View>
