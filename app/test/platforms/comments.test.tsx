@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { addComment } from '@weeklane/dev/testing/addComment';
 import { createTeam, type TestTeam } from '@weeklane/dev/testing/createTeam';
+import { listUnreadNotifications } from '@weeklane/domain';
 import { pressButton, pressControl, typeText } from '../support/actions';
 import { openBoard } from '../support/boardActions';
 import { API_URL, createDevice, renderApp } from '../support/renderApp';
@@ -137,4 +138,15 @@ test('the inbox entry of a mention opens its comment, even one that would be col
   await pressButton(/^Send draft, Mira K. mentioned you: “@Jon O. ready\?”/);
 
   expect(await screen.findByText('@Jon O. ready?')).toBeOnTheScreen();
+});
+
+test('opening a task marks all its notifications as read', async () => {
+  await addComment(team.owner, team.task, `<@${team.member.id}> ready?`);
+  await addComment(team.owner, team.task, `<@${team.member.id}> and now?`);
+  await renderApp(createDevice(team.member));
+  await pressButton('Inbox, 2 unread');
+
+  await pressButton(/mentioned you: “@Jon O. ready\?”/);
+
+  await waitFor(async () => expect(listUnreadNotifications(await team.member.downloadData())).toEqual([]));
 });

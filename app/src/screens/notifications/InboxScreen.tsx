@@ -29,7 +29,6 @@ export function InboxScreen({ navigation }: StackScreenProps<'Inbox'>): ReactEle
   const bottomInset = useBottomInset();
 
   function openEntry(entry: InboxEntry): void {
-    markRead(entry);
     navigation.navigate('TaskDetail', { boardId: entry.board.id, taskId: entry.task.id, commentId: entry.comment?.id });
   }
 
