@@ -70,3 +70,12 @@ test('the week strip scrolls the timeline to the tapped day', async ({ page }) =
 
   await expect(page.getByRole('heading', { name: 'Saturday 14 August' })).toBeInViewport();
 });
+
+test('the timeline keeps its scroll offset while another screen covers it', async ({ page }) => {
+  await openTab(page, 'Schedule');
+
+  await getEventRows(page, 3).first().click();
+  await getButton(page, 'Close').click();
+
+  await expect(getEventRows(page, 3).last()).toBeInViewport({ ratio: 1 });
+});
