@@ -50,3 +50,8 @@ div:has(+ input[role='switch']:checked) {
 [aria-hidden='true'][style*='display: none'] * {
   visibility: hidden !important;
 }
+
+/* A word that is wider than its row breaks, as it does on iOS and Android. */
+:where([role='heading']) {
+  min-width: 0;
+}
