@@ -25,7 +25,7 @@ const PLAN_HEADLINES: Record<Plan, PaywallHeadline> = {
 const FREE_LIMIT_HEADLINES: Record<PlanLimitCode, PaywallHeadline> = {
   board_limit: {
     title: 'Room for every project',
-    message: `You’re using all ${free.maxActiveBoards} boards on Free. Get Pro, or archive a board to make room.`,
+    message: `You’re using all ${free.maxActiveBoards} boards on Free. Get Pro, or archive boards until fewer than ${free.maxActiveBoards} are active.`,
   },
   member_limit: {
     title: 'Room for the whole team',
