@@ -4,6 +4,7 @@ import { Roboto_700Bold } from '@expo-google-fonts/roboto/700Bold';
 import { Asset } from 'expo-asset';
 import { Appearance, TextInput } from 'react-native';
 import { emulateLongPressDrag } from './emulateLongPressDrag';
+import { keepInputFocus } from './keepInputFocus';
 import { reportFontScale } from './reportFontScale';
 import './preview.css';
 
@@ -20,5 +21,6 @@ export function prepareBrowser(): void {
     document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;
   };
   emulateLongPressDrag();
+  keepInputFocus();
   reportFontScale();
 }

@@ -58,7 +58,7 @@ export function ChecklistComposer({ task, hasDivider, scrollRef }: ChecklistComp
     );
   }
   return (
-    <View style={styles.row} onLayout={handleLayout}>
+    <View style={[styles.row, styles.composerRow]} onLayout={handleLayout}>
       {leading}
       <View style={styles.content}>
         <InlineTextInput

@@ -20,13 +20,10 @@ interface ChecklistRowProps {
   actions: ChecklistActions;
   dragGesture: PanGesture;
   isReadOnly: boolean;
-  /** True for the row whose text was tapped last. It shows the delete button. */
-  isSelected: boolean;
-  onSelect: () => void;
 }
 
 export function ChecklistRow(props: ChecklistRowProps): ReactElement {
-  const { item, index, itemCount, actions, isReadOnly, isSelected } = props;
+  const { item, index, itemCount, actions, isReadOnly, dragGesture } = props;
   const styles = useChecklistRowStyles();
   const reference = { boardId: item.boardId, taskId: item.taskId, itemId: item.id };
   const { isEditing, startEditing, cancelEditing, inputProps } = useAutosavedText({
@@ -36,11 +33,6 @@ export function ChecklistRow(props: ChecklistRowProps): ReactElement {
     buildMutation: (text) => ({ type: 'updateChecklistItem', args: { ...reference, text: joinLines(text) } }),
     onClear: () => actions.deleteItem(item),
   });
-
-  function openEditor(): void {
-    props.onSelect();
-    startEditing();
-  }
 
   function deleteItem(): void {
     cancelEditing();
@@ -87,12 +79,12 @@ export function ChecklistRow(props: ChecklistRowProps): ReactElement {
         )}
         {!isEditing && isReadOnly && itemText}
         {!isEditing && !isReadOnly && (
-          <Touchable label={`Edit ${item.text}`} onPress={openEditor}>
+          <Touchable label={`Edit ${item.text}`} onPress={startEditing}>
             {itemText}
           </Touchable>
         )}
       </View>
-      {isSelected && !isReadOnly && (
+      {isEditing && !isReadOnly && (
         <View style={styles.iconBox}>
           <IconButton
             icon="trash-can-outline"
@@ -104,7 +96,7 @@ export function ChecklistRow(props: ChecklistRowProps): ReactElement {
         </View>
       )}
       {!isReadOnly && (
-        <GestureDetector gesture={props.dragGesture}>
+        <GestureDetector gesture={dragGesture}>
           <View
             {...accessibilityProps}
             accessible

@@ -27,7 +27,6 @@ export function ChecklistRows({
 }: ChecklistRowsProps): ReactElement {
   // Shown for the whole drag, so that a remote change cannot move the rows under the pointer.
   const [itemsAtDragStart, setItemsAtDragStart] = useState<ChecklistItem[] | null>(null);
-  const [selectedItemId, setSelectedItemId] = useState<string | null>(null);
   const visibleItems = itemsAtDragStart ?? items;
   const actions = useChecklistActions(task, visibleItems);
 
@@ -67,8 +66,6 @@ export function ChecklistRows({
               actions={actions}
               dragGesture={drag.createGesture(index)}
               isReadOnly={isReadOnly}
-              isSelected={item.id === selectedItemId}
-              onSelect={() => setSelectedItemId(item.id)}
             />
           </DraggableRow>
         ))}

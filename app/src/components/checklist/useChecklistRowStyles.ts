@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, type TextStyle, type ViewStyle } from 
 import { useTheme } from '../../context/ThemeContext';
 import { MIN_TOUCH_TARGET, spacing, typography } from '../../styles/tokens';
 
-type ChecklistRowStyles = Record<'row' | 'divider' | 'iconBox' | 'content', ViewStyle> &
+type ChecklistRowStyles = Record<'row' | 'composerRow' | 'divider' | 'iconBox' | 'content', ViewStyle> &
   Record<'text' | 'doneText', TextStyle>;
 
 const TEXT_PADDING = (MIN_TOUCH_TARGET - typography.body.lineHeight) / 2;
@@ -20,6 +20,8 @@ export function useChecklistRowStyles(): ChecklistRowStyles {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', paddingHorizontal: 2, paddingVertical: 3 },
+  /** Keeps the field's outline clear of the card's corner. */
+  composerRow: { paddingVertical: 6 },
   divider: { position: 'absolute', top: -1, left: spacing.md, right: spacing.md, height: 1 },
   iconBox: { width: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   content: { flex: 1, marginLeft: spacing.xs, marginRight: spacing.md },
