@@ -24,8 +24,6 @@ interface CommentComposerProps {
 }
 
 const INPUT_PADDING = (MIN_TOUCH_TARGET - typography.body.lineHeight) / 2;
-/** The part of INPUT_PADDING that is a transparent border, so that scrolled text stays clear of the box's edge. */
-const SCROLL_INSET = spacing.sm;
 const MAX_VISIBLE_LINE_COUNT = 4;
 
 /** Docked under the screen's content. It rises with the keyboard only while its own input has the focus. */
@@ -128,11 +126,8 @@ function createStyles({ colors }: Theme) {
       minWidth: 0,
       minHeight: MIN_TOUCH_TARGET,
       maxHeight: MAX_VISIBLE_LINE_COUNT * typography.body.lineHeight + 2 * INPUT_PADDING,
-      borderTopWidth: SCROLL_INSET,
-      borderBottomWidth: SCROLL_INSET,
-      borderColor: 'transparent',
-      paddingTop: INPUT_PADDING - SCROLL_INSET,
-      paddingBottom: INPUT_PADDING - SCROLL_INSET,
+      paddingTop: INPUT_PADDING,
+      paddingBottom: INPUT_PADDING,
       paddingLeft: spacing.lg,
       paddingRight: spacing.xs,
       color: colors.onSurface,

@@ -28,7 +28,7 @@ export function CommentRow({ comment, members, isLast, isReadOnly }: CommentRowP
     <HistoryRow person={author} isLast={isLast}>
       <View style={styles.card}>
         <View accessible style={styles.header}>
-          <Text variant="bodyStrong" style={styles.authorName}>
+          <Text variant="bodyStrong" numberOfLines={1} style={styles.authorName}>
             {author.displayName}
           </Text>
           <Text variant="caption" color="onSurfaceVariant" isTabular>

@@ -88,8 +88,8 @@ function createStyles({ colors }: Theme) {
       color: colors.onSurface,
       textAlignVertical: 'top',
     },
-    footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    error: { flex: 1 },
+    footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+    error: { flexGrow: 1, flexShrink: 1 },
     focusedInput: { borderColor: colors.accent, backgroundColor: colors.surface },
     invalidInput: { marginBottom: spacing.xs, borderColor: colors.danger, backgroundColor: colors.surface },
   });

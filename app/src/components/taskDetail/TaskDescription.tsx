@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useAutosavedText } from '../../hooks/tasks/useAutosavedText';
 import { useTaskActions } from '../../hooks/tasks/useTaskActions';
-import { MIN_TOUCH_TARGET, typography } from '../../styles/tokens';
+import { MIN_TOUCH_TARGET, spacing, typography } from '../../styles/tokens';
 import { Button } from '../controls/Button';
 import { InlineTextInput } from './InlineTextInput';
 import { LinkedText } from './LinkedText';
@@ -73,5 +73,5 @@ export function TaskDescription({ task, isReadOnly }: TaskSectionProps): ReactEl
 
 const styles = StyleSheet.create({
   description: { paddingVertical: (MIN_TOUCH_TARGET - typography.body.lineHeight) / 2 },
-  expandButton: { alignSelf: 'flex-start' },
+  expandButton: { alignSelf: 'flex-start', marginTop: -spacing.md },
 });

@@ -2,6 +2,7 @@ import { MAX_TASK_TITLE_LENGTH } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { useAutosavedText } from '../../hooks/tasks/useAutosavedText';
 import { joinLines } from '../../services/formatting/textLines';
+import { COMPACT_MAX_FONT_SCALE } from '../../styles/tokens';
 import { InlineTextInput } from './InlineTextInput';
 import type { TaskSectionProps } from './TaskSectionProps';
 
@@ -19,6 +20,7 @@ export function TaskTitle({ task, isReadOnly }: TaskSectionProps): ReactElement 
       {...inputProps}
       label="Title"
       variant="title"
+      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       placeholder="Task title"
       readOnly={isReadOnly}
       returnKeyType="done"

@@ -1,7 +1,6 @@
 import type { Task } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLineLimit } from '../../../hooks/layout/useLineLimit';
 import type { CardDetails } from '../../../hooks/workspace/useCardDetails';
 import type { IconName } from '../../../styles/icons';
 import type { ColorName } from '../../../styles/theme';
@@ -19,6 +18,8 @@ interface CardContentProps {
 }
 
 const AVATAR_SIZE = 28;
+/** Does not grow with the font scale, so that a card fits the column of a small device and can be dragged. */
+const TITLE_LINE_LIMIT = 3;
 
 function CardBadge({ icon, text, color }: { icon: IconName; text: string; color: ColorName }): ReactElement {
   return (
@@ -33,12 +34,11 @@ function CardBadge({ icon, text, color }: { icon: IconName; text: string; color:
 
 export function CardContent({ task, details, isOverdue }: CardContentProps): ReactElement {
   const { assignee, dueText, checklistText, isChecklistComplete, commentCount } = details;
-  const titleLineLimit = useLineLimit(3);
   return (
     <>
       <View style={styles.titleRow}>
         {task.status === 'done' && <FirstLineIcon textVariant="cardTitle" name="check-circle" color="accent" />}
-        <Text variant="cardTitle" numberOfLines={titleLineLimit} style={styles.title}>
+        <Text variant="cardTitle" numberOfLines={TITLE_LINE_LIMIT} style={styles.title}>
           {task.title}
         </Text>
       </View>

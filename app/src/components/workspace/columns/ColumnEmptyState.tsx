@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../../context/ThemeContext';
 import { useSyncStatus } from '../../../hooks/data/useSyncStatus';
+import { useIsLargeFontScale } from '../../../hooks/layout/useIsLargeFontScale';
 import type { IconName } from '../../../styles/icons';
 import type { Theme } from '../../../styles/theme';
 import { radius, spacing } from '../../../styles/tokens';
@@ -48,6 +49,7 @@ const EMPTY_STATES: Record<TaskStatus | 'noResults' | 'readOnly', { icon: IconNa
 
 export function ColumnEmptyState({ status, hasNoResults, isReadOnly }: ColumnEmptyStateProps): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const isLargeFontScale = useIsLargeFontScale();
   const hasCompleteCopy = useSyncStatus((syncStatus) => syncStatus.hasCompleteCopy);
   if (!hasCompleteCopy) {
     return <Skeleton />;
@@ -56,7 +58,7 @@ export function ColumnEmptyState({ status, hasNoResults, isReadOnly }: ColumnEmp
   const unfilteredState = isReadOnly ? EMPTY_STATES.readOnly : EMPTY_STATES[status];
   const { icon, title, message } = hasNoResults ? EMPTY_STATES.noResults : unfilteredState;
   return (
-    <View style={styles.content}>
+    <View style={!isLargeFontScale && styles.inset}>
       <Headline title={title} message={message}>
         <View style={styles.icon}>
           <Icon name={icon} size={28} color="accent" />
@@ -68,7 +70,7 @@ export function ColumnEmptyState({ status, hasNoResults, isReadOnly }: ColumnEmp
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
-    content: { paddingHorizontal: spacing.sm, paddingTop: 40 },
+    inset: { paddingHorizontal: spacing.sm, paddingTop: 40 },
     icon: { padding: spacing.lg, borderRadius: radius.full, backgroundColor: colors.surface },
   });
 }
