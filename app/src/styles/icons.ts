@@ -100,7 +100,6 @@ const CODE_POINTS = {
   'delete-alert-outline': 0xf10a6,
   'delete-clock-outline': 0xf1557,
   'delete-empty-outline': 0xf0e9d,
-  'delete-restore': 0xf0819,
   'dots-horizontal': 0xf01d8,
   'drag-horizontal-variant': 0xf12f0,
   earth: 0xf01e7,

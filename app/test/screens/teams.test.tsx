@@ -35,7 +35,7 @@ describe('joining', () => {
 
     await joinAsNewUser(`https://weeklane.example/join/${code}`);
 
-    expect(await screen.findByText('You’re on “Client A”')).toBeOnTheScreen();
+    expect(await screen.findByText('You’re a member of “Client A”')).toBeOnTheScreen();
   });
 
   test('a new member is asked for notification permission', async () => {
@@ -68,7 +68,7 @@ describe('joining', () => {
     await pressButton('Get started');
     await pressButton('Join board');
 
-    expect(await screen.findByText('You’re on “Client A”')).toBeOnTheScreen();
+    expect(await screen.findByText('You’re a member of “Client A”')).toBeOnTheScreen();
   });
 });
 

@@ -25,7 +25,7 @@ export function BoardActionSection({ access }: { access: BoardAccess }): ReactEl
     <Section label="Board">
       <RowGroup>
         <ListRow
-          icon="delete-restore"
+          icon="restore"
           label="Recently deleted"
           onPress={() => navigation.navigate('RecentlyDeleted', { boardId: board.id })}
         />

@@ -26,7 +26,7 @@ export function BoardIdentitySection({ access }: { access: BoardAccess }): React
       <View style={styles.titles}>
         <Text variant="section">{board.name}</Text>
         <Text variant="detail" color="onSurfaceVariant">
-          {isOwner ? 'You own this board' : 'Only its owner can change these settings'}
+          {isOwner ? 'You own this board' : 'Only its owner can rename it or invite people'}
         </Text>
       </View>
     </>

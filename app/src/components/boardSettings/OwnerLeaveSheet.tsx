@@ -19,14 +19,20 @@ export function OwnerLeaveSheet({
 }: OwnerLeaveSheetProps): ReactElement {
   return (
     <Sheet title="Before you leave" onClose={onClose}>
-      <Text color="onSurfaceVariant">A board needs an owner. Transfer ownership or delete the board first.</Text>
+      <Text color="onSurfaceVariant">
+        {hasOtherMembers
+          ? 'A board needs an owner. Transfer ownership or delete the board first.'
+          : 'A board needs an owner. Invite someone and transfer ownership, or delete the board.'}
+      </Text>
       <View>
-        <ListRow
-          icon="crown-outline"
-          label="Transfer ownership"
-          detail={hasOtherMembers ? 'Another member takes over' : 'Possible once someone else has joined'}
-          onPress={hasOtherMembers ? onTransfer : undefined}
-        />
+        {hasOtherMembers && (
+          <ListRow
+            icon="crown-outline"
+            label="Transfer ownership"
+            detail="Another member takes over"
+            onPress={onTransfer}
+          />
+        )}
         <ListRow
           icon="trash-can-outline"
           label="Delete board"

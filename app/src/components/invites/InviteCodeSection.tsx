@@ -1,8 +1,9 @@
 import { INVITE_LIFETIME_DAYS } from '@weeklane/domain';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useInviteRequest } from '../../hooks/invites/useInviteRequest';
 import type { OpenInvites } from '../../hooks/invites/useOpenInvites';
+import { spacing } from '../../styles/tokens';
 import { Button } from '../controls/Button';
 import { EmptyState } from '../feedback/EmptyState';
 import { FieldError } from '../forms/FieldError';
@@ -28,7 +29,14 @@ export function InviteCodeSection({ invites, boardName }: { invites: OpenInvites
         title="Invite with a code or link"
         message={`Send it through any app. It works for one person and lasts ${INVITE_LIFETIME_DAYS} days.`}
       >
-        <Button label="Create invite" icon="plus" isCompact isBusy={request.isBusy} onPress={createCode} />
+        <Button
+          label="Create invite"
+          icon="plus"
+          isCompact
+          isBusy={request.isBusy}
+          onPress={createCode}
+          style={request.errorMessage !== null && styles.buttonAboveError}
+        />
         <FieldError message={request.errorMessage} />
       </EmptyState>
     );
@@ -41,3 +49,7 @@ export function InviteCodeSection({ invites, boardName }: { invites: OpenInvites
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  buttonAboveError: { alignSelf: 'center', marginBottom: spacing.sm },
+});

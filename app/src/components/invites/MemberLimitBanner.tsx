@@ -25,7 +25,7 @@ export function MemberLimitBanner({ boardId }: { boardId: string }): ReactElemen
       tone="warning"
       icon="account-group"
       title="This board is full"
-      message={`Your plan has room for ${maxMembersPerBoard} members on a board. Nobody else can join until you make room.`}
+      message={`Your plan allows ${maxMembersPerBoard} members on a board. Nobody else can join until you make room.`}
       actions={plan === 'free' ? [upgradeAction] : []}
     />
   );

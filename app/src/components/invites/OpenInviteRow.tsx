@@ -17,21 +17,28 @@ export function OpenInviteRow({ link, boardName, onRevoke }: OpenInviteRowProps)
   const { codeText, expiryText, shareInvite } = useInviteSharing(link, boardName);
   const { email } = link.invite;
   const label = email ?? codeText;
-  const icon = email ? 'email-outline' : 'key-outline';
+  const detail = `Expires ${expiryText}`;
   const isLargeFontScale = useIsLargeFontScale();
 
+  const actions = (
+    <View style={styles.actions}>
+      <IconButton icon="share-variant-outline" iconSize={20} label={`Share invite ${label}`} onPress={shareInvite} />
+      <IconButton
+        icon="close"
+        iconSize={22}
+        color="onSurfaceVariant"
+        label={`Revoke invite ${label}`}
+        onPress={onRevoke}
+      />
+    </View>
+  );
+
+  if (isLargeFontScale) {
+    return <RowLayout label={label} detail={detail} footer={actions} />;
+  }
   return (
-    <RowLayout icon={isLargeFontScale ? undefined : icon} label={label} detail={`Expires ${expiryText}`}>
-      <View style={styles.actions}>
-        <IconButton icon="share-variant-outline" iconSize={20} label={`Share invite ${label}`} onPress={shareInvite} />
-        <IconButton
-          icon="close"
-          iconSize={22}
-          color="onSurfaceVariant"
-          label={`Revoke invite ${label}`}
-          onPress={onRevoke}
-        />
-      </View>
+    <RowLayout icon={email ? 'email-outline' : 'key-outline'} label={label} detail={detail}>
+      {actions}
     </RowLayout>
   );
 }

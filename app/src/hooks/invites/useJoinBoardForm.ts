@@ -16,6 +16,7 @@ interface JoinBoardForm {
   /** The length of the code in `text`, without separators. */
   codeLength: number;
   errorMessage: string | null;
+  isInviteInvalid: boolean;
   isBusy: boolean;
   changeText: (text: string) => void;
   pasteCode: () => void;
@@ -69,6 +70,7 @@ export function useJoinBoardForm(initialCode: string | undefined, onJoin: (board
     text,
     codeLength: code.length,
     errorMessage: inputError ?? INVITEE_ERROR_MESSAGES[request.errorCode ?? ''] ?? request.errorMessage,
+    isInviteInvalid: request.errorCode === 'invite_invalid',
     isBusy: request.isBusy,
     changeText,
     pasteCode: () => void pasteCode(),

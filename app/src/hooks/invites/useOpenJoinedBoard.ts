@@ -12,7 +12,9 @@ export function useOpenJoinedBoard(): (boardId: string) => void {
 
   return (boardId) => {
     const board = data.boards.get(boardId);
-    showToast({ message: board ? `You’re on “${board.name}”` : 'You’ve joined. The board will appear once it syncs.' });
+    showToast({
+      message: board ? `You’re a member of “${board.name}”` : 'You’ve joined. The board will appear once it syncs.',
+    });
     if (navigation.isFocused()) {
       navigation.dispatch(board ? StackActions.replace('Workspace', { boardId }) : StackActions.pop());
     }

@@ -11,6 +11,7 @@ import { Text } from '../../components/primitives/Text';
 import { useThemedStyles } from '../../context/ThemeContext';
 import { useJoinBoardForm } from '../../hooks/invites/useJoinBoardForm';
 import { useOpenJoinedBoard } from '../../hooks/invites/useOpenJoinedBoard';
+import { useIsLargeFontScale } from '../../hooks/layout/useIsLargeFontScale';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { Theme } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
@@ -20,6 +21,7 @@ const CODE_MAX_FONT_SCALE = 1.1;
 
 export function JoinBoardScreen({ route }: StackScreenProps<'JoinBoard'>): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const isLargeFontScale = useIsLargeFontScale();
   const linkCode = route.params?.code;
   const form = useJoinBoardForm(linkCode, useOpenJoinedBoard());
 
@@ -46,7 +48,7 @@ export function JoinBoardScreen({ route }: StackScreenProps<'JoinBoard'>): React
           />
           <View style={styles.fieldFooter}>
             <Button
-              label="Paste code or link"
+              label={isLargeFontScale ? 'Paste' : 'Paste code or link'}
               variant="link"
               icon="content-paste"
               onPress={form.pasteCode}
@@ -65,12 +67,14 @@ export function JoinBoardScreen({ route }: StackScreenProps<'JoinBoard'>): React
             The board’s members will see your name and photo. Your calendar stays private.
           </Text>
         </View>
-        <Banner
-          tone="info"
-          icon="information"
-          title="Need a code?"
-          message={`Ask the board’s owner for one. Each code works for one person and lasts ${INVITE_LIFETIME_DAYS} days.`}
-        />
+        {(!linkCode || form.isInviteInvalid) && (
+          <Banner
+            tone="info"
+            icon="information"
+            title="Need a code?"
+            message={`Ask the board’s owner for one. Each code works for one person and lasts ${INVITE_LIFETIME_DAYS} days.`}
+          />
+        )}
       </ScrollContent>
     </Screen>
   );
