@@ -7,6 +7,7 @@ import { uploadAttachment } from '../../dev/testing/uploadAttachment';
 import { getButton, openApp, openBoard } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { keepInViewport } from '../support/keepInViewport';
 
 const IMAGE_CONTENT = readFileSync(join(import.meta.dirname, '../../app/assets/icon.png'));
 const LONG_FILE_NAME = 'Budget for the spring campaign, with the changes from Monday’s call (final).csv';
@@ -30,7 +31,7 @@ async function pickFile(page: Page, buttonName: string, file: { name: string; mi
 
 async function addPdf(page: Page, name: string, sizeBytes: number) {
   await pickFile(page, 'Add file', { name, mimeType: 'application/pdf', buffer: Buffer.alloc(sizeBytes) });
-  await getButton(page, `Cancel uploading ${name}`).evaluate((button) => button.scrollIntoView({ block: 'center' }));
+  await keepInViewport(getButton(page, `Cancel uploading ${name}`));
 }
 
 test('upload states', async ({ page, context }) => {
@@ -38,6 +39,8 @@ test('upload states', async ({ page, context }) => {
   await page.route(/\/attachments\?/, (route) => route.abort());
   await addPdf(page, 'Contract.pdf', 320_000);
   await expect(page.getByText('Upload failed')).toBeVisible();
+  await expect(page.getByText(/^Couldn’t upload/)).toBeHidden();
+  await captureScreen(page, 'attachments-failed');
   await page.unrouteAll();
 
   const devTools = await context.newCDPSession(page);
@@ -45,6 +48,7 @@ test('upload states', async ({ page, context }) => {
   await devTools.send('Network.emulateNetworkConditions', SLOW_UPLOAD_CONDITIONS);
   await addPdf(page, 'homepage-v2.pdf', 160_000);
   await addPdf(page, 'Pricing.pdf', 1_200_000);
+  await keepInViewport(getButton(page, 'Cancel uploading homepage-v2.pdf'));
   await captureScreen(page, 'attachments-uploading');
 });
 
@@ -62,6 +66,7 @@ test('attachment list', async ({ page, context }) => {
   await getButton(page, 'Cancel').click();
   await user.applyMutations({ type: 'updateBoard', args: { boardId: task.boardId, archived: true } });
   await expect(getButton(page, 'Add file')).toBeHidden();
+  await keepInViewport(getButton(page, /^Open Budget/));
   await captureScreen(page, 'attachments-archived');
 });
 

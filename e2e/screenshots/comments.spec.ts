@@ -6,6 +6,7 @@ import { TestUser } from '../../dev/testing/TestUser';
 import { getButton, getField, openApp, openTab } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { keepInViewport } from '../support/keepInViewport';
 import { openTask } from '../support/taskDetail';
 
 async function createTeamWithComments(): Promise<TestTeam> {
@@ -30,7 +31,7 @@ test('writing a comment', async ({ page }) => {
 
   await getField(page, 'Comment').fill('Thanks');
   await getButton(page, 'Add a mention').click();
-  await page.getByText('Over to you').scrollIntoViewIfNeeded();
+  await keepInViewport(page.getByText('Over to you'));
   await captureScreen(page, 'comments-suggestions');
 
   await getField(page, 'Comment').fill('The museum sent its feedback. '.repeat(170));
@@ -49,6 +50,11 @@ test('changing a comment', async ({ page }) => {
   await getButton(page, 'Edit comment').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureScreen(page, 'comments-editing');
+
+  await getField(page, 'Comment').fill('No');
+  await getButton(page, 'Cancel editing').click();
+  await captureScreen(page, 'comments-discard-edit');
+  await getButton(page, 'Discard changes').click();
 
   await getButton(page, 'Options for your comment').click();
   await getButton(page, 'Delete comment').click();
@@ -71,6 +77,6 @@ test('the comment toggle in Settings', async ({ page }) => {
   await openApp(page, await TestUser.signUp(getTestApiUrl()));
   await openTab(page, 'Profile');
   await getButton(page, 'Settings').click();
-  await page.getByRole('switch', { name: 'Comments and mentions' }).scrollIntoViewIfNeeded();
+  await keepInViewport(page.getByRole('switch', { name: 'Comments and mentions' }));
   await captureScreen(page, 'comments-settings');
 });

@@ -54,6 +54,13 @@ test('my tasks with an overdue task on a board with the longest name', async ({ 
 });
 
 test('tasks of a member', async ({ page }) => {
+  await openApp(page, await signInSeededUser('mira'));
+  await openTab(page, 'Profile');
+  await getButton(page, /^Jon O\., .* in common/).click();
+  await captureScreen(page, 'member-tasks');
+});
+
+test('a member without a task', async ({ page }) => {
   const { owner, member, boardId } = await createTeam(getTestApiUrl());
   await openApp(page, owner);
   await openTab(page, 'Profile');

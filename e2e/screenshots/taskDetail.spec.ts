@@ -1,10 +1,13 @@
 import { expect } from '@playwright/test';
 import { addChecklistItems } from '../../dev/testing/addChecklistItems';
+import { addComment } from '../../dev/testing/addComment';
 import { createTeam } from '../../dev/testing/createTeam';
 import { getTestApiUrl } from '../../dev/testing/spawnTestServer';
+import { TestUser } from '../../dev/testing/TestUser';
 import { getButton, getField, openApp, openBoard, signInSeededUser } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { keepInViewport } from '../support/keepInViewport';
 import { dragChecklistItem, openTask } from '../support/taskDetail';
 import { getCard } from '../support/workspace';
 
@@ -39,12 +42,17 @@ test('checklist and activity', async ({ page }) => {
 
   await page.getByRole('radio', { name: 'Done', exact: true }).click();
   await getButton(page, 'Edit Footer').click();
-  await page.getByText('moved this from To Do to Done').scrollIntoViewIfNeeded();
+  await keepInViewport(getButton(page, 'Reorder Footer'));
   await captureScreen(page, 'task-checklist-editing');
 
   await getButton(page, 'Add item').click();
   await getField(page, 'New checklist item').fill('Export as PDF');
   await captureScreen(page, 'task-checklist-adding');
+
+  await getButton(page, 'Edit Hero section').click();
+  await getButton(page, 'Delete Hero section').click();
+  await expect(page.getByText('Item deleted')).toBeVisible();
+  await captureScreen(page, 'task-checklist-deleted');
 
   await dragChecklistItem(page, 'Footer', -100);
   await captureScreen(page, 'task-checklist-dragging');
@@ -58,6 +66,8 @@ test('long text, archived board and deleted task', async ({ page }) => {
   await openTask(page, owner);
   await getField(page, 'Title').fill(LONG_TEXT.repeat(2));
   await captureScreen(page, 'task-long-text');
+  await keepInViewport(page.getByText('Shorten this to save it.'));
+  await captureScreen(page, 'task-title-error');
 
   await getField(page, 'Title').fill('Send draft');
   await getField(page, 'Title').blur();
@@ -71,6 +81,26 @@ test('long text, archived board and deleted task', async ({ page }) => {
   );
   await expect(page.getByText('This task was deleted')).toBeVisible();
   await captureScreen(page, 'task-deleted');
+});
+
+test('a task with the longest values', async ({ page, context }) => {
+  const { owner, boardId } = await createTeam(getTestApiUrl());
+  const assignee = await TestUser.signUp(getTestApiUrl(), 'Maximiliane Wolfeschlegelsteinhausen Jr.');
+  await owner.addMember(boardId, assignee);
+  const title = LONG_TEXT.repeat(2).slice(0, 139) + '.';
+  const task = await owner.createTask(boardId, { title, assigneeId: assignee.id, dueAt: '2025-11-23T16:00:00.000Z' });
+  await Promise.all(Array.from({ length: 10 }, () => addComment(assignee, task, 'Any news?')));
+  await openTask(page, owner, title);
+  await context.setOffline(true);
+  await expect(getButton(page, /^Offline/)).toBeVisible();
+  await captureScreen(page, 'task-longest-offline');
+
+  await keepInViewport(getButton(page, /^Show earlier activity/));
+  await captureScreen(page, 'task-activity-collapsed');
+
+  await getButton(page, 'Task options').click();
+  await getButton(page, 'Delete task').click();
+  await captureScreen(page, 'task-deleted-undo');
 });
 
 test('recently deleted', async ({ page, context }) => {

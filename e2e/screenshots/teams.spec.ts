@@ -2,10 +2,11 @@ import { expect, type Page } from '@playwright/test';
 import { createTeam } from '../../dev/testing/createTeam';
 import { addNewMembers, createTestInvite } from '../../dev/testing/invites';
 import { getTestApiUrl } from '../../dev/testing/spawnTestServer';
-import type { TestUser } from '../../dev/testing/TestUser';
+import { TestUser } from '../../dev/testing/TestUser';
 import { getButton, getField, openApp, openBoard, openTab, signInSeededUser } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { keepInViewport } from '../support/keepInViewport';
 
 async function openBoardSettings(page: Page, user: TestUser): Promise<void> {
   await openApp(page, user);
@@ -54,6 +55,17 @@ test('board settings with the longest names', async ({ page }) => {
   await captureScreen(page, 'board-settings-rename');
 });
 
+test('settings of an archived board with one member', async ({ page }) => {
+  const user = await TestUser.signUp(getTestApiUrl());
+  await user.createBoard();
+  await openBoardSettings(page, user);
+  await getButton(page, 'Archive board').click();
+  await captureScreen(page, 'board-settings-archived');
+
+  await getButton(page, 'Leave board').click();
+  await captureScreen(page, 'board-settings-only-member-leave');
+});
+
 test('board settings of a member', async ({ page }) => {
   const { owner, member, boardId } = await createTeam(getTestApiUrl());
   await openBoardSettings(page, member);
@@ -70,7 +82,7 @@ test('board settings of a member', async ({ page }) => {
 });
 
 test('invite', async ({ page, context }) => {
-  const { owner } = await createTeam(getTestApiUrl());
+  const { owner, boardId } = await createTeam(getTestApiUrl());
   await openBoardSettings(page, owner);
   await context.setOffline(true);
   await getButton(page, 'Invite people').click();
@@ -85,13 +97,26 @@ test('invite', async ({ page, context }) => {
   await captureScreen(page, 'invite-empty');
 
   await getButton(page, 'Create invite').click();
+  await getField(page, 'E-mail addresses').fill('lea@example.com, max');
+  await getButton(page, 'Send invites').click();
+  await keepInViewport(getField(page, 'E-mail addresses'));
+  await captureScreen(page, 'invite-invalid-address');
+
   await getField(page, 'E-mail addresses').fill('lea@example.com, max@example.com');
   await getButton(page, 'Send invites').click();
   await expect(getButton(page, /^Revoke invite/)).toHaveCount(3);
+  await keepInViewport(page.getByText(/^Works for one person/));
   await captureScreen(page, 'invite');
+
+  await keepInViewport(getButton(page, 'Revoke invite lea@example.com'));
+  await captureScreen(page, 'invite-list');
 
   await getButton(page, 'Revoke invite max@example.com').click();
   await captureScreen(page, 'invite-revoke');
+
+  await owner.applyMutations({ type: 'updateBoard', args: { boardId, archived: true } });
+  await expect(page.getByText('You can’t invite people here')).toBeVisible();
+  await captureScreen(page, 'invite-archived');
 });
 
 test('join with a code', async ({ page }) => {
@@ -104,6 +129,10 @@ test('join with a code', async ({ page }) => {
   await getButton(page, 'Join board').click();
   await expect(page.getByText('Invite no longer valid')).toBeVisible();
   await captureScreen(page, 'join-invalid');
+
+  await page.route(/\/invites\//, () => undefined);
+  await getButton(page, 'Join board').click();
+  await captureScreen(page, 'join-busy');
 });
 
 test('join with a link', async ({ page }) => {
@@ -114,4 +143,18 @@ test('join with a link', async ({ page }) => {
 
   await page.goto(`${getTestApiUrl()}/join/ABCD2345`);
   await captureScreen(page, 'join-web-page');
+});
+
+test('join a full board with a link', async ({ page }) => {
+  const team = await createTeam(getTestApiUrl());
+  const { code } = await createTestInvite(team);
+  await addNewMembers(team, ['Ada L.', 'Teo S.', 'Lea B.']);
+  await openApp(page, await signInSeededUser('sam'));
+  await page.goto(`${page.url()}#weeklane://join/${code}`);
+  await expect(getButton(page, 'Join board')).toBeVisible();
+  await captureScreen(page, 'join-link');
+
+  await getButton(page, 'Join board').click();
+  await expect(page.getByText(/^This board is full/)).toBeVisible();
+  await captureScreen(page, 'join-full');
 });
