@@ -21,6 +21,9 @@ test('profile', async ({ page }) => {
 
 test('profile with the longest names', async ({ page }) => {
   const { owner, member, boardId } = await createTeam(getTestApiUrl());
+  for (const displayName of ['Ada L.', 'Chiara Lombardi', 'Teodor Sandstrom']) {
+    await owner.addMember(boardId, await TestUser.signUp(getTestApiUrl(), displayName));
+  }
   await member.applyMutations({
     type: 'updateUser',
     args: { displayName: 'Bartholomew Featherstonehaugh-Montgomery' },

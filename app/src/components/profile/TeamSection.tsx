@@ -23,7 +23,7 @@ function TeamMemberButton({ member, onPress }: { member: TeamMember; onPress: ()
       <Text
         variant="detail"
         isCentered
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={styles.name}
       >
@@ -77,6 +77,6 @@ export function TeamSection(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.xs },
-  member: { minWidth: 72, maxWidth: 136, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.md },
-  name: { alignSelf: 'stretch', paddingHorizontal: spacing.sm },
+  member: { width: 88, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.md },
+  name: { alignSelf: 'stretch', paddingHorizontal: spacing.xs },
 });
