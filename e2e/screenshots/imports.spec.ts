@@ -71,6 +71,9 @@ test('calendar import', async ({ page, context }) => {
   await getButton(page, /^Import a calendar/).click();
   await captureScreen(page, 'import-calendar');
 
+  await page.getByRole('radio', { name: 'Outlook' }).click();
+  await captureScreen(page, 'import-calendar-outlook');
+
   await chooseFile(page, buildCalendarFile(['20270112T140000Z', '20270113T140000Z', 'invalid']));
   await captureWhenVisible(page, '2 events imported', 'import-calendar-summary');
 

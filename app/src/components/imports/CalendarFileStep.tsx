@@ -23,7 +23,7 @@ const GUIDES: HelpGuide[] = [
     appName: 'Outlook',
     steps: [
       'In Outlook on the web, open Settings, Calendar, then Shared calendars.',
-      'Publish it with “Can view all details”, download its ICS link, then unpublish it.',
+      'Publish your calendar with “Can view all details”, download its ICS link, then unpublish it.',
       CHOOSE_ICS_STEP,
     ],
   },

@@ -21,7 +21,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
           tone="info"
           icon="information"
           title="You’ve been signed out"
-          message="Your unsent changes are safe. Sign in again to send them."
+          message="Any unsent changes are safe. Sign in again to send them."
         />
       )}
       <CredentialFields form={form} onSubmit={form.signIn} />
