@@ -69,6 +69,16 @@ describe('Home', () => {
     expect(await screen.findByRole('button', { name: 'Wednesday 13 January', selected: true })).toBeVisible();
   });
 
+  test('the selection returns to today when the date changes', async () => {
+    await renderWithTask('2027-01-12T17:00:00+01:00');
+    await pressButton('Friday 15 January');
+
+    jest.setSystemTime(new Date('2027-01-13T08:00:00+01:00'));
+    await emitForegroundEvent();
+
+    expect(await screen.findByRole('button', { name: 'Wednesday 13 January', selected: true })).toBeVisible();
+  });
+
   test('the month title collapses the month to the selected week', async () => {
     await renderWithTask('2027-01-12T17:00:00+01:00');
 

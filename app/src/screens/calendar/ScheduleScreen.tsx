@@ -91,7 +91,7 @@ export function ScheduleScreen(): ReactElement {
       )}
       {isLoaded && !isEmpty && (
         <Timeline
-          key={`${weekRange.firstDate}:${deadlineFilter}`}
+          key={`${today}:${weekRange.firstDate}:${deadlineFilter}`}
           ref={timelineRef}
           rows={rows}
           pullToRefresh={pullToRefresh}
