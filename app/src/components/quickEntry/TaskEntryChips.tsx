@@ -27,24 +27,21 @@ export function TaskEntryChips({ entry }: { entry: TaskEntry }): ReactElement | 
         <TokenChip
           fieldName="Due"
           label={formatter.formatRelativeDateTime(dueAt.value)}
-          icon="calendar"
           onDismiss={() => entry.ignoreSpans(dueAt.spans)}
-        />
-      )}
-      {assignee && (
-        <TokenChip
-          fieldName="Assignee"
-          label={assignee.value.displayName}
-          icon="account-outline"
-          onDismiss={() => entry.ignoreSpans(assignee.spans)}
         />
       )}
       {priority && (
         <TokenChip
           fieldName="Priority"
           label={PRIORITY_BADGES[priority.value].label}
-          icon="flag-outline"
           onDismiss={() => entry.ignoreSpans(priority.spans)}
+        />
+      )}
+      {assignee && (
+        <TokenChip
+          fieldName="Assignee"
+          label={assignee.value.displayName}
+          onDismiss={() => entry.ignoreSpans(assignee.spans)}
         />
       )}
     </ScrollView>

@@ -8,7 +8,7 @@ interface TokenChipProps {
   /** Names the field for screen readers, such as "Due". */
   fieldName: string;
   label: string;
-  icon: IconName;
+  icon?: IconName;
   onDismiss: () => void;
 }
 
