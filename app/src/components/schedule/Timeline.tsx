@@ -87,8 +87,14 @@ export function Timeline({
   });
 
   useEffect(() => {
-    const timer = isLoaded ? setTimeout(() => finishInitialScroll(), INITIAL_SCROLL_DURATION_MS) : undefined;
-    return () => clearTimeout(timer);
+    if (!isLoaded) {
+      return undefined;
+    }
+    // On a busy thread FlashList can still have scrolls queued with setTimeout(0). The second timeout runs after them.
+    let timeoutId = setTimeout(() => {
+      timeoutId = setTimeout(() => finishInitialScroll(), 0);
+    }, INITIAL_SCROLL_DURATION_MS);
+    return () => clearTimeout(timeoutId);
   }, [isLoaded]);
 
   useImperativeHandle(ref, () => ({ scrollToDate }));
