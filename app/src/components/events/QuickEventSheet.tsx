@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useEventActions } from '../../hooks/events/useEventActions';
 import { useQuickEventForm, useQuickEventTitle } from '../../hooks/events/useQuickEventForm';
+import { useIsLargeFontScale } from '../../hooks/layout/useIsLargeFontScale';
 import { Button } from '../controls/Button';
 import { ChipRow } from '../controls/ChipRow';
 import { Sheet } from '../overlays/Sheet';
@@ -23,10 +24,11 @@ interface QuickEventSheetProps {
 /** Subscribes to the draft itself, because props reach the children of a Sheet one commit late. */
 function DraftTitleField(props: Pick<EventTitleFieldProps, 'error' | 'lengthLimit' | 'onSubmitEditing'>): ReactElement {
   const [title, setTitle] = useQuickEventTitle();
+  const isLargeFontScale = useIsLargeFontScale();
   return (
     <EventTitleField
       {...props}
-      placeholder="e.g. Dentist tomorrow 3pm"
+      placeholder={isLargeFontScale ? 'e.g. Dentist 3pm' : 'e.g. Dentist tomorrow 3pm'}
       value={title}
       onChangeText={setTitle}
       submitBehavior="submit"
