@@ -65,6 +65,9 @@ test('first event', async ({ page }) => {
   await getButton(page, /^End time/).click();
   await getField(page, 'Picked time').fill('02:00');
   await getButton(page, 'Done').click();
+  await getField(page, 'Notes').fill('Bring the X-rays.');
+  await getButton(page, 'Save').click();
+  await expect(getField(page, 'Title')).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'event-end-error');
 
   await getButton(page, 'Close').click();
