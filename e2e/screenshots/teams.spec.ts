@@ -108,7 +108,7 @@ test('invite', async ({ page, context }) => {
   await keepInViewport(page.getByText(/^Works for one person/));
   await captureScreen(page, 'invite');
 
-  await keepInViewport(getButton(page, 'Revoke invite lea@example.com'));
+  await keepInViewport(page.getByText('lea@example.com'));
   await captureScreen(page, 'invite-list');
 
   await getButton(page, 'Revoke invite max@example.com').click();

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useShowToast } from '../../context/ToastContext';
 import { useShowUploadError } from '../../hooks/attachments/useShowUploadError';
 import { useUploadQueue } from '../../hooks/attachments/useUploadQueue';
+import { quoteTitle } from '../../services/formatting/quoteTitle';
 import type { Upload } from '../../sync/uploads/Upload';
 
 /** Runs the upload queue while a user is signed in, and reports a failure on whichever screen is open. */
@@ -16,7 +17,7 @@ export function UploadRunner(): null {
       showUploadError(upload.boardId, code);
     } else {
       showToast({
-        message: `Couldn’t upload “${upload.fileName}”`,
+        message: `Couldn’t upload ${quoteTitle(upload.fileName)}`,
         action: { label: 'Retry', onPress: () => void queue.retryUpload(upload) },
       });
     }

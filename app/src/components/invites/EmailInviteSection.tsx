@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../context/ThemeContext';
 import { useEmailInviteForm } from '../../hooks/invites/useEmailInviteForm';
 import type { OpenInvites } from '../../hooks/invites/useOpenInvites';
+import { useIsLargeFontScale } from '../../hooks/layout/useIsLargeFontScale';
 import type { Theme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { Button } from '../controls/Button';
@@ -12,6 +13,7 @@ import { Text } from '../primitives/Text';
 
 export function EmailInviteSection({ invites, boardId }: { invites: OpenInvites; boardId: string }): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const isLargeFontScale = useIsLargeFontScale();
   const form = useEmailInviteForm(boardId, invites.createInvite);
 
   return (
@@ -20,7 +22,7 @@ export function EmailInviteSection({ invites, boardId }: { invites: OpenInvites;
         <EmailField
           label="E-mail addresses"
           isLabelHidden
-          placeholder="name@example.com"
+          placeholder={isLargeFontScale ? 'E-mail' : 'name@example.com'}
           textContentType="emailAddress"
           value={form.text}
           onChangeText={form.changeText}

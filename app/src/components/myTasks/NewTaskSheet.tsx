@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useShowToast } from '../../context/ToastContext';
 import { useNewTaskForm } from '../../hooks/myTasks/useNewTaskForm';
+import { quoteTitle } from '../../services/formatting/quoteTitle';
 import { Button } from '../controls/Button';
 import { LengthCounter } from '../forms/LengthCounter';
 import { TextField } from '../forms/TextField';
@@ -28,7 +29,7 @@ function NewTaskForm({ board, onClose }: NewTaskSheetProps): ReactElement {
     }
     onClose();
     showToast({
-      message: `Added to “${board.name}”`,
+      message: `Added to ${quoteTitle(board.name)}`,
       action: { label: 'Open', onPress: () => navigation.navigate('TaskDetail', { boardId: board.id, taskId }) },
     });
   }

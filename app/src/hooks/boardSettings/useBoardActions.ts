@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Board, ColorKey } from '@weeklane/domain';
 import { useShowToast } from '../../context/ToastContext';
+import { quoteTitle } from '../../services/formatting/quoteTitle';
 import { useMutate } from '../data/useMutate';
 
 interface BoardActions {
@@ -39,7 +40,7 @@ export function useBoardActions({ boardId, name }: Board): BoardActions {
     setColor: (color) => mutate({ type: 'updateBoard', args: { boardId, color } }),
     archiveBoard,
     unarchiveBoard,
-    leaveBoard: () => removeBoard('leaveBoard', `You left “${name}”`),
-    deleteBoard: () => removeBoard('deleteBoard', `“${name}” was deleted`),
+    leaveBoard: () => removeBoard('leaveBoard', `You left ${quoteTitle(name)}`),
+    deleteBoard: () => removeBoard('deleteBoard', `${quoteTitle(name)} was deleted`),
   };
 }
