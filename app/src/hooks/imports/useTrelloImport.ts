@@ -10,6 +10,7 @@ import { useSession } from '../../context/SessionContext';
 import { useNow } from '../../context/TimeContext';
 import { importTrelloBoard, previewTrelloBoard } from '../../services/api/importApi';
 import type { LocalFile } from '../../services/files/FileServices';
+import { quoteTitle } from '../../services/formatting/quoteTitle';
 import { useImportRequest, type ImportStatus } from './useImportRequest';
 
 interface TrelloSelection extends TrelloPreview {
@@ -52,7 +53,7 @@ export function useTrelloImport(): TrelloImport {
     const importResult = await importTrelloBoard(request.createUploader(file), boardId, listStatuses);
     await engine.sync();
     setResult(importResult);
-    request.announceOutcome(`“${boardName}” imported`);
+    request.announceOutcome(`${quoteTitle(boardName)} imported`);
   }
 
   function setListStatus(listId: string, status: TaskStatus): void {
