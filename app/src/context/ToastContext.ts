@@ -6,12 +6,21 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-export const ToastContext = createContext<((toast: Toast) => void) | null>(null);
+/** Each function has a stable identity. */
+export interface ToastControls {
+  /** Replaces the visible toast. */
+  showToast: (toast: Toast) => void;
+  dismissToast: () => void;
+  /** Raises the position of toasts, and returns a function that undoes this. */
+  raiseToast: () => () => void;
+}
 
-/** The function raises the position of toasts, and returns a function that undoes this. */
-export const ToastPositionContext = createContext<(() => () => void) | null>(null);
+export const ToastContext = createContext<ToastControls | null>(null);
 
-/** The returned function has a stable identity. A new toast replaces the visible one. */
-export function useShowToast(): (toast: Toast) => void {
+export function useToastControls(): ToastControls {
   return useRequiredContext(ToastContext, 'ToastContext');
+}
+
+export function useShowToast(): ToastControls['showToast'] {
+  return useToastControls().showToast;
 }

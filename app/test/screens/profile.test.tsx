@@ -61,6 +61,14 @@ test('a horizontal swipe dismisses a toast', async () => {
   expect(screen.queryByText('Photo updated')).toBeNull();
 });
 
+test('opening a sheet dismisses a toast', async () => {
+  await addAvatar(await openProfile(await TestUser.signUp(API_URL)));
+
+  await pressButton('Change profile photo');
+
+  expect(screen.queryByText('Photo updated')).toBeNull();
+});
+
 test('the avatar is removed after a confirmation', async () => {
   await addAvatar(await openProfile(await TestUser.signUp(API_URL)));
 

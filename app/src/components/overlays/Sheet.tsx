@@ -9,6 +9,7 @@ import { createContext, useEffect, useRef, type ReactElement, type ReactNode } f
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemedStyles } from '../../context/ThemeContext';
+import { useToastControls } from '../../context/ToastContext';
 import { useBackButton } from '../../hooks/device/useBackButton';
 import type { Theme } from '../../styles/theme';
 import { MIN_TOUCH_TARGET, radius, spacing } from '../../styles/tokens';
@@ -49,8 +50,11 @@ export function Sheet({ title, action, onClose, children }: SheetProps): ReactEl
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const { dismissToast } = useToastControls();
 
   useBackButton(onClose);
+  // An earlier toast would cover the sheet's controls.
+  useEffect(() => dismissToast(), [dismissToast]);
   useEffect(() => {
     const modal = modalRef.current;
     Keyboard.dismiss();

@@ -1,9 +1,9 @@
-import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ToastContext, ToastPositionContext, type Toast } from '../../context/ToastContext';
+import { ToastContext, type Toast, type ToastControls } from '../../context/ToastContext';
 import { spacing } from '../../styles/tokens';
 import { ToastCard } from './ToastCard';
 
@@ -23,16 +23,21 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const [raiseCount, setRaiseCount] = useState(0);
   const bottom = insets.bottom + (raiseCount > 0 ? RAISED_CLEARANCE : DEFAULT_CLEARANCE);
 
-  // A new `key` replays the entering animation, so that a replacement with the same message is noticeable.
-  const showToast = useCallback((newToast: Toast) => {
-    toastCountRef.current += 1;
-    setToast({ ...newToast, key: toastCountRef.current });
-  }, []);
-
-  const raiseToast = useCallback(() => {
-    setRaiseCount((count) => count + 1);
-    return () => setRaiseCount((count) => count - 1);
-  }, []);
+  const controls = useMemo<ToastControls>(
+    () => ({
+      showToast: (newToast) => {
+        // A new `key` replays the entering animation, so that a replacement with the same message is noticeable.
+        toastCountRef.current += 1;
+        setToast({ ...newToast, key: toastCountRef.current });
+      },
+      dismissToast: () => setToast(null),
+      raiseToast: () => {
+        setRaiseCount((count) => count + 1);
+        return () => setRaiseCount((count) => count - 1);
+      },
+    }),
+    [],
+  );
 
   useEffect(() => {
     if (!toast) {
@@ -44,12 +49,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   }, [toast]);
 
   return (
-    <ToastContext value={showToast}>
-      <ToastPositionContext value={raiseToast}>{children}</ToastPositionContext>
+    <ToastContext value={controls}>
+      {children}
       <KeyboardStickyView offset={{ opened: bottom - DEFAULT_CLEARANCE }} style={[styles.host, { bottom }]}>
         {toast && (
           <Animated.View key={toast.key} entering={FadeInDown} exiting={FadeOut}>
-            <ToastCard toast={toast} onDismiss={() => setToast(null)} />
+            <ToastCard toast={toast} onDismiss={controls.dismissToast} />
           </Animated.View>
         )}
       </KeyboardStickyView>
