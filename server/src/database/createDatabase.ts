@@ -15,8 +15,8 @@ export function createDatabase(pool: pg.Pool): Database {
   const getKyselyClient = memoizeByReference((client: pg.PoolClient) =>
     createKyselyClient(client, () => client.release()),
   );
-  const connect = async (): Promise<PostgresPoolClient> => getKyselyClient(await pool.connect());
-  return new Kysely({ dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }) });
+  const kyselyPool = { connect: async () => getKyselyClient(await pool.connect()), end: () => pool.end() };
+  return new Kysely({ dialect: new PostgresDialect({ pool: kyselyPool }) });
 }
 
 /**
@@ -25,6 +25,6 @@ export function createDatabase(pool: pg.Pool): Database {
  */
 export const getClientDatabase = memoizeByReference((client: pg.PoolClient): Database => {
   const kyselyClient = createKyselyClient(client, () => undefined);
-  const pool = { connect: () => Promise.resolve(kyselyClient), end: () => Promise.resolve() };
-  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+  const kyselyPool = { connect: () => Promise.resolve(kyselyClient), end: () => Promise.resolve() };
+  return new Kysely({ dialect: new PostgresDialect({ pool: kyselyPool }) });
 });
