@@ -1,4 +1,4 @@
-import { buildAgendaTask } from '@weeklane/domain';
+import { buildAgendaTask, findLinkedTask } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccountTime } from '../../context/TimeContext';
@@ -24,9 +24,8 @@ interface AssignedTaskListProps {
 function TaskRow({ taskId }: { taskId: string }): ReactElement | null {
   const { timeZone } = useAccountTime();
   const agendaTask = useData((data) => {
-    const task = data.tasks.get(taskId);
-    const board = task && data.boards.get(task.boardId);
-    return task && board ? buildAgendaTask(data, task, board, timeZone) : null;
+    const linkedTask = findLinkedTask(data, taskId);
+    return linkedTask && buildAgendaTask(data, linkedTask.task, linkedTask.board, timeZone);
   });
   return agendaTask && <AgendaTaskRow agendaTask={agendaTask} isDateShown />;
 }
