@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,6 +31,7 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef<ScrollView>(null);
   // The buttons stay visible below long content, except when the keyboard leaves room only for the focused field.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const buttons = (
@@ -41,8 +42,21 @@ export function Dialog({
       <Button label={closeLabel} variant="secondary" isCompact onPress={onClose} />
     </View>
   );
+
+  /** Shows that long content scrolls. iOS ignores `persistentScrollbar`. */
+  function flashScrollIndicators(): void {
+    scrollRef.current?.flashScrollIndicators();
+  }
+
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onShow={flashScrollIndicators}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
           role="alertdialog"
@@ -50,7 +64,12 @@ export function Dialog({
           onAccessibilityEscape={onClose}
           style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}
         >
-          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} persistentScrollbar>
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            persistentScrollbar
+          >
             <View style={styles.content}>
               <Text variant="section" role="heading">
                 {title}
