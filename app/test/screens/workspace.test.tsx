@@ -92,8 +92,8 @@ test('a board that is deleted while it is open shows the reason', async () => {
   expect(await screen.findByText('This board is no longer available')).toBeVisible();
 });
 
-test('of 200 cards only those near the screen mount', async () => {
-  await openLargeBoard(200);
+test('of 2,000 cards only those near the screen mount', async () => {
+  await openLargeBoard(2000);
 
   expect(listCardTitles('todo').length).toBeLessThan(25);
 });
