@@ -34,10 +34,10 @@ const TASK_COUNT_SQL = `
     else (select count(*) from tasks where "boardId" = $1 and "deletedAt" is null) end as "taskCount"
   from boards where id = $1`;
 
-async function countTasks(transaction: SyncTransaction, boardId: string): Promise<number> {
+async function assertRoomForTask(transaction: SyncTransaction, boardId: string): Promise<void> {
   const parameters = [boardId, ROW_LIMITS.tasksPerBoard];
   const { rows } = await transaction.sendStatement<{ taskCount: number }>(TASK_COUNT_SQL, parameters);
-  return rows[0]?.taskCount ?? 0;
+  assertRowLimit('tasksPerBoard', (rows[0]?.taskCount ?? 0) + 1);
 }
 
 export const taskLoaders: MutationLoaders<keyof typeof taskArgsSchemas> = {
@@ -46,11 +46,10 @@ export const taskLoaders: MutationLoaders<keyof typeof taskArgsSchemas> = {
   reorderTask: loadTaskMove,
 
   async createTask(transaction, actorId, { boardId, taskId, status = 'todo' }) {
-    const [, taskCount] = await awaitPipeline([
+    await awaitPipeline([
       loadTaskMove(transaction, actorId, { boardId, taskId, status }),
-      countTasks(transaction, boardId),
+      assertRoomForTask(transaction, boardId),
     ]);
-    assertRowLimit('tasksPerBoard', taskCount + 1);
   },
 
   async moveTask(transaction, actorId, move) {
@@ -61,7 +60,7 @@ export const taskLoaders: MutationLoaders<keyof typeof taskArgsSchemas> = {
         tasks: buildNeighborCondition(getNextTaskPlacement(task)),
         checklistItems: sql`"taskId" = ${task.id}`,
       });
-      assertRowLimit('tasksPerBoard', (await countTasks(transaction, task.boardId)) + 1);
+      await assertRoomForTask(transaction, task.boardId);
     }
   },
 
@@ -79,7 +78,7 @@ export const taskLoaders: MutationLoaders<keyof typeof taskArgsSchemas> = {
       // The rule accepts empty `deletedRows`, so an erased or unknown task is rejected here.
       requireWritableTask(transaction.data, reference, actorId);
     } else {
-      assertRowLimit('tasksPerBoard', (await countTasks(transaction, reference.boardId)) + 1);
+      await assertRoomForTask(transaction, reference.boardId);
     }
   },
 };
