@@ -75,8 +75,8 @@ export class Seeder {
   async createUser(loginName: LoginName): Promise<void> {
     const { email, displayName } = TEST_LOGINS[loginName];
     const passwordHash = await hashSecret(TEST_PASSWORD);
-    const user = await runSyncTransaction(this.context, async (transaction) =>
-      savePasswordHash(transaction, await createAccount(transaction, { email, emailVerified: true }), passwordHash),
+    const user = await runSyncTransaction(this.context, (transaction) =>
+      savePasswordHash(transaction, createAccount(transaction, { email, emailVerified: true }), passwordHash),
     );
     this.userIds.set(loginName, user.id);
     await this.pushMutation(loginName, { type: 'updateUser', args: { displayName, timeZone: this.timeZone } });

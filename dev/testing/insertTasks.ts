@@ -24,7 +24,7 @@ export function insertTasks(
         ...fields,
       }),
     );
-    await writeRows(
+    writeRows(
       transaction,
       tasks.flatMap((task) => buildTaskInsertWrites(activityContext, task)),
     );

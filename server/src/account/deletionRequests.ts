@@ -11,16 +11,16 @@ export function requestDeletion(context: ServerContext, userId: string): Promise
   return runSyncTransaction(context, async (transaction) => {
     const user = await lockUser(transaction, userId);
     const deletionRequestedAt = user.deletionRequestedAt ?? transaction.now;
-    await saveUser(transaction, { ...user, deletionRequestedAt });
+    saveUser(transaction, { ...user, deletionRequestedAt });
     await endSessions(transaction, userId, null);
     const jobOptions = { runAt: getErasureTime(deletionRequestedAt), jobKey: `${eraseAccountJob.name}:${userId}` };
-    await enqueueJob(transaction.database, eraseAccountJob, { userId }, jobOptions);
+    enqueueJob(transaction, eraseAccountJob, { userId }, jobOptions);
   });
 }
 
 export function cancelDeletion(context: ServerContext, userId: string): Promise<void> {
   return runSyncTransaction(context, async (transaction) => {
     const user = await lockUser(transaction, userId);
-    await saveUser(transaction, { ...user, deletionRequestedAt: null });
+    saveUser(transaction, { ...user, deletionRequestedAt: null });
   });
 }

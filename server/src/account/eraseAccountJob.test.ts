@@ -16,6 +16,7 @@ import { expect, test, vi } from 'vitest';
 import { sendEmailCodeJob } from '../auth/emailCodes';
 import { enqueueJob } from '../jobs/Job';
 import { getStoragePath } from '../storage/getStoragePath';
+import { runSyncTransaction } from '../sync/SyncTransaction';
 import { eraseAccountJob } from './eraseAccountJob';
 
 const server = await startServerForFile({ environment: { LOG_LEVEL: 'silent' } });
@@ -56,7 +57,9 @@ async function createUserWithHistory(displayName: string): Promise<TestUser> {
 
   await createTestInvite({ owner, boardId: await owner.createBoard() }, user.email);
   await waitForDueJobs(database);
-  await enqueueJob(database, sendEmailCodeJob, { email: user.email }, { runAt: '2999-01-01T00:00:00.000Z' });
+  await runSyncTransaction(server.context, (transaction) =>
+    enqueueJob(transaction, sendEmailCodeJob, { email: user.email }, { runAt: '2999-01-01T00:00:00.000Z' }),
+  );
   return user;
 }
 

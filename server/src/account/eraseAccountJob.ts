@@ -26,7 +26,7 @@ async function eraseFromBoards(transaction: SyncTransaction, userId: string): Pr
     tasks: sql`"boardId" = any(${boardIds}) and "assigneeId" = ${userId}`,
   });
   const activityContext = { actorId: userId, mutationId: randomUUID(), writeTime: transaction.now };
-  await writeRows(transaction, buildErasureWrites(transaction.data, activityContext));
+  writeRows(transaction, buildErasureWrites(transaction.data, activityContext));
 }
 
 /** A mail job that holds only ids still stores the mail server's rejection, which can quote the recipient. */

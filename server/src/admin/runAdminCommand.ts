@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { toInstantRange, type LocalDate } from '@weeklane/domain';
 import type pg from 'pg';
 import { createDatabase } from '../database/createDatabase';
-import { runTransaction } from '../database/runTransaction';
 import { saveSubscription } from '../plans/subscriptions';
 import { StartupError } from '../StartupError';
 import { SyncTransaction } from '../sync/SyncTransaction';
@@ -24,8 +23,8 @@ async function setPlan(pool: pg.Pool, { email, plan, expiryDate }: SetPlanComman
     throw new StartupError(`No account has email=${email}.`);
   }
   const proExpiresAt = expiryDate ? getLastInstantOfDay(expiryDate, user.timeZone) : null;
-  await runTransaction(pool, (client) =>
-    saveSubscription(new SyncTransaction(client), user.id, { plan, proExpiresAt }),
+  await new SyncTransaction(await pool.connect()).run((transaction) =>
+    saveSubscription(transaction, user.id, { plan, proExpiresAt }),
   );
   return `Set plan=${plan} proExpiresAt=${proExpiresAt} for email=${email}.`;
 }

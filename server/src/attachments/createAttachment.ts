@@ -10,7 +10,7 @@ import {
   type Plan,
 } from '@weeklane/domain';
 import { sql } from 'kysely';
-import { isTransientDatabaseError } from '../database/errors';
+import { isTransientDatabaseError, isUniqueViolation } from '../database/errors';
 import type { Database } from '../database/schema';
 import type { ServerContext } from '../ServerContext';
 import { removeStoredFile } from '../storage/storedFiles';
@@ -85,7 +85,7 @@ async function insertAttachment(
   });
 
   const attachment: Attachment = { ...upload, boardId, status: 'ready', createdAt: now };
-  await writeRows(transaction, [{ operation: 'insert', collection: 'attachments', row: attachment }]);
+  writeRows(transaction, [{ operation: 'insert', collection: 'attachments', row: attachment }]);
   return attachment;
 }
 
@@ -131,6 +131,8 @@ export async function createAttachment(
     if (!isTransientDatabaseError(error)) {
       await discardFile(context, storageKey);
     }
-    throw error;
+    throw isUniqueViolation(error)
+      ? new DomainError(409, 'id_conflict', `attachmentId=${upload.id} is in use or was deleted`)
+      : error;
   }
 }

@@ -37,7 +37,7 @@ export function registerAuthRoutes(api: Api, context: ServerContext): void {
     '/auth/code/request',
     { config, schema: { summary: 'E-mail a one-time code', body: codeRequestSchema, response: NO_CONTENT_RESPONSE } },
     async ({ body }, reply) => {
-      await requestEmailCode(context.database, body.email);
+      await requestEmailCode(context, body.email);
       return reply.code(204).send();
     },
   );

@@ -59,6 +59,6 @@ export async function confirmEmail(
   }
   await runSyncTransaction(context, async (transaction) => {
     const user = await lockUserOfSession(transaction, session);
-    await saveUser(transaction, { ...user, email: request.email, emailVerified: true });
+    saveUser(transaction, { ...user, email: request.email, emailVerified: true });
   }).catch(rejectTakenEmail);
 }

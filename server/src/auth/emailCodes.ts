@@ -4,6 +4,8 @@ import { sql } from 'kysely';
 import type { Database } from '../database/schema';
 import { enqueueJob, removeFlaggedJobs, type Job } from '../jobs/Job';
 import type { MailMessage } from '../mail/Mailer';
+import type { ServerContext } from '../ServerContext';
+import { runSyncTransaction } from '../sync/SyncTransaction';
 import { checkLimitedGuess, recordAttempt, type AttemptLimit } from './attemptLimits';
 import { hashSecret, verifySecret } from './secrets';
 
@@ -53,9 +55,9 @@ export const sendEmailCodeJob: Job<{ email: string }> = {
   },
 };
 
-export async function requestEmailCode(database: Database, email: string): Promise<void> {
-  await recordAttempt(database, CODE_REQUEST_LIMIT, email);
-  await enqueueJob(database, sendEmailCodeJob, { email });
+export async function requestEmailCode(context: ServerContext, email: string): Promise<void> {
+  await recordAttempt(context.database, CODE_REQUEST_LIMIT, email);
+  await runSyncTransaction(context, (transaction) => enqueueJob(transaction, sendEmailCodeJob, { email }));
 }
 
 /** Also removes the jobs that would send a code to `email`. */

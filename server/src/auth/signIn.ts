@@ -16,9 +16,9 @@ function createCredentialsError(): DomainError {
 export async function signUp(context: ServerContext, email: string, password: string): Promise<AuthResponse> {
   const passwordHash = await hashSecret(password);
   return runSyncTransaction(context, async (transaction) => {
-    const account = await createAccount(transaction, { email, emailVerified: false });
+    const account = createAccount(transaction, { email, emailVerified: false });
     const user = await savePasswordHash(transaction, account, passwordHash);
-    await enqueueJob(transaction.database, sendEmailCodeJob, { email });
+    enqueueJob(transaction, sendEmailCodeJob, { email });
     return { user, token: await createSession(transaction.database, user.id, 'password') };
   }).catch(rejectTakenEmail);
 }
@@ -63,7 +63,7 @@ export async function signInWithCode(
     const credentials = await findCredentials(transaction.database, email);
     const account = credentials
       ? await lockUser(transaction, credentials.userId)
-      : await createAccount(transaction, { email, emailVerified: true });
+      : createAccount(transaction, { email, emailVerified: true });
     const user = account.emailVerified ? account : await claimUnverifiedAccount(transaction, account);
     return {
       user,

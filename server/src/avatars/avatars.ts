@@ -16,7 +16,7 @@ export function saveAvatar(context: ServerContext, userId: string, content: Buff
       .values({ id, userId, content })
       .onConflict((conflict) => conflict.column('userId').doUpdateSet({ id, content }))
       .execute();
-    await saveUser(transaction, { ...user, avatarUrl });
+    saveUser(transaction, { ...user, avatarUrl });
     return avatarUrl;
   });
 }
@@ -25,7 +25,7 @@ export function deleteAvatar(context: ServerContext, userId: string): Promise<vo
   return runSyncTransaction(context, async (transaction) => {
     const user = await lockUserAndBoards(transaction, userId);
     await transaction.database.deleteFrom('avatars').where('userId', '=', userId).execute();
-    await saveUser(transaction, { ...user, avatarUrl: null });
+    saveUser(transaction, { ...user, avatarUrl: null });
   });
 }
 

@@ -8,5 +8,5 @@ export async function addMember(transaction: SyncTransaction, boardId: string, u
   const member = buildMember(boardId, user, 'member', transaction.now);
   await transaction.loadRows({ members: sql`id = ${member.id}` });
   const operation = transaction.data.members.get(member.id) ? 'update' : 'insert';
-  await writeRows(transaction, [{ operation, collection: 'members', row: member }]);
+  writeRows(transaction, [{ operation, collection: 'members', row: member }]);
 }

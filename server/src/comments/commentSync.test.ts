@@ -25,7 +25,7 @@ function insertComments({ owner, task }: TestTeam, commentCount: number, text: s
       collection: 'comments',
       row: { ...fields, id: randomUUID() },
     }));
-    await writeRows(transaction, writes);
+    writeRows(transaction, writes);
   });
 }
 

@@ -16,7 +16,7 @@ function getStatementName(text: string): string | undefined {
 export function sendPreparedStatement<Row extends object>(
   client: pg.PoolClient,
   text: string,
-  values: unknown[],
+  values: readonly unknown[],
 ): Promise<pg.QueryResult<Row>> {
-  return client.query<Row>({ name: values.length > 0 ? getStatementName(text) : undefined, text, values });
+  return client.query<Row>({ name: values.length > 0 ? getStatementName(text) : undefined, text }, [...values]);
 }

@@ -55,7 +55,7 @@ export function createInvite(
       .executeTakeFirstOrThrow(() => new DomainError(409, 'invite_code_taken', 'code belongs to another invite'));
 
     if (email) {
-      await enqueueJob(database, sendInviteEmailJob, { inviteId: invite.id });
+      enqueueJob(transaction, sendInviteEmailJob, { inviteId: invite.id });
     }
     return invite;
   });

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { Database } from '../database/schema';
+import type { Transaction } from '../database/Transaction';
 import type { ServerContext } from '../ServerContext';
 
 /** A durable side effect. `run` may execute more than once, and is retried with backoff when it throws. */
@@ -21,23 +22,26 @@ interface JobOptions {
   jobKey?: string;
 }
 
+const ADD_JOB_SQL = `
+  select from graphile_worker.add_job(
+    $1, $2::json, run_at => $3::timestamptz, job_key => $4::text, max_attempts => $5::integer, flags => $6::text[]
+  )`;
+
 /** Pass the transaction that causes the job, so that both commit or neither does. */
-export async function enqueueJob<Payload>(
-  database: Database,
+export function enqueueJob<Payload>(
+  transaction: Transaction,
   job: Job<Payload>,
   payload: Payload,
   options: JobOptions = {},
-): Promise<void> {
-  await sql`
-    select from graphile_worker.add_job(
-      ${job.name},
-      ${JSON.stringify(payload)}::json,
-      run_at => ${options.runAt ?? null}::timestamptz,
-      job_key => ${options.jobKey ?? null}::text,
-      max_attempts => ${job.maxAttempts ?? null}::integer,
-      flags => ${job.listFlags?.(payload) ?? null}::text[]
-    )
-  `.execute(database);
+): void {
+  transaction.sendWrite(ADD_JOB_SQL, [
+    job.name,
+    JSON.stringify(payload),
+    options.runAt ?? null,
+    options.jobKey ?? null,
+    job.maxAttempts ?? null,
+    job.listFlags?.(payload) ?? null,
+  ]);
 }
 
 /** Skips a job that is running. */

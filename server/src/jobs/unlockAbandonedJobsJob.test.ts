@@ -4,6 +4,7 @@ import { startServerForFile } from '@weeklane/dev/testing/vitestFixtures';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { sendEmailCodeJob } from '../auth/emailCodes';
+import { runSyncTransaction } from '../sync/SyncTransaction';
 import { enqueueJob } from './Job';
 import { unlockAbandonedJobsJob } from './unlockAbandonedJobsJob';
 
@@ -11,10 +12,10 @@ const server = await startServerForFile();
 
 test('a job that a killed process had locked runs again', async () => {
   const email = createTestEmail();
-  await server.context.database.transaction().execute(async (database) => {
-    await enqueueJob(database, sendEmailCodeJob, { email });
+  await runSyncTransaction(server.context, async (transaction) => {
+    enqueueJob(transaction, sendEmailCodeJob, { email });
     await sql`update graphile_worker._private_jobs set locked_by = 'killed', locked_at = now() - interval '16 minutes'`.execute(
-      database,
+      transaction.database,
     );
   });
 

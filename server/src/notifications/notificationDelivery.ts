@@ -68,9 +68,9 @@ async function storeNotification(transaction: SyncTransaction, draft: Notificati
   }
   const row = { ...draft, createdAt: transaction.now, readAt: null };
   const overflowWrites = await buildOverflowWrites(database, draft.userId);
-  await writeRows(transaction, [{ operation: 'insert', collection: 'notifications', row }, ...overflowWrites]);
+  writeRows(transaction, [{ operation: 'insert', collection: 'notifications', row }, ...overflowWrites]);
   if (row.kind === 'assigned' || row.kind === 'mention') {
-    await enqueueUnreadEmail(database, row);
+    enqueueUnreadEmail(transaction, row);
   }
   return true;
 }
@@ -85,15 +85,15 @@ export const deliverNotificationJob: Job<NotificationDraft> = {
   },
 };
 
-/** Enqueues one job for each notification that `writes` cause, and runs no query when there is none. */
-export async function enqueueNotifications(
-  database: Database,
+/** Enqueues one job for each notification that `writes` cause. */
+export function enqueueNotifications(
+  transaction: SyncTransaction,
   context: DraftContext,
   writes: readonly RowWrite[],
-): Promise<void> {
+): void {
   for (const draft of listNotificationDrafts(context, writes)) {
     // A new deadline or assignee replaces the task's waiting due-soon job.
     const jobKey = draft.kind === 'dueSoon' ? `dueSoon:${draft.taskId}` : undefined;
-    await enqueueJob(database, deliverNotificationJob, draft, { runAt: getDeliveryTime(draft), jobKey });
+    enqueueJob(transaction, deliverNotificationJob, draft, { runAt: getDeliveryTime(draft), jobKey });
   }
 }

@@ -1,6 +1,6 @@
 import { addMinutesToInstant, notificationSchema, type InboxNotification } from '@weeklane/domain';
 import { sql } from 'kysely';
-import type { Database } from '../database/schema';
+import type { Transaction } from '../database/Transaction';
 import { enqueueJob, type Job } from '../jobs/Job';
 import { buildUnreadMessage } from './buildUnreadMessage';
 import { listUnreadEmailItems } from './unreadEmailItems';
@@ -32,7 +32,7 @@ export const sendUnreadEmailJob: Job<Pick<InboxNotification, 'id' | 'userId'>> =
   },
 };
 
-export function enqueueUnreadEmail(database: Database, { id, userId, createdAt }: InboxNotification): Promise<void> {
+export function enqueueUnreadEmail(transaction: Transaction, { id, userId, createdAt }: InboxNotification): void {
   const runAt = addMinutesToInstant(createdAt, UNREAD_EMAIL_DELAY_MINUTES);
-  return enqueueJob(database, sendUnreadEmailJob, { id, userId }, { runAt });
+  enqueueJob(transaction, sendUnreadEmailJob, { id, userId }, { runAt });
 }

@@ -11,7 +11,7 @@ export async function saveSubscription(
 ): Promise<Subscription> {
   const subscription = { plan, proExpiresAt: plan === 'pro' ? proExpiresAt : null };
   const user = await lockUser(transaction, userId);
-  await saveUser(transaction, { ...user, ...subscription });
+  saveUser(transaction, { ...user, ...subscription });
   return subscription;
 }
 

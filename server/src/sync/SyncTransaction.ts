@@ -2,16 +2,13 @@ import { addRows, createDataset, listCollectionRows, type CollectionRow } from '
 import { sql } from 'kysely';
 import type pg from 'pg';
 import { awaitPipeline } from '../database/awaitPipeline';
-import { getClientDatabase } from '../database/createDatabase';
-import { runTransaction } from '../database/runTransaction';
-import type { Database } from '../database/schema';
-import { sendPreparedStatement } from '../database/sendPreparedStatement';
+import { Transaction } from '../database/Transaction';
 import type { LiveUpdates } from '../live/createLiveUpdates';
 import { selectRows, type RowConditions } from './selectRows';
 
 type CommitListener = (liveUpdates: LiveUpdates) => void;
 
-const CREATE_SCOPE_SQL = 'insert into scopes (id, version) values ($1, 1) returning version, clock_timestamp() as now';
+const FIRST_VERSION = 1;
 const LOCK_SCOPE_SQL =
   'update scopes set version = version + 1 where id = $1 returning version, clock_timestamp() as now';
 
@@ -19,8 +16,7 @@ const LOCK_SCOPE_SQL =
  * A transaction that writes synced rows. Incrementing a scope's version takes a FOR NO KEY UPDATE lock on it,
  * so versions are in commit order. Lock users before boards, each kind in one call, to rule out deadlocks.
  */
-export class SyncTransaction {
-  readonly database: Database;
+export class SyncTransaction extends Transaction {
   /** The rows loaded so far, as they were before this transaction wrote any. */
   readonly data = createDataset();
   deletedRows: CollectionRow[] = [];
@@ -31,21 +27,10 @@ export class SyncTransaction {
   private readonly userIdsByScopeId = new Map<string, Set<string>>();
   private readonly commitListeners: CommitListener[] = [];
 
-  constructor(private readonly client: pg.PoolClient) {
-    this.database = getClientDatabase(client);
-  }
-
-  /**
-   * Sends the statement before it returns, so PostgreSQL runs it before any later statement or query of this
-   * transaction. Statements that are awaited together therefore keep their order and share one round trip.
-   */
-  sendStatement<Row extends object>(text: string, parameters: unknown[]): Promise<pg.QueryResult<Row>> {
-    return sendPreparedStatement(this.client, text, parameters);
-  }
-
-  /** Fails with a unique violation if a user or a board, even a deleted one, has this id. */
-  createScope(scopeId: string): Promise<void> {
-    return this.acquireScope(CREATE_SCOPE_SQL, scopeId);
+  /** The transaction fails with a unique violation if a user or a board, even a deleted one, has this id. */
+  createScope(scopeId: string): void {
+    this.sendWrite('insert into scopes (id, version) values ($1, $2)', [scopeId, FIRST_VERSION]);
+    this.versionsByScopeId.set(scopeId, FIRST_VERSION);
   }
 
   async lockUsers(userIds: readonly string[]): Promise<void> {
@@ -99,11 +84,11 @@ export class SyncTransaction {
   /** Skips a scope that does not exist; the rule then reports the missing row. */
   private async lockScopes(scopeIds: readonly string[]): Promise<void> {
     const sortedScopeIds = [...new Set(scopeIds)].sort();
-    await awaitPipeline(sortedScopeIds.map((scopeId) => this.acquireScope(LOCK_SCOPE_SQL, scopeId)));
+    await awaitPipeline(sortedScopeIds.map((scopeId) => this.lockScope(scopeId)));
   }
 
-  private async acquireScope(statement: string, scopeId: string): Promise<void> {
-    const [scope] = (await this.sendStatement<{ version: number; now: string }>(statement, [scopeId])).rows;
+  private async lockScope(scopeId: string): Promise<void> {
+    const [scope] = await this.sendStatement<{ version: number; now: string }>(LOCK_SCOPE_SQL, [scopeId]);
     if (scope) {
       this.versionsByScopeId.set(scopeId, scope.version);
       this.now = scope.now;
@@ -114,12 +99,10 @@ export class SyncTransaction {
 /** Rolls back when `runStatements` throws. After a commit it signals every user of a locked scope. */
 export async function runSyncTransaction<Result>(
   context: { pool: pg.Pool; liveUpdates: LiveUpdates },
-  runStatements: (transaction: SyncTransaction) => Promise<Result>,
+  runStatements: (transaction: SyncTransaction) => Result | Promise<Result>,
 ): Promise<Result> {
-  const committed = await runTransaction(context.pool, async (client) => {
-    const transaction = new SyncTransaction(client);
-    return { transaction, result: await runStatements(transaction) };
-  });
-  committed.transaction.publishCommit(context.liveUpdates);
-  return committed.result;
+  const transaction = new SyncTransaction(await context.pool.connect());
+  const result = await transaction.run(runStatements);
+  transaction.publishCommit(context.liveUpdates);
+  return result;
 }

@@ -155,7 +155,7 @@ test('a change of address does not deadlock with a mutation that waits for the s
     const storedUser = await lockUser(transaction, user.id);
     const results = user.pushMutations({ type: 'updateNotificationPrefs', args: { assigned: false } });
     await waitUntil(async () => (await server.context.pool.query(lockWaitsSql)).rowCount);
-    await saveUser(transaction, { ...storedUser, email: createTestEmail() });
+    saveUser(transaction, { ...storedUser, email: createTestEmail() });
     return { results };
   });
 

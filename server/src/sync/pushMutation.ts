@@ -1,5 +1,4 @@
 import { DomainError, parseMutation, type Mutation, type MutationResult } from '@weeklane/domain';
-import { awaitPipeline } from '../database/awaitPipeline';
 import { isTransientDatabaseError, isUniqueViolation } from '../database/errors';
 import { runStatement } from '../database/runStatement';
 import type { Database } from '../database/schema';
@@ -12,7 +11,11 @@ const INSERT_RESULT_SQL = 'insert into "mutationResults" ("userId", id, result) 
 
 /** Stores `rejection` unless the mutation already has a result, and returns the stored one. */
 async function storeRejection(database: Database, userId: string, rejection: MutationResult): Promise<MutationResult> {
-  await runStatement(database, `${INSERT_RESULT_SQL} on conflict do nothing`, [userId, rejection.id, rejection]);
+  const insertSql = `${INSERT_RESULT_SQL} on conflict do nothing`;
+  const { numAffectedRows } = await runStatement(database, insertSql, [userId, rejection.id, rejection]);
+  if (numAffectedRows) {
+    return rejection;
+  }
   const storedRow = await database
     .selectFrom('mutationResults')
     .select('result')
@@ -22,30 +25,15 @@ async function storeRejection(database: Database, userId: string, rejection: Mut
   return storedRow.result;
 }
 
-/**
- * Inserting the result waits for a concurrent transaction with the same mutation id. For a retry it fails with a
- * unique violation, before any scope is locked.
- */
+/** For a retry, inserting the result fails with a unique violation, which rolls back the mutation's writes. */
 async function runMutationOnce(
   transaction: SyncTransaction,
   userId: string,
   mutation: Mutation,
 ): Promise<MutationResult> {
-  const acceptedResult = { id: mutation.id, statusCode: 200 };
-  const [, { supersededFields }] = await awaitPipeline([
-    transaction.sendStatement(INSERT_RESULT_SQL, [userId, mutation.id, acceptedResult]),
-    runMutation(transaction, userId, mutation),
-  ]);
-  if (!supersededFields?.length) {
-    return acceptedResult;
-  }
-  const result = { ...acceptedResult, supersededFields };
-  await transaction.database
-    .updateTable('mutationResults')
-    .set({ result })
-    .where('userId', '=', userId)
-    .where('id', '=', mutation.id)
-    .execute();
+  const { supersededFields = [] } = await runMutation(transaction, userId, mutation);
+  const result = { id: mutation.id, statusCode: 200, ...(supersededFields.length > 0 && { supersededFields }) };
+  transaction.sendWrite(INSERT_RESULT_SQL, [userId, mutation.id, JSON.stringify(result)]);
   return result;
 }
 

@@ -2,7 +2,6 @@ import { applyMutation, type Mutation, type MutationInput, type MutationType, ty
 import { attachmentLoaders } from '../attachments/attachmentLoaders';
 import { boardLoaders } from '../boards/boardLoaders';
 import { commentLoaders } from '../comments/commentLoaders';
-import { awaitPipeline } from '../database/awaitPipeline';
 import { eventLoaders } from '../events/eventLoaders';
 import { enqueueNotifications } from '../notifications/notificationDelivery';
 import { notificationLoaders } from '../notifications/notificationLoaders';
@@ -43,9 +42,7 @@ export async function runMutation(
   const writeTime = mutation.updatedAt < now ? mutation.updatedAt : now;
   const context = { data, deletedRows, actorId, mutationId: mutation.id, writeTime, now };
   const result = applyMutation(context, mutation);
-  await awaitPipeline([
-    writeRows(transaction, result.writes),
-    enqueueNotifications(transaction.database, context, result.writes),
-  ]);
+  writeRows(transaction, result.writes);
+  enqueueNotifications(transaction, context, result.writes);
   return result;
 }

@@ -1,11 +1,9 @@
-import { COLLECTIONS, DomainError, type Collection, type RowOperation, type RowWrite } from '@weeklane/domain';
-import { awaitPipeline } from '../database/awaitPipeline';
+import { COLLECTIONS, type Collection, type RowOperation, type RowWrite } from '@weeklane/domain';
 import { getScopeId, isRestorableCollection, listStoredColumns } from './syncedTables';
 import type { SyncTransaction } from './SyncTransaction';
 
 type WriteStatements = Record<'insert' | 'update', string>;
-/** Sends all its statements before its first `await`, so that batches run in the order of the calls. */
-type BatchWriter = (transaction: SyncTransaction, collection: Collection, writes: RowWrite[]) => Promise<void>;
+type BatchWriter = (transaction: SyncTransaction, collection: Collection, writes: RowWrite[]) => void;
 
 function listIds(writes: RowWrite[]): string[] {
   return writes.map((write) => write.row.id);
@@ -22,7 +20,7 @@ function buildStatements(collection: Collection): WriteStatements {
     insert: `
       insert into "${collection}" (id, ${columnList})
       select id, ${columnList} from json_populate_recordset(null::"${collection}", $1)
-      where not exists (select from tombstones where id = any($2) and collection = '${collection}')`,
+      where assert_no_tombstone('${collection}', $2)`,
     update: `
       update "${collection}" as stored set (${columnList}) = (
         select ${columnList} from jsonb_populate_record(null::"${collection}", $1::jsonb -> stored.id::text)
@@ -41,19 +39,16 @@ function stampRow(transaction: SyncTransaction, write: RowWrite): object {
   return { ...write.row, version: transaction.getVersion(getScopeId(write)) };
 }
 
-async function insertRows(transaction: SyncTransaction, collection: Collection, writes: RowWrite[]): Promise<void> {
+function insertRows(transaction: SyncTransaction, collection: Collection, writes: RowWrite[]): void {
   const rowsJson = JSON.stringify(writes.map((write) => stampRow(transaction, write)));
-  const { rowCount } = await transaction.sendStatement(getStatements(collection).insert, [rowsJson, listIds(writes)]);
-  if (!rowCount) {
-    throw new DomainError(409, 'id_conflict', `A deleted row of ${collection} has the same id`);
-  }
+  transaction.sendWrite(getStatements(collection).insert, [rowsJson, listIds(writes)]);
 }
 
-async function updateRows(transaction: SyncTransaction, collection: Collection, writes: RowWrite[]): Promise<void> {
+function updateRows(transaction: SyncTransaction, collection: Collection, writes: RowWrite[]): void {
   const rowsJson = JSON.stringify(
     Object.fromEntries(writes.map((write) => [write.row.id, stampRow(transaction, write)])),
   );
-  await transaction.sendStatement(getStatements(collection).update, [rowsJson, listIds(writes)]);
+  transaction.sendWrite(getStatements(collection).update, [rowsJson, listIds(writes)]);
 }
 
 function setDeletedAt(
@@ -61,45 +56,40 @@ function setDeletedAt(
   collection: Collection,
   ids: string[],
   deletedAt: string | null,
-): Promise<unknown> {
-  return transaction.sendStatement(`update "${collection}" set "deletedAt" = $2 where id = any($1)`, [ids, deletedAt]);
+): void {
+  transaction.sendWrite(`update "${collection}" set "deletedAt" = $2 where id = any($1)`, [ids, deletedAt]);
 }
 
-async function restoreRows(transaction: SyncTransaction, collection: Collection, writes: RowWrite[]): Promise<void> {
+function restoreRows(transaction: SyncTransaction, collection: Collection, writes: RowWrite[]): void {
   const ids = listIds(writes);
-  await awaitPipeline([
-    updateRows(transaction, collection, writes),
-    setDeletedAt(transaction, collection, ids, null),
-    transaction.sendStatement('delete from tombstones where id = any($1) and collection = $2', [ids, collection]),
-  ]);
+  updateRows(transaction, collection, writes);
+  setDeletedAt(transaction, collection, ids, null);
+  transaction.sendWrite('delete from tombstones where id = any($1) and collection = $2', [ids, collection]);
 }
 
-async function insertTombstones(
-  transaction: SyncTransaction,
-  collection: Collection,
-  writes: RowWrite[],
-): Promise<void> {
+function insertTombstones(transaction: SyncTransaction, collection: Collection, writes: RowWrite[]): void {
   const tombstones = writes.map((write) => {
     const scopeId = getScopeId(write);
     return { collection, id: write.row.id, scopeId, version: transaction.getVersion(scopeId) };
   });
-  await transaction.sendStatement(
-    'insert into tombstones select * from json_populate_recordset(null::tombstones, $1)',
-    [JSON.stringify(tombstones)],
-  );
+  transaction.sendWrite('insert into tombstones select * from json_populate_recordset(null::tombstones, $1)', [
+    JSON.stringify(tombstones),
+  ]);
 }
 
-async function deleteRows(transaction: SyncTransaction, collection: Collection, writes: RowWrite[]): Promise<void> {
+function deleteRows(transaction: SyncTransaction, collection: Collection, writes: RowWrite[]): void {
   const ids = listIds(writes);
-  await awaitPipeline([
-    isRestorableCollection(collection)
-      ? setDeletedAt(transaction, collection, ids, transaction.now)
-      : transaction.sendStatement(`delete from "${collection}" where id = any($1)`, [ids]),
+  if (isRestorableCollection(collection)) {
+    setDeletedAt(transaction, collection, ids, transaction.now);
+  } else {
+    transaction.sendWrite(`delete from "${collection}" where id = any($1)`, [ids]);
+  }
+  if (collection === 'boards') {
     // Devices learn of a deleted board from removedBoardIds, so its scope needs no tombstone any more.
-    collection === 'boards'
-      ? transaction.sendStatement('delete from tombstones where "scopeId" = any($1)', [ids])
-      : insertTombstones(transaction, collection, writes),
-  ]);
+    transaction.sendWrite('delete from tombstones where "scopeId" = any($1)', [ids]);
+  } else {
+    insertTombstones(transaction, collection, writes);
+  }
 }
 
 const BATCH_WRITERS: [RowOperation, BatchWriter][] = [
@@ -110,27 +100,26 @@ const BATCH_WRITERS: [RowOperation, BatchWriter][] = [
 ];
 
 /**
- * Stores the writes of a rule with one statement for each collection and operation, parents before children.
+ * Sends the writes of a rule with one statement for each collection and operation, parents before children.
  * Every row's scope must be locked, unless `writes` inserts its board. A row may appear in `writes` only once.
+ * The transaction fails with a unique violation if an inserted id is in use or has a tombstone.
  */
-export async function writeRows(transaction: SyncTransaction, writes: RowWrite[]): Promise<void> {
+export function writeRows(transaction: SyncTransaction, writes: RowWrite[]): void {
   for (const write of writes) {
     if (write.collection === 'boards' && write.operation === 'insert') {
-      await transaction.createScope(write.row.id);
+      transaction.createScope(write.row.id);
     } else if (write.collection === 'members') {
       transaction.addRecipient(write.row.boardId, write.row.userId);
     }
   }
 
-  const batchResults: Promise<void>[] = [];
   for (const collection of COLLECTIONS) {
     const collectionWrites = writes.filter((write) => write.collection === collection);
     for (const [operation, writeBatch] of BATCH_WRITERS) {
       const batch = collectionWrites.filter((write) => write.operation === operation);
       if (batch.length > 0) {
-        batchResults.push(writeBatch(transaction, collection, batch));
+        writeBatch(transaction, collection, batch);
       }
     }
   }
-  await awaitPipeline(batchResults);
 }

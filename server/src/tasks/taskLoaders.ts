@@ -36,8 +36,8 @@ const TASK_COUNT_SQL = `
 
 async function assertRoomForTask(transaction: SyncTransaction, boardId: string): Promise<void> {
   const parameters = [boardId, ROW_LIMITS.tasksPerBoard];
-  const { rows } = await transaction.sendStatement<{ taskCount: number }>(TASK_COUNT_SQL, parameters);
-  assertRowLimit('tasksPerBoard', (rows[0]?.taskCount ?? 0) + 1);
+  const [board] = await transaction.sendStatement<{ taskCount: number }>(TASK_COUNT_SQL, parameters);
+  assertRowLimit('tasksPerBoard', (board?.taskCount ?? 0) + 1);
 }
 
 export const taskLoaders: MutationLoaders<keyof typeof taskArgsSchemas> = {

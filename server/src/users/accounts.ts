@@ -40,17 +40,17 @@ export async function lockUserAndBoards(transaction: SyncTransaction, userId: st
   return user;
 }
 
-export async function saveUser(transaction: SyncTransaction, user: User): Promise<User> {
-  await writeRows(transaction, buildProfileWrites(transaction.data, user));
+export function saveUser(transaction: SyncTransaction, user: User): User {
+  writeRows(transaction, buildProfileWrites(transaction.data, user));
   return user;
 }
 
-export async function createAccount(
+export function createAccount(
   transaction: SyncTransaction,
   { email, emailVerified }: Pick<User, 'email' | 'emailVerified'>,
-): Promise<User> {
+): User {
   const id = randomUUID();
-  await transaction.createScope(id);
+  transaction.createScope(id);
   const user: User = {
     id,
     email,
@@ -79,7 +79,7 @@ export async function createAccount(
     unreadEmail: true,
     updatedAt: transaction.now,
   };
-  await writeRows(transaction, [
+  writeRows(transaction, [
     { operation: 'insert', collection: 'users', row: user },
     { operation: 'insert', collection: 'notificationPrefs', row: prefs },
   ]);

@@ -12,6 +12,7 @@ import { COMMENTS_SCRIPT } from './011_comments';
 import { TASK_COUNTER_SCRIPT } from './012_task_counter';
 import { SYNC_JSON_SCRIPT } from './013_sync_json';
 import { DEFERRED_RESULT_KEY_SCRIPT } from './014_deferred_result_key';
+import { TOMBSTONE_CHECK_SCRIPT } from './015_tombstone_check';
 
 /** Applied in name order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -29,4 +30,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   '012_task_counter': TASK_COUNTER_SCRIPT,
   '013_sync_json': SYNC_JSON_SCRIPT,
   '014_deferred_result_key': DEFERRED_RESULT_KEY_SCRIPT,
+  '015_tombstone_check': TOMBSTONE_CHECK_SCRIPT,
 };

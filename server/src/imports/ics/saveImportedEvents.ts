@@ -55,5 +55,5 @@ export async function saveImportedEvents(
   for (const { row } of calendar.events.filter(({ eventId }) => restoredIds.has(eventId))) {
     warnings.addEventWarning('restored', row.title);
   }
-  await writeRows(transaction, writes);
+  writeRows(transaction, writes);
 }

@@ -39,7 +39,7 @@ async function insertBoard(transaction: SyncTransaction, { boardId, ownerId, boa
     type: 'createBoard',
     args: { boardId, name: board.name, color: 'blue' },
   });
-  await writeRows(transaction, buildTaskWrites(context, boardId, board.tasks));
+  writeRows(transaction, buildTaskWrites(context, boardId, board.tasks));
 }
 
 /** Stores the whole board in one transaction and sends no notifications. A retry stores nothing. */
