@@ -28,7 +28,7 @@ export async function createServer(config: ServerConfig, services: ServerService
   const database = createDatabase(pool);
   await migrateDatabase(pool);
 
-  const liveUpdates = createLiveUpdates({ httpServer: api.server, databaseUrl: config.DATABASE_URL, database, logger });
+  const liveUpdates = createLiveUpdates({ httpServer: api.server, databaseUrl: config.DATABASE_URL, pool, logger });
   const context: ServerContext = {
     config,
     pool,

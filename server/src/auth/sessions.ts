@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS } from '@weeklane/domain';
+import type pg from 'pg';
 import { batchQuery } from '../database/batchQuery';
-import { runStatement } from '../database/runStatement';
 import type { Database } from '../database/schema';
+import { sendPreparedStatement } from '../database/sendPreparedStatement';
 import type { SyncTransaction } from '../sync/SyncTransaction';
 import { hashKey } from './secrets';
 
@@ -24,8 +25,8 @@ export interface Session {
 
 type SessionRow = Session & { expiresAt: string; tokenHash: string };
 
-const selectSession = batchQuery(async (database, tokenHashes: readonly string[]) => {
-  const { rows } = await runStatement<SessionRow>(database, SESSIONS_SQL, [tokenHashes]);
+const selectSession = batchQuery(async (pool, tokenHashes: readonly string[]) => {
+  const { rows } = await sendPreparedStatement<SessionRow>(pool, SESSIONS_SQL, [tokenHashes]);
   return tokenHashes.map((tokenHash) => rows.find((row) => row.tokenHash === tokenHash));
 });
 
@@ -48,10 +49,10 @@ export async function createSession(
 }
 
 /** Extends the session that it finds, at most once a day. */
-export async function findSession(database: Database, token: string): Promise<Session | undefined> {
-  const session = await selectSession(database, hashKey(token));
+export async function findSession(pool: pg.Pool, token: string): Promise<Session | undefined> {
+  const session = await selectSession(pool, hashKey(token));
   if (session && Date.parse(session.expiresAt) - Date.now() < SESSION_LIFETIME_MS - DAY_MS) {
-    await database.updateTable('sessions').set({ expiresAt: getNextExpiry() }).where('id', '=', session.id).execute();
+    await pool.query('update sessions set "expiresAt" = $2 where id = $1', [session.id, getNextExpiry()]);
   }
   return session;
 }

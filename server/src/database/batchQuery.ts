@@ -1,6 +1,6 @@
 import { memoizeByReference } from '@weeklane/domain';
 import DataLoader from 'dataloader';
-import type { Database } from './schema';
+import type pg from 'pg';
 
 /** Bounds how long one key waits for the others of its batch. */
 const MAX_BATCH_SIZE = 16;
@@ -10,15 +10,15 @@ const MAX_BATCH_SIZE = 16;
  * `selectResults` must return one result for each key, in order. Nothing is cached.
  */
 export function batchQuery<Key, Result>(
-  selectResults: (database: Database, keys: readonly Key[]) => Promise<Result[]>,
-): (database: Database, key: Key) => Promise<Result> {
+  selectResults: (pool: pg.Pool, keys: readonly Key[]) => Promise<Result[]>,
+): (pool: pg.Pool, key: Key) => Promise<Result> {
   const getLoader = memoizeByReference(
-    (database: Database) =>
-      new DataLoader<Key, Result>((keys) => selectResults(database, keys), {
+    (pool: pg.Pool) =>
+      new DataLoader<Key, Result>((keys) => selectResults(pool, keys), {
         cache: false,
         maxBatchSize: MAX_BATCH_SIZE,
         batchScheduleFn: (dispatchBatch) => setImmediate(dispatchBatch),
       }),
   );
-  return (database, key) => getLoader(database).load(key);
+  return (pool, key) => getLoader(pool).load(key);
 }

@@ -12,9 +12,12 @@ function getStatementName(text: string): string | undefined {
   return statementNamesByText.get(text);
 }
 
-/** Names a statement that has parameters, so that PostgreSQL parses it once for each connection and reuses its plan. */
+/**
+ * Names a statement that has parameters, so that PostgreSQL parses it once for each connection and reuses its plan.
+ * The statements of every request call this directly, because Kysely would add to each one's latency.
+ */
 export function sendPreparedStatement<Row extends object>(
-  client: pg.PoolClient,
+  client: pg.Pool | pg.PoolClient,
   text: string,
   values: readonly unknown[],
 ): Promise<pg.QueryResult<Row>> {

@@ -2,7 +2,6 @@ import { readFileSync } from 'node:fs';
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import type { ServerOptions } from 'node:https';
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { MINUTE_MS } from '@weeklane/domain';
 import Fastify, {
@@ -12,6 +11,7 @@ import Fastify, {
   type onRequestHookHandler,
 } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { ServerConfig } from '../config';
 import { getErrorCode } from '../getErrorCode';
 import { StartupError } from '../StartupError';
@@ -39,6 +39,13 @@ const dropContentTypeOfEmptyBody: onRequestHookHandler = ({ raw: { headers } }, 
 const forbidCaching: onRequestHookHandler = (_request, reply, done) => {
   reply.header('Cache-Control', 'no-store');
   done();
+};
+
+/** Built once here. @fastify/helmet would build it again for every request. */
+const helmetMiddleware = helmet();
+
+const setSecurityHeaders: onRequestHookHandler = (request, reply, done) => {
+  helmetMiddleware(request.raw, reply.raw, () => done());
 };
 
 function readTlsOptions({ TLS_CERT_FILE, TLS_KEY_FILE }: ServerConfig): ServerOptions | null {
@@ -73,8 +80,8 @@ export async function createApi(config: ServerConfig): Promise<Api> {
   });
   api.addHook('onRequest', dropContentTypeOfEmptyBody);
   api.addHook('onRequest', forbidCaching);
+  api.addHook('onRequest', setSecurityHeaders);
   await registerOpenApi(api);
-  await api.register(helmet);
   await api.register(multipart);
   await api.register(compress, {
     encodings: ['gzip'],

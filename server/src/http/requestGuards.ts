@@ -1,9 +1,9 @@
 import rateLimit from '@fastify/rate-limit';
 import { DomainError, MINUTE_MS } from '@weeklane/domain';
 import type { FastifyRequest } from 'fastify';
+import type pg from 'pg';
 import { recordAttempt } from '../auth/attemptLimits';
 import { findSession, type Session } from '../auth/sessions';
-import type { Database } from '../database/schema';
 import type { ServerContext } from '../ServerContext';
 import type { Api } from './createApi';
 import { RateLimitError } from './RateLimitError';
@@ -21,9 +21,9 @@ declare module 'fastify' {
   }
 }
 
-async function requireSession(database: Database, request: FastifyRequest): Promise<Session> {
+async function requireSession(pool: pg.Pool, request: FastifyRequest): Promise<Session> {
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-  const session = token && (await findSession(database, token));
+  const session = token && (await findSession(pool, token));
   if (!session) {
     throw new DomainError(401, 'session_invalid', 'The Authorization header holds no valid session token');
   }
@@ -31,7 +31,7 @@ async function requireSession(database: Database, request: FastifyRequest): Prom
 }
 
 /** Every route requires a session and counts against its user's rate limit, unless its config says otherwise. */
-export async function registerRequestGuards(api: Api, { config, database }: ServerContext): Promise<void> {
+export async function registerRequestGuards(api: Api, { config, pool, database }: ServerContext): Promise<void> {
   await api.register(rateLimit, { global: false });
   const countUserRequest = api.createRateLimit({
     max: config.RATE_LIMIT_PER_MINUTE,
@@ -49,7 +49,7 @@ export async function registerRequestGuards(api: Api, { config, database }: Serv
     if (isPublic || request.is404) {
       return;
     }
-    request.session = await requireSession(database, request);
+    request.session = await requireSession(pool, request);
     const usage = await countUserRequest(request);
     if (!usage.isAllowed && usage.isExceeded) {
       throw new RateLimitError('requestsPerUser', usage.ttlInSeconds);

@@ -2,9 +2,9 @@ import type { Server as HttpServer } from 'node:http';
 import { setTimeout as delay } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { FastifyBaseLogger } from 'fastify';
+import type pg from 'pg';
 import { Server as SocketServer, type Socket } from 'socket.io';
 import { findSession } from '../auth/sessions';
-import type { Database } from '../database/schema';
 import { createAdapterPool } from './createAdapterPool';
 import { EventRelay } from './EventRelay';
 
@@ -18,7 +18,7 @@ export interface LiveUpdates {
 interface LiveUpdatesOptions {
   httpServer: HttpServer;
   databaseUrl: string;
-  database: Database;
+  pool: pg.Pool;
   logger: FastifyBaseLogger;
 }
 
@@ -30,9 +30,9 @@ const ADAPTER_RECONNECT_MS = 4000;
 const POOL_END_TIMEOUT_MS = 1000;
 
 /** A socket joins one room named by its user's id and one named by its session's id. */
-async function joinSessionRooms(database: Database, socket: Socket): Promise<boolean> {
+async function joinSessionRooms(pool: pg.Pool, socket: Socket): Promise<boolean> {
   const token: unknown = socket.handshake.auth.token;
-  const session = typeof token === 'string' && (await findSession(database, token));
+  const session = typeof token === 'string' && (await findSession(pool, token));
   if (!session) {
     return false;
   }
@@ -40,21 +40,23 @@ async function joinSessionRooms(database: Database, socket: Socket): Promise<boo
   return true;
 }
 
-export function createLiveUpdates({ httpServer, databaseUrl, database, logger }: LiveUpdatesOptions): LiveUpdates {
-  const pool = createAdapterPool(databaseUrl, {
+export function createLiveUpdates({ httpServer, databaseUrl, pool, logger }: LiveUpdatesOptions): LiveUpdates {
+  const adapterPool = createAdapterPool(databaseUrl, {
     onConnectionError: (error) => logger.warn(error, 'socket.io adapter connection lost'),
     // Signals from other processes are lost until the adapter listens again, so every device then pulls once.
     onListenerLost: () => void delay(ADAPTER_RECONNECT_MS).then(() => socketServer.local.emit('scopeChanged', {})),
   });
   const socketServer = new SocketServer(httpServer, {
-    adapter: createAdapter(pool, { errorHandler: (error) => logger.warn(error, 'socket.io adapter query failed') }),
+    adapter: createAdapter(adapterPool, {
+      errorHandler: (error) => logger.warn(error, 'socket.io adapter query failed'),
+    }),
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_INCOMING_MESSAGE_BYTES,
   });
 
   socketServer.use((socket, next) => {
-    joinSessionRooms(database, socket).then(
+    joinSessionRooms(pool, socket).then(
       (hasJoined) => next(hasJoined ? undefined : new Error('session_invalid')),
       (error: unknown) => {
         logger.warn(error, 'Socket authentication failed');
@@ -81,7 +83,7 @@ export function createLiveUpdates({ httpServer, databaseUrl, database, logger }:
       relay.sendBatch();
       await socketServer.close();
       // The adapter never releases a LISTEN connection that was still opening when it closed.
-      await Promise.race([pool.end(), delay(POOL_END_TIMEOUT_MS, undefined, { ref: false })]);
+      await Promise.race([adapterPool.end(), delay(POOL_END_TIMEOUT_MS, undefined, { ref: false })]);
     },
   };
 }

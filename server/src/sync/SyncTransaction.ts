@@ -1,10 +1,10 @@
-import { addRows, createDataset, listCollectionRows, type CollectionRow } from '@weeklane/domain';
+import { addRows, createDataset, listCollectionRows, type CollectionRow, type RowSet } from '@weeklane/domain';
 import { sql } from 'kysely';
 import type pg from 'pg';
 import { awaitPipeline } from '../database/awaitPipeline';
 import { Transaction } from '../database/Transaction';
 import type { LiveUpdates } from '../live/createLiveUpdates';
-import { selectRows, type RowConditions } from './selectRows';
+import { buildRowsQuery, selectRows, type RowConditions } from './selectRows';
 
 type CommitListener = (liveUpdates: LiveUpdates) => void;
 
@@ -50,7 +50,9 @@ export class SyncTransaction extends Transaction {
   }
 
   async loadRows(conditions: RowConditions): Promise<void> {
-    addRows(this.data, await selectRows(this.database, conditions));
+    const query = buildRowsQuery(conditions).compile(this.database);
+    const [rowSet = {}] = await this.sendStatement<RowSet>(query.sql, query.parameters);
+    addRows(this.data, rowSet);
   }
 
   async loadDeletedRows(conditions: RowConditions): Promise<void> {

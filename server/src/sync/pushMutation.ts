@@ -1,6 +1,5 @@
 import { DomainError, parseMutation, type Mutation, type MutationResult } from '@weeklane/domain';
 import { isTransientDatabaseError, isUniqueViolation } from '../database/errors';
-import { runStatement } from '../database/runStatement';
 import type { Database } from '../database/schema';
 import { createInternalError } from '../http/errorHandler';
 import type { ServerContext } from '../ServerContext';
@@ -11,9 +10,13 @@ const INSERT_RESULT_SQL = 'insert into "mutationResults" ("userId", id, result) 
 
 /** Stores `rejection` unless the mutation already has a result, and returns the stored one. */
 async function storeRejection(database: Database, userId: string, rejection: MutationResult): Promise<MutationResult> {
-  const insertSql = `${INSERT_RESULT_SQL} on conflict do nothing`;
-  const { numAffectedRows } = await runStatement(database, insertSql, [userId, rejection.id, rejection]);
-  if (numAffectedRows) {
+  const insertedRow = await database
+    .insertInto('mutationResults')
+    .values({ userId, id: rejection.id, result: rejection })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (insertedRow) {
     return rejection;
   }
   const storedRow = await database

@@ -12,6 +12,12 @@ type RowState = 'live' | 'deleted';
 
 const STATE_CONDITIONS: Record<RowState, string> = { live: '"deletedAt" is null', deleted: '"deletedAt" is not null' };
 
+const selectListsByCollection: Partial<Record<Collection, RawBuilder<unknown>>> = {};
+
+function getSelectList(collection: Collection): RawBuilder<unknown> {
+  return (selectListsByCollection[collection] ??= sql.raw(buildSelectList(listStoredColumns(collection))));
+}
+
 function buildCollectionQuery(
   collection: Collection,
   condition: RawBuilder<unknown>,
@@ -19,7 +25,7 @@ function buildCollectionQuery(
 ): RawBuilder<unknown> {
   return sql`(
     select coalesce(json_agg(selected), '[]') from (
-      select ${sql.raw(buildSelectList(listStoredColumns(collection)))}
+      select ${getSelectList(collection)}
       from ${sql.table(collection)}
       where (${condition}) and ${sql.raw(isRestorableCollection(collection) ? STATE_CONDITIONS[state] : 'true')}
     ) selected
@@ -27,16 +33,20 @@ function buildCollectionQuery(
 }
 
 /** Reads several collections in one statement, and therefore in one snapshot and one round trip. */
+export function buildRowsQuery(conditions: RowConditions, state: RowState = 'live'): RawBuilder<RowSet> {
+  const collectionQueries = COLLECTIONS.flatMap((collection) => {
+    const condition = conditions[collection];
+    return condition ? [buildCollectionQuery(collection, condition, state)] : [];
+  });
+  return sql<RowSet>`select ${sql.join(collectionQueries)}`;
+}
+
 export async function selectRows(
   database: Database,
   conditions: RowConditions,
   state: RowState = 'live',
 ): Promise<RowSet> {
-  const collectionQueries = COLLECTIONS.flatMap((collection) => {
-    const condition = conditions[collection];
-    return condition ? [buildCollectionQuery(collection, condition, state)] : [];
-  });
-  const { rows } = await sql<RowSet>`select ${sql.join(collectionQueries)}`.execute(database);
+  const { rows } = await buildRowsQuery(conditions, state).execute(database);
   return rows[0] ?? {};
 }
 

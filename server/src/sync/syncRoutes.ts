@@ -17,7 +17,7 @@ const MAX_MUTATION_BODY_BYTES = 8_000_000;
 export function registerSyncRoutes(api: Api, context: ServerContext): void {
   /** Fastify sends a buffer as it is, so the response schema only documents the page. */
   async function sendPage(reply: FastifyReply, since?: string | null): Promise<void> {
-    const pageJson = await pullChanges(context.database, reply.request.session.userId, since);
+    const pageJson = await pullChanges(context.pool, reply.request.session.userId, since);
     await reply.type('application/json; charset=utf-8').send(pageJson);
   }
 

@@ -2,7 +2,6 @@ import { readFile } from 'node:fs/promises';
 import { openScratchPool } from '@weeklane/dev/testing/vitestFixtures';
 import { COLLECTIONS } from '@weeklane/domain';
 import { expect, test } from 'vitest';
-import { createDatabase } from '../../src/database/createDatabase';
 import { migrateDatabase } from '../../src/database/migrateDatabase';
 import { MIGRATION_SCRIPTS } from '../../src/database/migrations';
 import { pullChanges } from '../../src/sync/pull/pullChanges';
@@ -86,7 +85,7 @@ await migrateDatabase(pool);
 test.each(Object.entries(EXPECTED_ROWS))(
   '%s of release 1.0.0 download whole after the upgrade',
   async (collection, expectedRow) => {
-    const pageJson = await pullChanges(createDatabase(pool), userId);
+    const pageJson = await pullChanges(pool, userId);
 
     expect(JSON.parse(String(pageJson))).toHaveProperty(['changes', collection], [expectedRow]);
   },

@@ -165,7 +165,7 @@ test('pulls that share one query each get only their own changes', async () => {
 
   const pages = await Promise.all(
     [deletingTeam, renamingTeam, idleTeam].map(({ member, cursor }) =>
-      pullChanges(server.context.database, member.id, cursor),
+      pullChanges(server.context.pool, member.id, cursor),
     ),
   );
 
@@ -180,7 +180,7 @@ test('first downloads that share one query each leave out the children of their 
   const teams = await Promise.all([createTeam(server.url), createTeam(server.url)]);
   await Promise.all(teams.map(({ owner, task }) => owner.applyMutations({ type: 'deleteTask', args: task })));
 
-  const pages = await Promise.all(teams.map(({ owner }) => pullChanges(server.context.database, owner.id)));
+  const pages = await Promise.all(teams.map(({ owner }) => pullChanges(server.context.pool, owner.id)));
 
   expect(pages.map((pageJson) => syncPageSchema.parse(JSON.parse(String(pageJson))).changes.activities)).toEqual([
     undefined,

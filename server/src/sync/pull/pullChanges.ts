@@ -1,5 +1,5 @@
 import { COLLECTIONS, type SyncPage } from '@weeklane/domain';
-import type { Database } from '../../database/schema';
+import type pg from 'pg';
 import { decodeCursor, encodeCursor, type Cursor } from './cursor';
 import { selectPage, type PageRow } from './selectPage';
 
@@ -43,13 +43,13 @@ function serializePage(
 }
 
 /** Returns one SyncPage as JSON. */
-export async function pullChanges(database: Database, userId: string, since?: string | null): Promise<Buffer> {
+export async function pullChanges(pool: pg.Pool, userId: string, since?: string | null): Promise<Buffer> {
   const cursor = since ? decodeCursor(since) : null;
   if (cursor) {
-    const pageRow = await selectPage(database, { userId, seenVersions: cursor.versions });
+    const pageRow = await selectPage(pool, { userId, seenVersions: cursor.versions });
     if (isCursorUsable(cursor, pageRow, userId)) {
       return serializePage(pageRow, userId, cursor.versions, false);
     }
   }
-  return serializePage(await selectPage(database, { userId, seenVersions: {} }), userId, {}, cursor !== null);
+  return serializePage(await selectPage(pool, { userId, seenVersions: {} }), userId, {}, cursor !== null);
 }

@@ -1,11 +1,10 @@
 import { COLLECTIONS, type Collection } from '@weeklane/domain';
 import { batchQuery } from '../../database/batchQuery';
 import { buildSelectList } from '../../database/buildSelectList';
-import { runStatement } from '../../database/runStatement';
+import { sendPreparedStatement } from '../../database/sendPreparedStatement';
 import {
   getScopeColumn,
   hasSyncJson,
-  isBoardCollection,
   isRestorableCollection,
   isTaskChildCollection,
   listSyncedColumns,
@@ -35,13 +34,6 @@ function buildRangeCondition(scopeColumn: string): string {
   return `"${scopeColumn}" = scope_id and version > after_version and version <= last_version`;
 }
 
-function buildVisibilityCondition(collection: Collection): string {
-  if (isTaskChildCollection(collection)) {
-    return '"taskId" not in (select id from deleted_tasks)';
-  }
-  return isRestorableCollection(collection) ? '"deletedAt" is null' : 'true';
-}
-
 function buildRowSizeSql(table: string, scopeColumn: string, isSizeKnown = false): string {
   const byteCountSql = isSizeKnown ? 'octet_length("syncJson")' : ESTIMATED_ROW_BYTES;
   return `select version, ${byteCountSql} as byte_count from "${table}" where ${buildRangeCondition(scopeColumn)}`;
@@ -53,24 +45,24 @@ function buildRowJsonSql(collection: Collection): string {
     : `(select row_to_json(synced)::text from (select ${buildSelectList(listSyncedColumns(collection))}) synced)`;
 }
 
-/**
- * A scope that is sent from version 0 needs no tombstones, because the device holds none of its rows.
- * `offset 0` stops the planner from flattening the lateral subquery, which keeps it an index scan for each range.
- */
+function buildChangedRowsSql(collection: Collection): string {
+  const taskIdSql = isTaskChildCollection(collection) ? '"taskId"' : 'null::uuid';
+  const isLiveSql = isRestorableCollection(collection) ? '"deletedAt" is null' : 'true';
+  return `
+    select '${collection}' as collection, ${buildRowJsonSql(collection)} as change_json, ${taskIdSql} as parent_task_id
+    from "${collection}" where ${buildRangeCondition(getScopeColumn(collection))} and ${isLiveSql}`;
+}
+
+/** A scope that is sent from version 0 needs no tombstones, because the device holds none of its rows. */
+const NEW_TOMBSTONES_SQL = `
+  select collection,
+    json_strip_nulls(json_build_object('id', id, 'deleted', true, 'boardId', nullif(scope_id, user_id)))::text, null::uuid
+  from tombstones where after_version > 0 and ${buildRangeCondition('scopeId')}`;
+
+const CHANGES_SQL = [...COLLECTIONS.map(buildChangedRowsSql), NEW_TOMBSTONES_SQL].join(' union all ');
+
 function buildCollectionSql(collection: Collection): string {
-  const boardIdField = isBoardCollection(collection) ? `, 'boardId', scope_id` : '';
-  return `(
-    select string_agg(change_json, ',') from (
-      select change_json from ranges, lateral (
-        select ${buildRowJsonSql(collection)} as change_json from "${collection}"
-        where ${buildRangeCondition(getScopeColumn(collection))} and ${buildVisibilityCondition(collection)}
-        offset 0
-      ) changed
-      union all
-      select json_build_object('id', id, 'deleted', true${boardIdField})::text
-      from new_tombstones where collection = '${collection}'
-    ) changes
-  ) as "${collection}"`;
+  return `string_agg(change_json, ',') filter (where collection = '${collection}') as "${collection}"`;
 }
 
 const ROW_SIZES_SQL = [
@@ -78,7 +70,10 @@ const ROW_SIZES_SQL = [
   buildRowSizeSql('tombstones', 'scopeId'),
 ].join(' union all ');
 
-/** The page of one row of `requests` in PAGES_SQL. */
+/**
+ * The page of one row of `requests` in PAGES_SQL.
+ * `offset 0` stops the planner from flattening the lateral subquery, which keeps it an index scan for each range.
+ */
 const PAGE_SQL = `
   with readable_scopes as (
     select id as scope_id, coalesce((seen_versions ->> id::text)::bigint, 0) as after_version, version as last_version
@@ -107,18 +102,15 @@ const PAGE_SQL = `
   ),
   deleted_tasks as (
     select id from tasks where "boardId" = any(array(select scope_id from ranges)) and "deletedAt" is not null
-  ),
-  new_tombstones as (
-    select collection, id, scope_id from ranges, lateral (
-      select collection, id from tombstones where after_version > 0 and ${buildRangeCondition('scopeId')} offset 0
-    ) changed
   )
   select
     (select epoch from "syncEpoch"),
     clock_timestamp() as "serverTime",
     (select coalesce(json_object_agg(scope_id, last_version), '{}') from readable_scopes) as "currentVersions",
     (select coalesce(json_object_agg(scope_id, last_version), '{}') from ranges) as "pageVersions",
-    ${COLLECTIONS.map(buildCollectionSql).join(', ')}`;
+    ${COLLECTIONS.map(buildCollectionSql).join(', ')}
+  from ranges, lateral (${CHANGES_SQL} offset 0) changes
+  where parent_task_id is null or parent_task_id not in (select id from deleted_tasks)`;
 
 const PAGES_SQL = `
   select page.*
@@ -127,7 +119,7 @@ const PAGES_SQL = `
   order by request_number`;
 
 /** One statement reads the memberships and the rows, so both come from one snapshot. */
-export const selectPage = batchQuery(async (database, requests: readonly PageRequest[]) => {
+export const selectPage = batchQuery(async (pool, requests: readonly PageRequest[]) => {
   const parameters = [requests.map(({ userId }) => userId), requests.map(({ seenVersions }) => seenVersions)];
-  return (await runStatement<PageRow>(database, PAGES_SQL, parameters)).rows;
+  return (await sendPreparedStatement<PageRow>(pool, PAGES_SQL, parameters)).rows;
 });
