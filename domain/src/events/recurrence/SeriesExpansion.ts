@@ -1,5 +1,5 @@
 import { memoizeByReference } from '../../common/memoizeByReference';
-import { DAY_MS, HOUR_MS } from '../../time/durations';
+import { HOUR_MS } from '../../time/durations';
 import { buildOccurrence } from '../buildOccurrence';
 import type { EventOccurrence } from '../eventOccurrences';
 import type { CalendarEvent, EventException, EventRecurrence } from '../eventSchemas';
@@ -14,7 +14,7 @@ export interface EventSeries extends CalendarEvent {
 const MAX_SEARCHED_MONTHS = 120;
 
 /** UTC offsets range from -12:00 to +14:00. */
-const MAX_ZONE_DIFFERENCE_MS = 26 * HOUR_MS;
+const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
 export function isEventSeries(event: CalendarEvent): event is EventSeries {
   return event.recurrence !== null;
@@ -65,10 +65,11 @@ class SeriesExpansion {
     return this.hasStart(startMs) ? this.getOccurrence(startMs) : undefined;
   }
 
-  /** Lists the starts from which an unmoved occurrence can overlap `range` in any time zone. */
+  /** Lists the starts from which an unmoved occurrence can overlap `range`, whatever the series' UTC offset is. */
   private listNearbyStarts(range: EventRange): number[] {
-    const earliestMs = Date.parse(range.firstDate) - this.durationMs - MAX_ZONE_DIFFERENCE_MS;
-    const latestMs = Date.parse(range.lastDate) + DAY_MS + MAX_ZONE_DIFFERENCE_MS;
+    const { allDay } = this.series;
+    const earliestMs = Date.parse(allDay ? range.firstDate : range.start) - this.durationMs - MAX_UTC_OFFSET_MS;
+    const latestMs = Date.parse(allDay ? range.lastDate : range.end) + MAX_UTC_OFFSET_MS;
     const lastMonthIndex = getMonthIndex(latestMs);
     const starts: number[] = [];
     for (let monthIndex = getMonthIndex(earliestMs); monthIndex <= lastMonthIndex; monthIndex += 1) {

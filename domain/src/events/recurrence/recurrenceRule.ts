@@ -65,7 +65,7 @@ function hasExistingDate({ BYMONTH, BYMONTHDAY = [1] }: RuleParts): boolean {
   return BYMONTHDAY.some((day) => Math.abs(day) <= Math.max(...monthLengths));
 }
 
-/** These combinations can match no day at all, and ical.js then throws or searches for decades. */
+/** `listRuleDays` does not apply these combinations, which RFC 5545 forbids or which can match no day at all. */
 function hasConflictingParts({ freq, parts }: RecurrenceRule): boolean {
   if (parts.BYYEARDAY) {
     return Boolean(parts.BYDAY ?? parts.BYMONTHDAY);

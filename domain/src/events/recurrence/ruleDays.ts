@@ -1,100 +1,86 @@
-import ICAL from 'ical.js';
-import { LruCache } from '../../common/LruCache';
+import { concatArrays } from '../../common/concatArrays';
 import { DAY_MS, DAYS_PER_WEEK } from '../../time/durations';
 import { getIsoWeekday, toEpochDay } from '../../time/localDates';
-import { hasOrdinalWeekday, WEEKDAY_CODES, type RecurrenceRule } from './recurrenceRule';
-import { getMonthStartMs } from './wallClock';
+import { WEEKDAY_CODES, type RecurrenceRule } from './recurrenceRule';
+import { getMonthIndex, getMonthStartMs, MONTHS_PER_YEAR } from './wallClock';
 
-const MAX_CACHED_MONTHS = 10_000;
+/** A month or a year in epoch days. Both ends are inclusive. */
+interface DaySpan {
+  firstDay: number;
+  lastDay: number;
+}
 
-const dayOffsetCache = new LruCache<number[]>(MAX_CACHED_MONTHS);
+const WEEKDAY_CODE_LENGTH = 2;
 
-/**
- * `pattern` must have exactly one BY part, so that it always has a next match and the iterator cannot hang.
- * It must not depend on the series' start, because the iteration begins at `monthStartMs`.
- */
-function expandPattern(pattern: string, monthStartMs: number, monthEndMs: number): number[] {
-  // The iterator can return its start although that does not match, so it starts one day before the month.
-  const iteratorStart = ICAL.Time.fromJSDate(new Date(monthStartMs), true).adjust(-1, 0, 0, 0);
-  const iterator = ICAL.Recur.fromString(pattern).iterator(iteratorStart);
+function getDaySpan(firstMonthIndex: number, monthCount: number): DaySpan {
+  return {
+    firstDay: toEpochDay(getMonthStartMs(firstMonthIndex)),
+    lastDay: toEpochDay(getMonthStartMs(firstMonthIndex + monthCount)) - 1,
+  };
+}
+
+function getYearSpan({ firstDay }: DaySpan): DaySpan {
+  const monthIndex = getMonthIndex(firstDay * DAY_MS);
+  return getDaySpan(Math.floor(monthIndex / MONTHS_PER_YEAR) * MONTHS_PER_YEAR, MONTHS_PER_YEAR);
+}
+
+function listDays(firstDay: number, lastDay: number, stepDays: number): number[] {
   const days: number[] = [];
-  for (let time = iterator.next(); time; time = iterator.next()) {
-    const dayMs = Date.UTC(time.year, time.month - 1, time.day);
-    if (dayMs >= monthEndMs) {
-      break;
-    }
-    if (dayMs >= monthStartMs) {
-      days.push(dayMs);
-    }
+  for (let day = firstDay; day <= lastDay; day += stepDays) {
+    days.push(day);
   }
   return days;
 }
 
-/** Months with the same first weekday and length have the same matches, unless the pattern counts through a year. */
-function getCacheKey(pattern: string, monthStartMs: number, monthEndMs: number): string {
-  return pattern.startsWith('FREQ=YEARLY')
-    ? `${pattern}:${monthStartMs}`
-    : `${pattern}:${new Date(monthStartMs).getUTCDay()}:${monthEndMs - monthStartMs}`;
+/** A negative day number counts from the end of `span`. The result can lie outside `span`. */
+function listDaysByNumber(dayNumbers: number[], { firstDay, lastDay }: DaySpan): number[] {
+  return dayNumbers.map((dayNumber) => (dayNumber > 0 ? firstDay + dayNumber - 1 : lastDay + dayNumber + 1));
 }
 
-/** Series with the same `pattern` share the result. */
-function listPatternDays(pattern: string, monthIndex: number): number[] {
-  const monthStartMs = getMonthStartMs(monthIndex);
-  const monthEndMs = getMonthStartMs(monthIndex + 1);
-  const dayOffsets = dayOffsetCache.getValue(getCacheKey(pattern, monthStartMs, monthEndMs), () =>
-    expandPattern(pattern, monthStartMs, monthEndMs).map((dayMs) => dayMs - monthStartMs),
-  );
-  return dayOffsets.map((offsetMs) => monthStartMs + offsetMs);
+function listWeekdays(isoWeekday: number, { firstDay, lastDay }: DaySpan): number[] {
+  const dayOffset = (isoWeekday - getIsoWeekday(firstDay * DAY_MS) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  return listDays(firstDay + dayOffset, lastDay, DAYS_PER_WEEK);
 }
 
-/** `isIncluded` receives the day's index in the month, from 0, and the month's length in days. */
-function filterMonthDays(monthIndex: number, isIncluded: (dayIndex: number, dayCount: number) => boolean): number[] {
-  const monthStartMs = getMonthStartMs(monthIndex);
-  const dayCount = toEpochDay(getMonthStartMs(monthIndex + 1)) - toEpochDay(monthStartMs);
-  const days: number[] = [];
-  for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
-    if (isIncluded(dayIndex, dayCount)) {
-      days.push(monthStartMs + dayIndex * DAY_MS);
-    }
+/** `weekdayCode` is one value of BYDAY: TU is every Tuesday of `span`, 2TU the second one and -1TU the last one. */
+function listDaysByCode(weekdayCode: string, span: DaySpan): number[] {
+  const days = listWeekdays(WEEKDAY_CODES.indexOf(weekdayCode.slice(-WEEKDAY_CODE_LENGTH)) + 1, span);
+  const ordinal = Number(weekdayCode.slice(0, -WEEKDAY_CODE_LENGTH));
+  if (ordinal === 0) {
+    return days;
   }
-  return days;
+  const day = days.at(ordinal > 0 ? ordinal - 1 : ordinal);
+  return day === undefined ? [] : [day];
 }
 
-/** A negative day number counts from the end of the month. */
-function listDaysByNumber(dayNumbers: number[], monthIndex: number): number[] {
-  return filterMonthDays(
-    monthIndex,
-    (dayIndex, dayCount) => dayNumbers.includes(dayIndex + 1) || dayNumbers.includes(dayIndex - dayCount),
-  );
-}
-
-function listDaysByWeekday(isoWeekdays: number[], monthIndex: number): number[] {
-  const firstWeekdayIndex = getIsoWeekday(getMonthStartMs(monthIndex)) - 1;
-  return filterMonthDays(monthIndex, (dayIndex) =>
-    isoWeekdays.includes(((firstWeekdayIndex + dayIndex) % DAYS_PER_WEEK) + 1),
-  );
-}
-
-/**
- * Returns the wall-clock midnight of each day of the month that matches the most specific day part of `rule`.
- * The ical.js iterator takes milliseconds for one month, so it expands only year days and ordinal weekdays.
- */
-export function listRuleDays({ freq, parts }: RecurrenceRule, anchorMs: number, monthIndex: number): number[] {
+/** The result is unordered, and can hold duplicates and days of other months. */
+function listMatchingDays({ freq, parts }: RecurrenceRule, anchorMs: number, month: DaySpan): number[] {
   if (parts.BYYEARDAY) {
-    return listPatternDays(`FREQ=YEARLY;BYYEARDAY=${parts.BYYEARDAY.join()}`, monthIndex);
+    return listDaysByNumber(parts.BYYEARDAY, getYearSpan(month));
   }
   if (parts.BYMONTHDAY) {
-    return listDaysByNumber(parts.BYMONTHDAY, monthIndex);
+    return listDaysByNumber(parts.BYMONTHDAY, month);
   }
-  if (parts.BYDAY && hasOrdinalWeekday(parts)) {
-    const ordinalFrequency = freq === 'YEARLY' && !parts.BYMONTH ? 'YEARLY' : 'MONTHLY';
-    return listPatternDays(`FREQ=${ordinalFrequency};BYDAY=${parts.BYDAY.join()}`, monthIndex);
+  if (parts.BYDAY) {
+    const span = freq === 'YEARLY' && !parts.BYMONTH ? getYearSpan(month) : month;
+    return concatArrays(parts.BYDAY.map((weekdayCode) => listDaysByCode(weekdayCode, span)));
   }
-  if (parts.BYDAY || parts.BYWEEKNO || freq === 'WEEKLY') {
-    const isoWeekdays = parts.BYDAY?.map((code) => WEEKDAY_CODES.indexOf(code) + 1);
-    return listDaysByWeekday(isoWeekdays ?? [getIsoWeekday(anchorMs)], monthIndex);
+  if (parts.BYWEEKNO || freq === 'WEEKLY') {
+    return listWeekdays(getIsoWeekday(anchorMs), month);
   }
   return freq === 'DAILY'
-    ? filterMonthDays(monthIndex, () => true)
-    : listDaysByNumber([new Date(anchorMs).getUTCDate()], monthIndex);
+    ? listDays(month.firstDay, month.lastDay, 1)
+    : listDaysByNumber([new Date(anchorMs).getUTCDate()], month);
+}
+
+/**
+ * Returns the wall-clock midnight of each day of the month that matches the most specific day part of `rule`, in
+ * ascending order. The ical.js iterator takes milliseconds for one month, so only the tests use it, as a reference.
+ */
+export function listRuleDays(rule: RecurrenceRule, anchorMs: number, monthIndex: number): number[] {
+  const month = getDaySpan(monthIndex, 1);
+  return listMatchingDays(rule, anchorMs, month)
+    .sort((left, right) => left - right)
+    .filter((day, index, days) => day >= month.firstDay && day <= month.lastDay && day !== days[index - 1])
+    .map((day) => day * DAY_MS);
 }

@@ -1,7 +1,7 @@
 import ICAL from 'ical.js';
 import { DAY_MS, DAYS_PER_WEEK, HOUR_MS, MINUTE_MS } from '../../time/durations';
 import { getIsoWeekday, toEpochDay, toUtcDate } from '../../time/localDates';
-import { isAnniversaryRule, WEEKDAY_CODES, type RecurrenceRule } from './recurrenceRule';
+import { hasTimeParts, isAnniversaryRule, WEEKDAY_CODES, type RecurrenceRule } from './recurrenceRule';
 import { listRuleDays } from './ruleDays';
 import { getMonthIndex, getMonthStartMs, getTimeOfDayMs, listMonthIndexes, MONTHS_PER_YEAR } from './wallClock';
 
@@ -26,28 +26,13 @@ export function getPeriodIndex({ freq, wkst }: RecurrenceRule, wallClockMs: numb
 }
 
 function isMonthIncluded(rule: RecurrenceRule, anchorMs: number, monthIndex: number): boolean {
-  const month = new Date(getMonthStartMs(monthIndex)).getUTCMonth();
   if (rule.parts.BYMONTH) {
-    return rule.parts.BYMONTH.includes(month + 1);
+    return rule.parts.BYMONTH.includes(new Date(getMonthStartMs(monthIndex)).getUTCMonth() + 1);
   }
-  return !isAnniversaryRule(rule) || month === new Date(anchorMs).getUTCMonth();
-}
-
-/** Applies the BY parts that `listRuleDays` leaves out. */
-function isDayIncluded({ parts: { BYDAY, BYMONTHDAY, BYWEEKNO }, wkst }: RecurrenceRule, dayMs: number): boolean {
-  if (BYWEEKNO && !BYWEEKNO.includes(ICAL.Time.fromDateString(toUtcDate(dayMs)).weekNumber(wkst))) {
-    return false;
-  }
-  if (BYDAY && BYMONTHDAY) {
-    return BYDAY.some((code) => code === WEEKDAY_CODES[getIsoWeekday(dayMs) - 1]);
-  }
-  return true;
+  return !isAnniversaryRule(rule) || (monthIndex - getMonthIndex(anchorMs)) % MONTHS_PER_YEAR === 0;
 }
 
 function listTimesOfDay({ parts: { BYHOUR, BYMINUTE } }: RecurrenceRule, anchorMs: number): number[] {
-  if (!BYHOUR && !BYMINUTE) {
-    return [getTimeOfDayMs(anchorMs)];
-  }
   const anchor = new Date(anchorMs);
   const minutes = BYMINUTE ?? [anchor.getUTCMinutes()];
   return (BYHOUR ?? [anchor.getUTCHours()])
@@ -55,20 +40,34 @@ function listTimesOfDay({ parts: { BYHOUR, BYMINUTE } }: RecurrenceRule, anchorM
     .sort((left, right) => left - right);
 }
 
-function listCandidates(rule: RecurrenceRule, anchorMs: number, monthIndex: number): number[] {
+/** Applies INTERVAL and the BY parts that `listRuleDays` leaves out. */
+function listCandidateDays(rule: RecurrenceRule, anchorMs: number, monthIndex: number): number[] {
   if (!isMonthIncluded(rule, anchorMs, monthIndex)) {
     return [];
   }
-  const anchorPeriod = getPeriodIndex(rule, anchorMs);
-  const timesOfDay = listTimesOfDay(rule, anchorMs);
-  const candidates: number[] = [];
-  for (const dayMs of listRuleDays(rule, anchorMs, monthIndex)) {
-    const isInInterval = rule.interval === 1 || (getPeriodIndex(rule, dayMs) - anchorPeriod) % rule.interval === 0;
-    if (isInInterval && isDayIncluded(rule, dayMs)) {
-      timesOfDay.forEach((timeOfDayMs) => candidates.push(dayMs + timeOfDayMs));
-    }
+  let days = listRuleDays(rule, anchorMs, monthIndex);
+  if (rule.interval > 1) {
+    const anchorPeriod = getPeriodIndex(rule, anchorMs);
+    days = days.filter((dayMs) => (getPeriodIndex(rule, dayMs) - anchorPeriod) % rule.interval === 0);
   }
-  return candidates;
+  const { BYDAY, BYMONTHDAY, BYWEEKNO } = rule.parts;
+  if (BYWEEKNO) {
+    days = days.filter((dayMs) => BYWEEKNO.includes(ICAL.Time.fromDateString(toUtcDate(dayMs)).weekNumber(rule.wkst)));
+  }
+  if (BYDAY && BYMONTHDAY) {
+    days = days.filter((dayMs) => BYDAY.some((code) => code === WEEKDAY_CODES[getIsoWeekday(dayMs) - 1]));
+  }
+  return days;
+}
+
+function listCandidates(rule: RecurrenceRule, anchorMs: number, monthIndex: number): number[] {
+  const days = listCandidateDays(rule, anchorMs, monthIndex);
+  if (!hasTimeParts(rule)) {
+    const timeOfDayMs = getTimeOfDayMs(anchorMs);
+    return days.map((dayMs) => dayMs + timeOfDayMs);
+  }
+  const timesOfDay = listTimesOfDay(rule, anchorMs);
+  return days.flatMap((dayMs) => timesOfDay.map((timeOfDayMs) => dayMs + timeOfDayMs));
 }
 
 /**
