@@ -1,7 +1,7 @@
 import type { Dataset } from '@weeklane/domain';
-import isDeepEqual from 'fast-deep-equal';
 import { useStoreWithEqualityFn } from 'zustand/traditional';
 import { useSession } from '../../context/SessionContext';
+import { isSameSelection } from '../../store/isSameSelection';
 
 /**
  * Selects from the device's data. `selector` runs after every change, and the component re-renders only when the
@@ -9,5 +9,5 @@ import { useSession } from '../../context/SessionContext';
  */
 export function useData<Result>(selector: (data: Dataset) => Result): Result {
   const { data, dataStore } = useSession().engine.database;
-  return useStoreWithEqualityFn(dataStore, () => selector(data), isDeepEqual);
+  return useStoreWithEqualityFn(dataStore, () => selector(data), isSameSelection);
 }
