@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { buildBoard, buildDataset, buildTask, createTestId, MEMBER_ID, NOW, OWNER_ID } from '../../test/builders';
-import { countTasksByDuePeriod, groupTasksByDuePeriod, listAssignedTasks } from './assignedTasks';
+import { countAssignedTasks, groupTasksByDuePeriod, listAssignedTasks } from './assignedTasks';
 
 /** NOW is Tuesday 12 January, 10:00, in this zone. */
 const TIME_ZONE = 'Europe/Berlin';
@@ -58,12 +58,19 @@ test('a group is sorted by dueAt, then by descending priority', () => {
   expect(group?.tasks.map((task) => task.title)).toEqual(['Noon, high', 'Noon, low', 'Evening']);
 });
 
-test('countTasksByDuePeriod counts each task in one period', () => {
-  const tasks = [buildTask({ dueAt: '2027-01-12T08:00:00.000Z' }), buildTask(), buildTask()];
+test('countAssignedTasks counts the open, due and overdue tasks of the assignee', () => {
+  const dueTimes = ['2027-01-12T08:00:00.000Z', '2027-01-12T10:00:00.000Z', '2027-01-12T11:00:00.000Z', null];
+  const tasks = dueTimes.map((dueAt) => buildTask({ assigneeId: OWNER_ID, dueAt }));
+  const data = buildDataset({ tasks: [...tasks, buildTask({ assigneeId: MEMBER_ID })] });
 
-  const taskCounts = countTasksByDuePeriod(tasks, NOW, TIME_ZONE);
+  expect(countAssignedTasks(data, OWNER_ID, NOW, TIME_ZONE)).toEqual({ openCount: 4, todayCount: 2, overdueCount: 1 });
+});
 
-  expect(taskCounts).toEqual({ overdue: 1, today: 0, thisWeek: 0, later: 0, noDate: 2 });
+test('countAssignedTasks counts a task as overdue once its deadline has passed', () => {
+  const data = buildDataset({ tasks: [buildTask({ assigneeId: OWNER_ID, dueAt: '2027-01-12T10:00:00.000Z' })] });
+  countAssignedTasks(data, OWNER_ID, NOW, TIME_ZONE);
+
+  expect(countAssignedTasks(data, OWNER_ID, '2027-01-12T10:01:00.000Z', TIME_ZONE).overdueCount).toBe(1);
 });
 
 test('listAssignedTasks keeps the identity of its result across a call for another member', () => {

@@ -18,12 +18,20 @@ export interface DuePeriodGroup {
   tasks: Task[];
 }
 
+interface AssignedTaskCounts {
+  openCount: number;
+  /** Due later today. */
+  todayCount: number;
+  overdueCount: number;
+}
+
 /** The exclusive end of each bounded period, as an ISO instant. */
 type PeriodEnds = Record<'overdue' | 'today' | 'thisWeek', string>;
 
 const MAX_CACHED_ASSIGNEES = 8;
 
 const selectorCache = new LruCache<(data: Dataset) => Task[]>(MAX_CACHED_ASSIGNEES);
+const boardCountCache = new DependencyCache<AssignedTaskCounts>();
 
 /** After a task changes, the selector filters only that task's board again. */
 function createAssignedTaskSelector(assigneeId: string): (data: Dataset) => Task[] {
@@ -75,17 +83,35 @@ function compareByUrgency(left: Task, right: Task): number {
   );
 }
 
-export function countTasksByDuePeriod(
-  openTasks: readonly Task[],
+function countBoardTasks(tasks: readonly Task[], assigneeId: string, periodEnds: PeriodEnds): AssignedTaskCounts {
+  const periods = tasks
+    .filter((task) => isOpenTaskOfUser(task, assigneeId))
+    .map((task) => getDuePeriod(task, periodEnds));
+  return {
+    openCount: periods.length,
+    todayCount: periods.filter((period) => period === 'today').length,
+    overdueCount: periods.filter((period) => period === 'overdue').length,
+  };
+}
+
+/** Counts the tasks that `listAssignedTasks` returns. After a task changes, only its board is counted again. */
+export function countAssignedTasks(
+  data: Dataset,
+  assigneeId: string,
   now: string,
   timeZone: string,
-): Record<DuePeriod, number> {
+): AssignedTaskCounts {
   const periodEnds = getPeriodEnds(now, timeZone);
-  const taskCounts = { overdue: 0, today: 0, thisWeek: 0, later: 0, noDate: 0 };
-  for (const task of openTasks) {
-    taskCounts[getDuePeriod(task, periodEnds)] += 1;
+  const dependencies = [assigneeId, now, timeZone];
+  const totals = { openCount: 0, todayCount: 0, overdueCount: 0 };
+  for (const board of listActiveBoards(data)) {
+    const tasks = data.tasks.listBy('boardId', board.id);
+    const counts = boardCountCache.getValue(tasks, dependencies, () => countBoardTasks(tasks, assigneeId, periodEnds));
+    totals.openCount += counts.openCount;
+    totals.todayCount += counts.todayCount;
+    totals.overdueCount += counts.overdueCount;
   }
-  return taskCounts;
+  return totals;
 }
 
 /** Omits empty groups. Each group is sorted by `dueAt`, then by descending priority. A week ends on Sunday. */

@@ -3,6 +3,16 @@ interface CacheEntry<Value> {
   value: Value;
 }
 
+/** A plain loop, because `every` is three times slower without a JIT compiler. */
+function hasSameElements(left: readonly unknown[], right: readonly unknown[]): boolean {
+  for (let index = 0; index < left.length; index += 1) {
+    if (left[index] !== right[index]) {
+      return false;
+    }
+  }
+  return left.length === right.length;
+}
+
 /** Like React's `useMemo`, with one value for each `key`. A value is released together with its key. */
 export class DependencyCache<Value> {
   private readonly entries = new WeakMap<object, CacheEntry<Value>>();
@@ -10,10 +20,7 @@ export class DependencyCache<Value> {
   /** One of `dependencies` must change whenever anything that `computeValue` reads does, also inside `key`. */
   getValue(key: object, dependencies: readonly unknown[], computeValue: () => Value): Value {
     const entry = this.entries.get(key);
-    if (
-      entry?.dependencies.length === dependencies.length &&
-      entry.dependencies.every((dependency, index) => dependency === dependencies[index])
-    ) {
+    if (entry && hasSameElements(entry.dependencies, dependencies)) {
       return entry.value;
     }
     const value = computeValue();

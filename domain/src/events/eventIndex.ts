@@ -1,21 +1,36 @@
-import { addDaysToDate, addMonthsToDate, getMonthKey, getMonthStart, type DateRange } from '../time/localDates';
+import {
+  addDaysToDate,
+  addMonthsToDate,
+  getDatePart,
+  getMonthKey,
+  getMonthStart,
+  type DateRange,
+} from '../time/localDates';
 import type { CalendarEvent } from './eventSchemas';
 
-/** The index key of events that are not confined to one month. Every range query reads them. */
-const MULTIPLE_MONTHS_KEY = 'multiple';
+/** The index key of series, and of events that are not confined to one month. Every range query reads them. */
+const UNBOUNDED_PERIOD_KEY = 'unbounded';
 
-export function getEventIndexKey(event: CalendarEvent): string {
-  const startMonth = getMonthKey(event.start);
-  return event.recurrence === null && event.end.startsWith(startMonth) ? startMonth : MULTIPLE_MONTHS_KEY;
+/** Returns the shortest period that holds the whole event: a date, a month or UNBOUNDED_PERIOD_KEY. Instants count in UTC. */
+export function getEventPeriodKey({ start, end, recurrence }: CalendarEvent): string {
+  if (recurrence !== null) {
+    return UNBOUNDED_PERIOD_KEY;
+  }
+  const startDate = getDatePart(start);
+  if (end.startsWith(startDate)) {
+    return startDate;
+  }
+  const startMonth = getMonthKey(start);
+  return end.startsWith(startMonth) ? startMonth : UNBOUNDED_PERIOD_KEY;
 }
 
-/** Instants are indexed by UTC month, so the range is widened by one day at each end to cover every offset. */
-export function listEventIndexKeys({ firstDate, lastDate }: DateRange): string[] {
-  const indexKeys = [MULTIPLE_MONTHS_KEY];
+/** Lists the keys, other than dates, whose events can overlap the range. One more day at each end covers every offset. */
+export function listLongPeriodKeys({ firstDate, lastDate }: DateRange): string[] {
+  const periodKeys = [UNBOUNDED_PERIOD_KEY];
   const firstMonthStart = getMonthStart(addDaysToDate(firstDate, -1));
   const widenedLastDate = addDaysToDate(lastDate, 1);
   for (let date = firstMonthStart; date <= widenedLastDate; date = addMonthsToDate(date, 1)) {
-    indexKeys.push(getMonthKey(date));
+    periodKeys.push(getMonthKey(date));
   }
-  return indexKeys;
+  return periodKeys;
 }

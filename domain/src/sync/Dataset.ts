@@ -1,4 +1,4 @@
-import { getEventIndexKey } from '../events/eventIndex';
+import { getEventPeriodKey } from '../events/eventIndex';
 import { getDatePart } from '../time/localDates';
 import { COLLECTIONS, type Collection, type Rows, type RowSet } from './collections';
 import { RowTable } from './RowTable';
@@ -19,7 +19,7 @@ export interface Dataset {
 }
 
 const eventIndexes = {
-  month: getEventIndexKey,
+  period: getEventPeriodKey,
   kind: ({ taskId }: Rows['events']) => (taskId === null ? null : 'timeBlock'),
 };
 const boardIndexes = { boardId: (row: { boardId: string }) => row.boardId };

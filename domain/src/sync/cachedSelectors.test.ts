@@ -15,7 +15,7 @@ import {
 import { BERLIN, buildSeries } from '../../test/seriesBuilders';
 import { listAgendaDays } from '../agenda/days/agendaDays';
 import { listTimelineRows } from '../agenda/timelineRows';
-import { listAssignedTasks } from '../boards/assignedTasks';
+import { countAssignedTasks, listAssignedTasks } from '../boards/assignedTasks';
 import { buildMember } from '../boards/members';
 import { sortByPosition } from '../common/positions';
 import { createDueTaskSelector, listPlanningOccurrences } from '../planner/plannerQueries';
@@ -77,6 +77,7 @@ test.each<{ name: string; selector: (data: Dataset) => unknown }>([
   { name: 'listTimelineRows', selector: (data) => listTimelineRows(listAgendaDays(data, AGENDA_QUERY), NOW, BERLIN) },
   { name: 'listPlanningOccurrences', selector: (data) => listPlanningOccurrences(data, NOW, BERLIN) },
   { name: 'listAssignedTasks', selector: (data) => sortByPosition(listAssignedTasks(data, OWNER_ID)) },
+  { name: 'countAssignedTasks', selector: (data) => countAssignedTasks(data, OWNER_ID, NOW, BERLIN) },
   {
     name: 'the due task selector',
     selector: (data) => sortByPosition(createDueTaskSelector(OWNER_ID, getPlanningWindow(NOW, BERLIN))(data)),

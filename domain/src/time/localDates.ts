@@ -1,7 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { DAY_MS, DAYS_PER_WEEK, MINUTE_MS } from './durations';
 
 /** A calendar date without a time zone, as YYYY-MM-DD. */
@@ -58,7 +57,7 @@ export function getIsoWeekday(dateOrWallClockMs: LocalDate | number): number {
 
 /** Returns Monday to Sunday of the week that holds `date`. */
 export function getWeekRange(date: LocalDate): DateRange {
-  const firstDate = lightFormat(startOfISOWeek(parseISO(date)), LOCAL_DATE_FORMAT);
+  const firstDate = addDaysToDate(date, 1 - getIsoWeekday(date));
   return { firstDate, lastDate: addDaysToDate(firstDate, DAYS_PER_WEEK - 1) };
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { countTasksByDuePeriod, listAssignedTasks } from '@weeklane/domain';
+import { countAssignedTasks } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../context/SessionContext';
@@ -26,10 +26,9 @@ export function MyTasksCard(): ReactElement {
   const { userId } = useSession();
   const { timeZone } = useAccountTime();
   const now = useNow();
-  const tasks = useData((data) => listAssignedTasks(data, userId));
-  const taskCounts = countTasksByDuePeriod(tasks, now, timeZone);
-  const summary = describeTasks(tasks.length, taskCounts.today);
-  const overdueText = taskCounts.overdue > 0 ? `${taskCounts.overdue} overdue` : null;
+  const { openCount, todayCount, overdueCount } = useData((data) => countAssignedTasks(data, userId, now, timeZone));
+  const summary = describeTasks(openCount, todayCount);
+  const overdueText = overdueCount > 0 ? `${overdueCount} overdue` : null;
 
   return (
     <Touchable

@@ -1,3 +1,4 @@
+import type { Board } from '../../boards/boardSchemas';
 import { concatArrays } from '../../common/concatArrays';
 import { DependencyCache } from '../../common/DependencyCache';
 import type { Dataset } from '../../sync/Dataset';
@@ -5,14 +6,14 @@ import type { Task } from '../../tasks/taskSchemas';
 import { getDatePart, listDates, toUtcDate, type DateRange, type LocalDate } from '../../time/localDates';
 import { toInstantRange, type InstantRange } from '../../time/timeZones';
 import { compareAgendaItems, type AgendaDay, type AgendaItem } from '../agendaItems';
-import { buildDeadline } from '../agendaTasks';
+import { buildDeadline, type DueTask } from '../agendaTasks';
 import type { DeviceEvent } from '../DeviceEvent';
 import { resolveDayTimeBlocks } from '../timeBlocks';
 import { RangeEventItems } from './RangeEventItems';
 
 interface LocalDay extends InstantRange {
   date: LocalDate;
-  /** The UTC dates that the day overlaps, which are its keys in the `dueDate` index. */
+  /** The UTC dates that the day overlaps, which are its keys in the `period` and `dueDate` indexes. */
   utcDates: LocalDate[];
 }
 
@@ -22,11 +23,24 @@ function buildLocalDay(date: LocalDate, timeZone: string): LocalDay {
   return { date, start, end, utcDates };
 }
 
+const deadlineItemCache = new DependencyCache<AgendaItem>();
+
+/** Every range shares the item, until its task, its board or a member changes. */
+function getDeadlineItem(data: Dataset, dueTask: DueTask, board: Board, timeZone: string): AgendaItem {
+  return deadlineItemCache.getValue(dueTask.task, [board, data.members.listAll(), timeZone], () => ({
+    kind: 'deadline',
+    key: dueTask.task.id,
+    sortKey: dueTask.dueAt,
+    deadline: buildDeadline(data, dueTask, board, timeZone),
+  }));
+}
+
 /** The agenda of one date range. A day keeps its identity until one of the rows that it reads changes. */
 export class RangeAgenda {
   private readonly localDays: LocalDay[];
   private readonly eventItems: RangeEventItems;
-  private readonly dayCache = new DependencyCache<AgendaDay>();
+  private readonly dayByRowsCache = new DependencyCache<AgendaDay>();
+  private readonly dayByItemsCache = new DependencyCache<AgendaDay>();
   private readonly dayListCache = new DependencyCache<AgendaDay[]>();
 
   constructor(
@@ -46,17 +60,27 @@ export class RangeAgenda {
 
   /** Time blocks are not resolved. */
   private listUnresolvedDays(data: Dataset, deviceEvents: readonly DeviceEvent[]): AgendaDay[] {
-    const eventItemsByDay = this.eventItems.listItemsByDay(data, deviceEvents);
+    const longEventItemsByDay = this.eventItems.listLongEventItemsByDay(data, deviceEvents);
     const boards = data.boards.listAll();
     const members = data.members.listAll();
     return this.localDays.map((day, dayIndex) => {
-      const eventItems: AgendaItem[] = eventItemsByDay[dayIndex] ?? [];
+      const longEventItems: AgendaItem[] = longEventItemsByDay[dayIndex] ?? [];
+      const eventLists = day.utcDates.map((utcDate) => data.events.listBy('period', utcDate));
       const taskLists = day.utcDates.map((utcDate) => data.tasks.listBy('dueDate', utcDate));
-      return this.dayCache.getValue(day, [...taskLists, eventItems, boards, members], () => ({
-        date: day.date,
-        items: eventItems.concat(this.listDeadlineItems(data, concatArrays(taskLists), day)).sort(compareAgendaItems),
-      }));
+      return this.dayByRowsCache.getValue(day, [longEventItems, boards, members, ...eventLists, ...taskLists], () => {
+        const eventItems = this.eventItems.listDayItems(concatArrays(eventLists), dayIndex);
+        const deadlineItems = this.listDeadlineItems(data, concatArrays(taskLists), day);
+        return this.getDay(day, longEventItems.concat(eventItems, deadlineItems));
+      });
     });
+  }
+
+  /** A UTC date overlaps two local days, so a changed index entry need not change the day's `items`. */
+  private getDay(day: LocalDay, items: AgendaItem[]): AgendaDay {
+    return this.dayByItemsCache.getValue(day, items, () => ({
+      date: day.date,
+      items: [...items].sort(compareAgendaItems),
+    }));
   }
 
   /** Lists the `tasks` of active boards that are due on the day, completed ones included. */
@@ -66,12 +90,7 @@ export class RangeAgenda {
       const { dueAt } = task;
       const board = data.boards.get(task.boardId);
       if (dueAt !== null && dueAt >= start && dueAt < end && board?.archived === false) {
-        items.push({
-          kind: 'deadline',
-          key: task.id,
-          sortKey: dueAt,
-          deadline: buildDeadline(data, { task, dueAt }, board, this.timeZone),
-        });
+        items.push(getDeadlineItem(data, { task, dueAt }, board, this.timeZone));
       }
     }
     return items;

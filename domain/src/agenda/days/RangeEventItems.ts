@@ -2,7 +2,7 @@ import { concatArrays } from '../../common/concatArrays';
 import { DependencyCache } from '../../common/DependencyCache';
 import { memoizeByReference } from '../../common/memoizeByReference';
 import { getEventDaySpan, getEventExtent, type EventDaySpan } from '../../events/eventDaySpan';
-import { listEventIndexKeys } from '../../events/eventIndex';
+import { listLongPeriodKeys } from '../../events/eventIndex';
 import { expandEvent, filterEventsByRange } from '../../events/eventOccurrences';
 import type { CalendarEvent } from '../../events/eventSchemas';
 import type { EventRange, EventTimes } from '../../events/eventTimes';
@@ -25,7 +25,7 @@ function getSortKey({ allDay, start }: EventTimes): string {
 /** Builds the agenda items of the events in one date range. An item keeps its identity until its event changes. */
 export class RangeEventItems {
   private readonly range: EventRange;
-  private readonly indexKeys: string[];
+  private readonly periodKeys: string[];
   private readonly firstDay: number;
   private readonly dayCount: number;
   private readonly itemsByDayCache = new DependencyCache<AgendaOccurrenceItem[][]>();
@@ -62,15 +62,25 @@ export class RangeEventItems {
     private readonly timeZone: string,
   ) {
     this.range = { ...dateRange, ...toInstantRange(dateRange, timeZone) };
-    this.indexKeys = listEventIndexKeys(dateRange);
+    this.periodKeys = listLongPeriodKeys(dateRange);
     this.firstDay = toEpochDay(Date.parse(dateRange.firstDate));
     this.dayCount = countDaysBetween(dateRange.firstDate, dateRange.lastDate) + 1;
     this.dayItemCaches = Array.from({ length: this.dayCount }, () => new DependencyCache());
   }
 
-  /** Returns the sorted items of each day, in an array that keeps its identity until one of them changes. */
-  listItemsByDay(data: Dataset, deviceEvents: readonly DeviceEvent[]): AgendaOccurrenceItem[][] {
-    const eventLists = this.indexKeys.map((key) => data.events.listBy('month', key));
+  /** Returns the items that single `events` have on one day of the range. */
+  listDayItems(events: readonly CalendarEvent[], dayIndex: number): AgendaOccurrenceItem[] {
+    return concatArrays(events.map(this.listEventItems))
+      .filter((dayItem) => dayItem.dayIndex === dayIndex)
+      .map((dayItem) => dayItem.item);
+  }
+
+  /**
+   * Covers the device events and every event that is not indexed by its date. The items of each day are sorted, in an
+   * array that keeps its identity until one of them changes.
+   */
+  listLongEventItemsByDay(data: Dataset, deviceEvents: readonly DeviceEvent[]): AgendaOccurrenceItem[][] {
+    const eventLists = this.periodKeys.map((key) => data.events.listBy('period', key));
     return this.itemsByDayCache.getValue(deviceEvents, eventLists, () => {
       const groups = [this.groupDeviceEventItems(deviceEvents), ...eventLists.map(this.groupEventItems)];
       return this.dayItemCaches.map((cache, dayIndex) => {

@@ -34,6 +34,9 @@ export interface DayAvailability {
   allDayTitles: string[];
 }
 
+/** A changed calendar keeps most of its events. */
+const getEventInterval = memoizeByReference((event: PlanningEvent) => parseInterval(event));
+
 export function getPlanningRange(today: LocalDate): DateRange {
   return { firstDate: today, lastDate: addDaysToDate(today, DAYS_PER_WEEK - 1) };
 }
@@ -49,8 +52,8 @@ function listUpcomingWorkingIntervals(date: LocalDate, { now, timeZone, workingH
 function buildDayAvailabilities(calendar: PlanningCalendar): DayAvailability[] {
   const allDayEvents = calendar.events.filter((event) => event.allDay);
   const timedEvents = calendar.events.filter((event) => !event.allDay);
-  const eventIntervals = timedEvents.filter((event) => !event.taskId).map(parseInterval);
-  const blockIntervals = timedEvents.filter((event) => event.taskId).map(parseInterval);
+  const eventIntervals = timedEvents.filter((event) => !event.taskId).map(getEventInterval);
+  const blockIntervals = timedEvents.filter((event) => event.taskId).map(getEventInterval);
 
   return listDates(getPlanningRange(toLocalDate(calendar.now, calendar.timeZone))).map((date) => {
     const workingIntervals = listUpcomingWorkingIntervals(date, calendar);
