@@ -20,6 +20,15 @@ function toRemovals(rows: CollectionRow[]): RowChange[] {
   return rows.map(({ collection, row }) => ({ collection, id: row.id, row: undefined }));
 }
 
+/** A pulled row has no `writeTimes`. Without them, it equals the optimistic row that it confirms and causes no render. */
+function omitWriteTimes<Row extends object>(row: Row & { writeTimes?: unknown }): Row {
+  if (row.writeTimes === undefined) {
+    return row;
+  }
+  const { writeTimes: _writeTimes, ...syncedFields } = row;
+  return syncedFields as Row;
+}
+
 /** The device's copy of the data: the confirmed rows with the pending mutations applied on top. */
 export class Replica {
   readonly data = createDataset();
@@ -105,7 +114,7 @@ export class Replica {
       this.deletedRowsByRootId.set(write.row.id, deletedRows);
       return toRemovals(deletedRows);
     }
-    return [{ collection: write.collection, id: write.row.id, row: write.row }];
+    return [{ collection: write.collection, id: write.row.id, row: omitWriteTimes(write.row) }];
   }
 
   private listTreeRemovals(collection: Collection, id: string): RowChange[] {

@@ -175,3 +175,14 @@ test('retrying a rejected board brings back the task that was created inside it'
   ]);
   expect(listTitles(await user.downloadData())).toEqual(['Inside']);
 });
+
+test('a confirmed row has the fields of the optimistic row that it replaces', async () => {
+  const { owner, task } = await createTeam(server.url);
+  const { engine } = await openDevice(owner);
+  engine.mutate(buildRename(task, 'Renamed'));
+  const optimisticTask = engine.database.data.tasks.get(task.taskId);
+
+  await engine.sync();
+
+  expect(engine.database.data.tasks.get(task.taskId)).toEqual({ ...optimisticTask, updatedAt: expect.any(String) });
+});
