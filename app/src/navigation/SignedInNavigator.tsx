@@ -7,6 +7,7 @@ import { NewPasswordScreen } from '../screens/auth/NewPasswordScreen';
 import type { PasswordPrompt } from '../store/SessionManager';
 import { renderFirstRunScreens } from './firstRunScreens';
 import { mainScreens } from './mainScreens';
+import { renderScreenLayout } from './renderScreenLayout';
 import { Stack } from './Stack';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 
@@ -21,7 +22,7 @@ export function SignedInNavigator({ passwordPrompt }: { passwordPrompt: Password
   return (
     <ThemedNavigationContainer onReady={() => setIsNavigationReady(true)}>
       <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
           {user.hasProfile ? mainScreens : renderFirstRunScreens(user.emailVerified)}
         </Stack.Navigator>
         {isNavigationReady && user.hasProfile && <SessionEffects />}

@@ -9,6 +9,7 @@ import { HomeScreen } from '../screens/calendar/HomeScreen';
 import { ScheduleScreen } from '../screens/calendar/ScheduleScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import type { IconName } from '../styles/icons';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -33,6 +34,7 @@ export function TabNavigator(): ReactElement {
   useRaisedToast();
   return (
     <Tab.Navigator
+      screenLayout={renderScreenLayout}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
