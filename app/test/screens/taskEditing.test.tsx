@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
+import { addChecklistItems } from '@weeklane/dev/testing/addChecklistItems';
 import { createTeam, type TestTeam } from '@weeklane/dev/testing/createTeam';
 import { AppState } from 'react-native';
+import * as autosavedTextModule from '../../src/hooks/tasks/useAutosavedText';
 import { openTab, pickDateOrTime, pressButton, pressControl, typeText } from '../support/actions';
 import { openBoard } from '../support/boardActions';
 import { startFakeClock, stopFakeClock } from '../support/fakeClock';
@@ -226,4 +228,16 @@ test('the banner reports a failed write to storage', async () => {
   await typeText('Title', 'Send final draft');
 
   expect(await screen.findByText('Can’t save on this phone')).toBeOnTheScreen();
+});
+
+test('checking an item renders no other item', async () => {
+  // Every render of a checklist row calls useAutosavedText once.
+  const rowRenderSpy = jest.spyOn(autosavedTextModule, 'useAutosavedText');
+  await addChecklistItems(team.owner, team.task, ['Header', 'Body', 'Footer']);
+  await openTeamTask(team);
+  rowRenderSpy.mockClear();
+
+  await pressControl('checkbox', 'Body');
+
+  expect(new Set(rowRenderSpy.mock.calls.map(([{ savedText }]) => savedText))).toEqual(new Set(['Body']));
 });

@@ -1,2 +1,3 @@
 export * from './checklistProgress';
 export * from './checklistSchemas';
+export * from './listChecklistItems';

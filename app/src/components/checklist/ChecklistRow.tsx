@@ -13,7 +13,7 @@ import { InlineTextInput } from '../taskDetail/InlineTextInput';
 import { CheckboxIcon } from './CheckboxIcon';
 import { useChecklistRowStyles } from './useChecklistRowStyles';
 
-interface ChecklistRowProps {
+export interface ChecklistRowProps {
   item: ChecklistItem;
   index: number;
   itemCount: number;
@@ -40,12 +40,12 @@ export function ChecklistRow(props: ChecklistRowProps): ReactElement {
   }
 
   const rowActions = [
-    { name: 'moveUp', label: 'Move up', isAvailable: index > 0, run: () => actions.moveItem(item, index - 1) },
+    { name: 'moveUp', label: 'Move up', isAvailable: index > 0, run: () => actions.moveItem(item.id, index - 1) },
     {
       name: 'moveDown',
       label: 'Move down',
       isAvailable: index < itemCount - 1,
-      run: () => actions.moveItem(item, index + 1),
+      run: () => actions.moveItem(item.id, index + 1),
     },
     { name: 'delete', label: 'Delete', isAvailable: true, run: deleteItem },
   ].filter((action) => action.isAvailable && !isReadOnly);

@@ -1,52 +1,60 @@
-import type { ChecklistItem } from '@weeklane/domain';
+import { listChecklistItems, type ChecklistItem, type TaskReference } from '@weeklane/domain';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { LayoutAnimationConfig, type SharedValue } from 'react-native-reanimated';
+import { useSession } from '../../context/SessionContext';
 import { useChecklistActions } from '../../hooks/checklist/useChecklistActions';
 import { useChecklistDrag, type ScrollRef } from '../../hooks/checklist/useChecklistDrag';
-import type { TaskSectionProps } from '../taskDetail/TaskSectionProps';
-import { ChecklistRow } from './ChecklistRow';
+import { useData } from '../../hooks/data/useData';
+import { ChecklistRow, type ChecklistRowProps } from './ChecklistRow';
 import { DraggableRow } from './DraggableRow';
 
-interface ChecklistRowsProps extends TaskSectionProps {
-  items: ChecklistItem[];
+interface ChecklistRowsProps extends TaskReference {
+  itemIds: string[];
+  isReadOnly: boolean;
   scrollRef: ScrollRef;
   scrollY: SharedValue<number>;
   /** The parent must change this component's key, so that the new order and zero offsets appear in one frame. */
   onDragEnd: () => void;
 }
 
-export function ChecklistRows({
-  task,
-  items,
-  isReadOnly,
-  scrollRef,
-  scrollY,
-  onDragEnd,
-}: ChecklistRowsProps): ReactElement {
+interface StoredItemRowProps extends Omit<ChecklistRowProps, 'item'> {
+  itemId: string;
+  itemAtDragStart: ChecklistItem | undefined;
+}
+
+/** Selects its own item, so that a change to one item renders no other row. */
+function StoredItemRow({ itemId, itemAtDragStart, ...rowProps }: StoredItemRowProps): ReactElement | null {
+  const item = useData((data) => itemAtDragStart ?? data.checklistItems.get(itemId));
+  return item ? <ChecklistRow {...rowProps} item={item} /> : null;
+}
+
+export const ChecklistRows = memo(function ChecklistRows(props: ChecklistRowsProps): ReactElement {
+  const { boardId, taskId, isReadOnly, scrollRef, scrollY, onDragEnd } = props;
+  const { data } = useSession().engine.database;
   // Shown for the whole drag, so that a remote change cannot move the rows under the pointer.
   const [itemsAtDragStart, setItemsAtDragStart] = useState<ChecklistItem[] | null>(null);
-  const visibleItems = itemsAtDragStart ?? items;
-  const actions = useChecklistActions(task, visibleItems);
+  const itemIds = itemsAtDragStart?.map((item) => item.id) ?? props.itemIds;
+  const actions = useChecklistActions({ boardId, taskId }, itemIds);
 
   function handleLift(): void {
     void impactAsync(ImpactFeedbackStyle.Medium);
     Keyboard.dismiss();
-    setItemsAtDragStart(items);
+    setItemsAtDragStart(listChecklistItems(data, taskId));
   }
 
   function handleDrop(sourceIndex: number, targetIndex: number): void {
-    const item = visibleItems[sourceIndex];
-    if (item && targetIndex !== sourceIndex) {
+    const itemId = itemIds[sourceIndex];
+    if (itemId && targetIndex !== sourceIndex) {
       void impactAsync(ImpactFeedbackStyle.Light);
-      actions.moveItem(item, targetIndex);
+      actions.moveItem(itemId, targetIndex);
     }
     onDragEnd();
   }
 
   const drag = useChecklistDrag({
-    items: visibleItems,
+    itemIds,
     scrollRef,
     scrollY,
     isDragging: itemsAtDragStart !== null,
@@ -57,12 +65,13 @@ export function ChecklistRows({
   return (
     <LayoutAnimationConfig skipEntering skipExiting>
       <View>
-        {visibleItems.map((item, index) => (
-          <DraggableRow key={item.id} itemId={item.id} index={index} drag={drag}>
-            <ChecklistRow
-              item={item}
+        {itemIds.map((itemId, index) => (
+          <DraggableRow key={itemId} itemId={itemId} index={index} drag={drag}>
+            <StoredItemRow
+              itemId={itemId}
+              itemAtDragStart={itemsAtDragStart?.[index]}
               index={index}
-              itemCount={visibleItems.length}
+              itemCount={itemIds.length}
               actions={actions}
               dragGesture={drag.createGesture(index)}
               isReadOnly={isReadOnly}
@@ -72,4 +81,4 @@ export function ChecklistRows({
       </View>
     </LayoutAnimationConfig>
   );
-}
+});

@@ -1,5 +1,5 @@
-import { getChecklistProgress, sortByPosition } from '@weeklane/domain';
-import { useState, type ReactElement } from 'react';
+import { getChecklistProgress, listChecklistItems } from '@weeklane/domain';
+import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useScrollOffset } from 'react-native-reanimated';
 import { useTheme } from '../../context/ThemeContext';
@@ -18,11 +18,12 @@ interface ChecklistSectionProps extends TaskSectionProps {
 
 export function ChecklistSection({ task, isReadOnly, scrollRef }: ChecklistSectionProps): ReactElement | null {
   const { card } = useTheme();
-  const items = useData((data) => sortByPosition(data.checklistItems.listBy('taskId', task.id)));
+  const itemIds = useData((data) => listChecklistItems(data, task.id).map((item) => item.id));
   const progress = useData((data) => getChecklistProgress(data, task.id));
   const scrollY = useScrollOffset(scrollRef);
   const [dragCount, setDragCount] = useState(0);
-  const hasItems = items.length > 0;
+  const remountRows = useCallback(() => setDragCount((count) => count + 1), []);
+  const hasItems = itemIds.length > 0;
   if (isReadOnly && !hasItems) {
     return null;
   }
@@ -34,12 +35,13 @@ export function ChecklistSection({ task, isReadOnly, scrollRef }: ChecklistSecti
         {hasItems && (
           <ChecklistRows
             key={dragCount}
-            task={task}
-            items={items}
+            boardId={task.boardId}
+            taskId={task.id}
+            itemIds={itemIds}
             isReadOnly={isReadOnly}
             scrollRef={scrollRef}
             scrollY={scrollY}
-            onDragEnd={() => setDragCount(dragCount + 1)}
+            onDragEnd={remountRows}
           />
         )}
         {!isReadOnly && <ChecklistComposer task={task} hasDivider={hasItems} scrollRef={scrollRef} />}

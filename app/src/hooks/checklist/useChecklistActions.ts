@@ -1,4 +1,4 @@
-import type { ChecklistItem, Task } from '@weeklane/domain';
+import type { ChecklistItem, TaskReference } from '@weeklane/domain';
 import { selectionAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
@@ -8,21 +8,20 @@ import { useMutate } from '../data/useMutate';
 export interface ChecklistActions {
   toggleItem: (item: ChecklistItem) => void;
   /** `targetIndex` is the item's index after the move. */
-  moveItem: (item: ChecklistItem, targetIndex: number) => void;
+  moveItem: (itemId: string, targetIndex: number) => void;
   /** Shows a toast with Undo. */
   deleteItem: (item: ChecklistItem) => void;
 }
 
-/** `items` must be in the order in which they are shown. */
-export function useChecklistActions(task: Task, items: ChecklistItem[]): ChecklistActions {
+/** `itemIds` must be in the order in which they are shown. */
+export function useChecklistActions(reference: TaskReference, itemIds: string[]): ChecklistActions {
   const { createId } = useServices();
   const mutate = useMutate();
   const showToast = useShowToast();
-  const reference = { boardId: task.boardId, taskId: task.id };
 
-  function getNeighborIds(item: ChecklistItem, index: number): { previousItemId?: string; nextItemId?: string } {
-    const siblings = items.filter((sibling) => sibling.id !== item.id);
-    return { previousItemId: siblings[index - 1]?.id, nextItemId: siblings[index]?.id };
+  function getNeighborIds(itemId: string, index: number): { previousItemId?: string; nextItemId?: string } {
+    const siblingIds = itemIds.filter((siblingId) => siblingId !== itemId);
+    return { previousItemId: siblingIds[index - 1], nextItemId: siblingIds[index] };
   }
 
   function toggleItem(item: ChecklistItem): void {
@@ -30,16 +29,16 @@ export function useChecklistActions(task: Task, items: ChecklistItem[]): Checkli
     mutate({ type: 'updateChecklistItem', args: { ...reference, itemId: item.id, done: !item.done } });
   }
 
-  function moveItem(item: ChecklistItem, targetIndex: number): void {
-    const args = { ...reference, itemId: item.id, ...getNeighborIds(item, targetIndex) };
+  function moveItem(itemId: string, targetIndex: number): void {
+    const args = { ...reference, itemId, ...getNeighborIds(itemId, targetIndex) };
     if (mutate({ type: 'reorderChecklistItem', args })) {
-      AccessibilityInfo.announceForAccessibility(`Moved to position ${targetIndex + 1} of ${items.length}`);
+      AccessibilityInfo.announceForAccessibility(`Moved to position ${targetIndex + 1} of ${itemIds.length}`);
     }
   }
 
   /** The copy gets a new id, because the server never accepts a deleted id again. */
   function recreateItem(item: ChecklistItem): void {
-    const neighborIds = getNeighborIds(item, items.indexOf(item));
+    const neighborIds = getNeighborIds(item.id, itemIds.indexOf(item.id));
     mutate({
       type: 'createChecklistItem',
       args: { ...reference, ...neighborIds, itemId: createId(), text: item.text, done: item.done },

@@ -1,4 +1,3 @@
-import type { ChecklistItem } from '@weeklane/domain';
 import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
@@ -19,7 +18,7 @@ import { findTargetIndex, getSlotOffset } from './reorderGeometry';
 export type ScrollRef = AnimatedRef<KeyboardAwareScrollViewRef>;
 
 interface ChecklistDragOptions {
-  items: ChecklistItem[];
+  itemIds: string[];
   scrollRef: ScrollRef;
   scrollY: SharedValue<number>;
   isDragging: boolean;
@@ -55,7 +54,7 @@ const SCROLL_POINTS_PER_MS = 0.5;
 
 /** Runs one drag on the UI thread. The rows keep their offsets after `onDrop`, so the caller must then remount. */
 export function useChecklistDrag({
-  items,
+  itemIds,
   scrollRef,
   scrollY,
   isDragging,
@@ -68,7 +67,6 @@ export function useChecklistDrag({
   const pointer = useSharedValue<{ translationY: number; absoluteY: number } | null>(null);
   const offsetY = useSharedValue(0);
   const targetIndex = useSharedValue(0);
-  const itemIds = items.map((item) => item.id);
 
   function moveRow({ rowHeights, sourceIndex, startScrollY }: ActiveDrag, translationY: number): void {
     'worklet';

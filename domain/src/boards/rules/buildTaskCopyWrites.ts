@@ -1,12 +1,13 @@
+import { listChecklistItems } from '../../checklists/listChecklistItems';
 import { deriveId } from '../../common/deriveId';
-import { POSITION_STEP, sortByPosition } from '../../common/positions';
+import { POSITION_STEP } from '../../common/positions';
 import type { RowWrite, RuleContext } from '../../sync/rules';
 import type { Task } from '../../tasks/taskSchemas';
 import { buildNewTask, buildTaskInsertWrites } from '../../tasks/taskWrites';
 import { listTasksToCopy } from '../listTasksToCopy';
 
 function buildChecklistCopyWrites({ data, writeTime }: RuleContext, sourceTaskId: string, task: Task): RowWrite[] {
-  return sortByPosition(data.checklistItems.listBy('taskId', sourceTaskId)).map((sourceItem, index) => ({
+  return listChecklistItems(data, sourceTaskId).map((sourceItem, index) => ({
     operation: 'insert',
     collection: 'checklistItems',
     row: {
