@@ -1,5 +1,5 @@
-import { TASK_STATUSES, type Board, type TaskStatus } from '@weeklane/domain';
-import { useState, type ReactElement } from 'react';
+import { TASK_STATUSES, type Board, type Task, type TaskStatus } from '@weeklane/domain';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useCardDrag } from '../../hooks/workspace/drag/useCardDrag';
@@ -15,6 +15,10 @@ import { ColumnFooter } from './columns/ColumnFooter';
 import { PagingIndicator } from './columns/PagingIndicator';
 import { TaskComposer } from './columns/TaskComposer';
 
+/** A board opens at its first column, beside the edge of the second. */
+const INITIALLY_VISIBLE_STATUSES = TASK_STATUSES.slice(0, 2);
+const NO_TASKS: Task[] = [];
+
 export function KanbanBoard({ board }: { board: Board }): ReactElement {
   const view = useBoardView(board.id);
   const pager = useColumnPager();
@@ -23,6 +27,7 @@ export function KanbanBoard({ board }: { board: Board }): ReactElement {
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [columnHeaderHeight, setColumnHeaderHeight] = useState(0);
   const [composerStatus, setComposerStatus] = useState<TaskStatus | null>(null);
+  const isFirstRender = useDeferredValue(false, true);
   const isComposing = composerStatus !== null;
   const columns = dragState?.columns ?? view.columns;
 
@@ -39,6 +44,7 @@ export function KanbanBoard({ board }: { board: Board }): ReactElement {
 
   function renderColumn(status: TaskStatus): ReactElement {
     const tasks = columns[status];
+    const areCardsDeferred = isFirstRender && !INITIALLY_VISIBLE_STATUSES.includes(status);
     const hasComposer = status === composerStatus;
     const onAddTask = board.archived || hasComposer ? undefined : () => openComposer(status);
     return (
@@ -53,7 +59,7 @@ export function KanbanBoard({ board }: { board: Board }): ReactElement {
       >
         <CardList
           status={status}
-          tasks={tasks}
+          tasks={areCardsDeferred ? NO_TASKS : tasks}
           isReadOnly={board.archived}
           hasComposer={hasComposer}
           dragState={dragState}

@@ -3,6 +3,7 @@ import { isTaskOverdue, type Task, type TaskStatus } from '@weeklane/domain';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { useShallow } from 'zustand/react/shallow';
 import { useNow } from '../../../context/TimeContext';
 import type { DragState } from '../../../hooks/workspace/drag/DragSession';
 import type { DragControls } from '../../../hooks/workspace/drag/useCardDrag';
@@ -26,8 +27,14 @@ interface CardListProps {
   footer: ReactNode;
 }
 
+function selectTasks({ tasks }: CardListProps): Task[] {
+  return tasks;
+}
+
 export function CardList(props: CardListProps): ReactElement {
-  const { status, tasks, isReadOnly, hasComposer, dragState, dragControls, onMoveAction, footer } = props;
+  const { status, isReadOnly, hasComposer, dragState, dragControls, onMoveAction, footer } = props;
+  // The board builds a new array for every column, and an unchanged one must not render its cells again.
+  const tasks = useShallow(selectTasks)(props);
   const now = useNow();
   const gesture = useDragGesture(status, dragControls, !isReadOnly);
   const { listRef, setContentHeight } = useColumnList(status, tasks, dragControls);
