@@ -1,5 +1,5 @@
 import type { Activity, Member } from '@weeklane/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccountTime } from '../../context/TimeContext';
 import { Text } from '../primitives/Text';
@@ -13,7 +13,7 @@ interface ActivityRowProps {
   isLast: boolean;
 }
 
-export function ActivityRow({ activity, members, isLast }: ActivityRowProps): ReactElement {
+export const ActivityRow = memo(function ActivityRow({ activity, members, isLast }: ActivityRowProps): ReactElement {
   const { formatter } = useAccountTime();
   const actor = getPerson(members, activity.actorId);
   const description = describeActivity(activity, {
@@ -33,7 +33,7 @@ export function ActivityRow({ activity, members, isLast }: ActivityRowProps): Re
       </View>
     </HistoryRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { gap: 2, paddingTop: 3 },

@@ -1,5 +1,5 @@
 import { getTimeBlock, type AgendaOccurrenceItem, type EventDaySpan } from '@weeklane/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme, useThemedStyles } from '../../context/ThemeContext';
 import { useAccountTime, useNow } from '../../context/TimeContext';
@@ -19,7 +19,7 @@ function SpanTime({ span: { startMinute, endMinute } }: { span: EventDaySpan }):
   return endText === null ? <RowTime text="All day" /> : <RowTime text={endText} caption="ends" />;
 }
 
-export function AgendaEventRow({ item }: { item: AgendaOccurrenceItem }): ReactElement {
+export const AgendaEventRow = memo(function AgendaEventRow({ item }: { item: AgendaOccurrenceItem }): ReactElement {
   const { colors } = useTheme();
   const rowStyles = useThemedStyles(createAgendaRowStyles);
   const now = useNow();
@@ -44,7 +44,7 @@ export function AgendaEventRow({ item }: { item: AgendaOccurrenceItem }): ReactE
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   colorBar: { width: 4, height: 36, borderRadius: radius.full },

@@ -1,5 +1,5 @@
 import { isTaskOverdue, type AgendaTask } from '@weeklane/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSession } from '../../context/SessionContext';
 import { useThemedStyles } from '../../context/ThemeContext';
@@ -30,7 +30,10 @@ function DueTime({ agendaTask: { task, due }, isDateShown }: AgendaTaskRowProps)
 }
 
 /** The user's own and unassigned tasks have a checkbox. Another member's task has that member's avatar instead. */
-export function AgendaTaskRow({ agendaTask, isDateShown }: AgendaTaskRowProps): ReactElement {
+export const AgendaTaskRow = memo(function AgendaTaskRow({
+  agendaTask,
+  isDateShown,
+}: AgendaTaskRowProps): ReactElement {
   const rowStyles = useThemedStyles(createAgendaRowStyles);
   const { userId } = useSession();
   const { task, assignee } = agendaTask;
@@ -46,4 +49,4 @@ export function AgendaTaskRow({ agendaTask, isDateShown }: AgendaTaskRowProps): 
       <TaskButton agendaTask={agendaTask} trailing={<DueTime agendaTask={agendaTask} isDateShown={isDateShown} />} />
     </View>
   );
-}
+});

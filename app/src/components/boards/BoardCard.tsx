@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { toLocalDate, type BoardSummary } from '@weeklane/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../context/SessionContext';
 import { useThemedStyles } from '../../context/ThemeContext';
@@ -33,7 +34,8 @@ function DeadlineSummary({ summary }: { summary: BoardSummary }): ReactElement |
   );
 }
 
-export function BoardCard({ summary, onPress }: { summary: BoardSummary; onPress: () => void }): ReactElement {
+export const BoardCard = memo(function BoardCard({ summary }: { summary: BoardSummary }): ReactElement {
+  const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
   const { userId } = useSession();
   const { board, members, taskCounts, overdueTaskCount } = summary;
@@ -46,7 +48,7 @@ export function BoardCard({ summary, onPress }: { summary: BoardSummary; onPress
     <Touchable
       label={`${board.name}, ${openTaskText}`}
       accessibilityHint={`${formatCount(members.length, 'member')}, ${overdueTaskCount} overdue`}
-      onPress={onPress}
+      onPress={() => navigation.navigate('Workspace', { boardId: board.id })}
       style={styles.card}
     >
       <View style={styles.heading}>
@@ -69,7 +71,7 @@ export function BoardCard({ summary, onPress }: { summary: BoardSummary; onPress
       </View>
     </Touchable>
   );
-}
+});
 
 function createStyles({ card }: Theme) {
   return StyleSheet.create({

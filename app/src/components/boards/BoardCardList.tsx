@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { BoardSummary } from '@weeklane/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,8 +16,11 @@ interface BoardCardListProps {
   footer?: ReactElement | null;
 }
 
+function renderBoardCard({ item }: { item: BoardSummary }): ReactElement {
+  return <BoardCard summary={item} />;
+}
+
 export function BoardCardList({ summaries, emptyState, header, footer }: BoardCardListProps): ReactElement {
-  const navigation = useNavigation();
   const hasCompleteCopy = useSyncStatus((status) => status.hasCompleteCopy);
   const pullToRefresh = usePullToRefresh();
   const bottomInset = useBottomInset();
@@ -30,9 +32,7 @@ export function BoardCardList({ summaries, emptyState, header, footer }: BoardCa
       keyExtractor={({ board }) => board.id}
       isAnimated
       contentContainerStyle={[styles.list, { paddingBottom: spacing.md + bottomInset }]}
-      renderItem={({ item }) => (
-        <BoardCard summary={item} onPress={() => navigation.navigate('Workspace', { boardId: item.board.id })} />
-      )}
+      renderItem={renderBoardCard}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.block}
       ListEmptyComponent={<View style={styles.block}>{hasCompleteCopy ? emptyState : <Skeleton />}</View>}

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WEEKDAYS } from '../../config/weekdays';
 import { COMPACT_MAX_FONT_SCALE } from '../../styles/tokens';
 import { Text } from '../primitives/Text';
 
 /** Hidden from screen readers, because each DayCell names its weekday. */
-export function WeekdayLabels(): ReactElement {
+export const WeekdayLabels = memo(function WeekdayLabels(): ReactElement {
   return (
     <View aria-hidden style={styles.row}>
       {WEEKDAYS.map(({ name }) => (
@@ -22,7 +22,7 @@ export function WeekdayLabels(): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingBottom: 2 },

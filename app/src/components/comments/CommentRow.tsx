@@ -1,5 +1,5 @@
 import type { Member, TaskComment } from '@weeklane/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../context/ThemeContext';
 import { useAccountTime } from '../../context/TimeContext';
@@ -18,7 +18,12 @@ interface CommentRowProps {
   isReadOnly: boolean;
 }
 
-export function CommentRow({ comment, members, isLast, isReadOnly }: CommentRowProps): ReactElement {
+export const CommentRow = memo(function CommentRow({
+  comment,
+  members,
+  isLast,
+  isReadOnly,
+}: CommentRowProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const { formatter } = useAccountTime();
   const author = getPerson(members, comment.authorId);
@@ -42,7 +47,7 @@ export function CommentRow({ comment, members, isLast, isReadOnly }: CommentRowP
       </View>
     </HistoryRow>
   );
-}
+});
 
 function createStyles({ card }: Theme) {
   return StyleSheet.create({

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { countOverdueDeadlines, type Task } from '@weeklane/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../context/TimeContext';
 import { useData } from '../../hooks/data/useData';
@@ -57,10 +57,10 @@ function PlannedBannerRow({ candidates }: { candidates: Task[] }): ReactElement 
 }
 
 /** Counts the overdue tasks and the tasks at risk. Reads no calendar unless an estimated task is due soon. */
-export function DeadlineBanners(): ReactElement {
+export const DeadlineBanners = memo(function DeadlineBanners(): ReactElement {
   const candidates = useRiskCandidates();
   return candidates.length === 0 ? <BannerRow riskCount={0} /> : <PlannedBannerRow candidates={candidates} />;
-}
+});
 
 const styles = StyleSheet.create({
   banners: { gap: spacing.sm },

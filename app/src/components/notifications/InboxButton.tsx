@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { countUnreadEntries } from '@weeklane/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../context/ThemeContext';
 import { useData } from '../../hooks/data/useData';
@@ -11,7 +11,7 @@ import { Text } from '../primitives/Text';
 
 const MAX_BADGE_COUNT = 9;
 
-export function InboxButton(): ReactElement {
+export const InboxButton = memo(function InboxButton(): ReactElement {
   const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
   const unreadCount = useData(countUnreadEntries);
@@ -30,7 +30,7 @@ export function InboxButton(): ReactElement {
       )}
     </IconButton>
   );
-}
+});
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({

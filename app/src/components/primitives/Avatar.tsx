@@ -1,6 +1,6 @@
 import { COLOR_KEYS, type ColorKey, type Member } from '@weeklane/domain';
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { getInitials } from '../../services/formatting/names';
@@ -17,11 +17,14 @@ function getAvatarColor(displayName: string): ColorKey {
   return COLOR_KEYS[checksum % COLOR_KEYS.length] ?? 'green';
 }
 
-export function Avatar({ person: { displayName, avatarUrl }, size = 28 }: AvatarProps): ReactElement {
+export const Avatar = memo(function Avatar({
+  person: { displayName, avatarUrl },
+  size = 28,
+}: AvatarProps): ReactElement {
   const { apiUrl } = useServices();
   return (
     <InitialsCircle initials={getInitials(displayName, 2)} color={getAvatarColor(displayName)} size={size}>
       {avatarUrl && <Image source={apiUrl + avatarUrl} recyclingKey={avatarUrl} style={StyleSheet.absoluteFill} />}
     </InitialsCircle>
   );
-}
+});

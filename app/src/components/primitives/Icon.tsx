@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTheme } from '../../context/ThemeContext';
 import { IconSet, type IconName } from '../../styles/icons';
 import type { ColorName } from '../../styles/theme';
@@ -10,7 +10,7 @@ export interface IconProps {
 }
 
 /** Decorative: the control around it carries the label. */
-export function Icon({ name, size = 20, color = 'onSurfaceVariant' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, color = 'onSurfaceVariant' }: IconProps): ReactElement {
   const { colors } = useTheme();
   return <IconSet name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

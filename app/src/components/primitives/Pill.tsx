@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import type { IconName } from '../../styles/icons';
@@ -14,7 +14,12 @@ interface PillProps {
   maxFontSizeMultiplier?: number;
 }
 
-export function Pill({ label, tone = 'neutral', icon, maxFontSizeMultiplier }: PillProps): ReactElement {
+export const Pill = memo(function Pill({
+  label,
+  tone = 'neutral',
+  icon,
+  maxFontSizeMultiplier,
+}: PillProps): ReactElement {
   const backgroundColor = getToneBackground(useTheme(), tone);
   const color = getToneForeground(tone);
   return (
@@ -31,7 +36,7 @@ export function Pill({ label, tone = 'neutral', icon, maxFontSizeMultiplier }: P
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

@@ -1,5 +1,5 @@
 import { getTimeBlock, isTaskOverdue, type AgendaItem } from '@weeklane/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme, useThemedStyles } from '../../context/ThemeContext';
 import { useAccountTime, useNow } from '../../context/TimeContext';
@@ -28,7 +28,7 @@ function formatStartTime(item: AgendaItem, formatter: DateFormatter): string {
 }
 
 /** An event has a filled marker, and a deadline has a ring. */
-export function TimelineItem({ item }: { item: AgendaItem }): ReactElement {
+export const TimelineItem = memo(function TimelineItem({ item }: { item: AgendaItem }): ReactElement {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const { formatter } = useAccountTime();
@@ -70,7 +70,7 @@ export function TimelineItem({ item }: { item: AgendaItem }): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 function createStyles({ colors, card }: Theme) {
   return StyleSheet.create({
