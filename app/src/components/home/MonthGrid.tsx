@@ -1,5 +1,5 @@
 import { getMonthKey, getMonthStart, type AgendaDay, type LocalDate } from '@weeklane/domain';
-import { createContext, type ReactElement } from 'react';
+import { createContext, memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Calendar, type CalendarProps, type DateData } from 'react-native-calendars';
 import { useRequiredContext } from '../../context/useRequiredContext';
@@ -40,20 +40,26 @@ function EmptyHeader(): null {
   return null;
 }
 
+/** The days read MonthGridContext, so the calendar around them renders only for a new month. */
+const MonthCalendar = memo(function MonthCalendar({ monthStart }: { monthStart: LocalDate }): ReactElement {
+  // Without the key, Calendar would change its month one render after `days`.
+  return (
+    <Calendar
+      key={monthStart}
+      current={monthStart}
+      firstDay={MONDAY}
+      theme={CALENDAR_THEME}
+      customHeader={EmptyHeader}
+      dayComponent={MonthGridDay}
+      style={styles.calendar}
+    />
+  );
+});
+
 export function MonthGrid(props: MonthGridProps): ReactElement {
-  const monthStart = getMonthStart(props.selectedDate);
   return (
     <MonthGridContext value={props}>
-      {/* Without the key, Calendar would change its month one render after `days`. */}
-      <Calendar
-        key={monthStart}
-        current={monthStart}
-        firstDay={MONDAY}
-        theme={CALENDAR_THEME}
-        customHeader={EmptyHeader}
-        dayComponent={MonthGridDay}
-        style={styles.calendar}
-      />
+      <MonthCalendar monthStart={getMonthStart(props.selectedDate)} />
     </MonthGridContext>
   );
 }
