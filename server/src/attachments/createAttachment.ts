@@ -10,7 +10,8 @@ import {
   type Plan,
 } from '@weeklane/domain';
 import { sql } from 'kysely';
-import { isTransientDatabaseError, isUniqueViolation } from '../database/errors';
+import { isTransientDatabaseError } from '../database/errors';
+import { rejectUniqueViolation } from '../database/rejectUniqueViolation';
 import type { Database } from '../database/schema';
 import type { ServerContext } from '../ServerContext';
 import { removeStoredFile } from '../storage/storedFiles';
@@ -90,7 +91,9 @@ async function insertAttachment(
 }
 
 async function commitAttachment(context: ServerContext, upload: Upload & ReceivedFile): Promise<Attachment> {
-  const attachment = await runSyncTransaction(context, (transaction) => insertAttachment(transaction, upload));
+  const attachment = await runSyncTransaction(context, (transaction) => insertAttachment(transaction, upload)).catch(
+    rejectUniqueViolation('id_conflict', `attachmentId=${upload.id} is in use or was deleted`),
+  );
   return attachment ?? commitAttachment(context, upload);
 }
 
@@ -131,8 +134,6 @@ export async function createAttachment(
     if (!isTransientDatabaseError(error)) {
       await discardFile(context, storageKey);
     }
-    throw isUniqueViolation(error)
-      ? new DomainError(409, 'id_conflict', `attachmentId=${upload.id} is in use or was deleted`)
-      : error;
+    throw error;
   }
 }

@@ -63,3 +63,13 @@ test('run throws when its callback caught the failure of a statement', async () 
 
   await expect(result).rejects.toThrow('command=ROLLBACK');
 });
+
+test('run throws the error of a failed statement, and not that of the write after it', async () => {
+  const result = runTransaction((transaction) => {
+    const rows = transaction.sendStatement('select 1 / 0', []);
+    transaction.sendWrite(INSERT_SQL, [6]);
+    return rows;
+  });
+
+  await expect(result).rejects.toThrow('division by zero');
+});

@@ -1,18 +1,20 @@
 import type pg from 'pg';
-import { awaitPipeline } from './awaitPipeline';
 import { getClientDatabase } from './createDatabase';
+import { isAbortedTransactionError } from './errors';
 import type { Database } from './schema';
 import { sendPreparedStatement } from './sendPreparedStatement';
 
-/** The driver cannot fail to serialize these, so a write fails only in PostgreSQL, which then refuses to commit. */
+/** The driver can always serialize these, so a write fails only in PostgreSQL, which turns the commit into a rollback. */
 type WriteParameter = string | number | null | readonly string[];
 
 /** One transaction on a connection from the pool. PostgreSQL runs its statements in the order of the calls. */
 export class Transaction {
-  /** Sends a query later than the call, so no statement that is sent before it resolves may depend on it. */
+  /** Kysely sends a query asynchronously. Await it before sending a statement that depends on it. */
   readonly database: Database;
 
-  private readonly writeResults: Promise<unknown>[] = [];
+  /** For each write, its error or null. */
+  private readonly writeOutcomes: Promise<Error | null>[] = [];
+  private hasEnded = false;
 
   constructor(private readonly client: pg.PoolClient) {
     this.database = getClientDatabase(client);
@@ -23,12 +25,15 @@ export class Transaction {
     return (await sendPreparedStatement<Row>(this.client, text, parameters)).rows;
   }
 
-  /** Shares a round trip with the next statement or the commit. If it fails, `run` rejects with its error. */
+  /** Sends the statement and does not wait for its result. If it fails, `run` rejects with its error. */
   sendWrite(text: string, parameters: WriteParameter[]): void {
-    const writeResult = sendPreparedStatement(this.client, text, parameters);
-    // Prevents an unhandled rejection until `run` awaits the result.
-    writeResult.catch(() => undefined);
-    this.writeResults.push(writeResult);
+    const result = sendPreparedStatement(this.client, text, parameters);
+    this.writeOutcomes.push(
+      result.then(
+        () => null,
+        (error: Error) => error,
+      ),
+    );
   }
 
   /** Commits when `runStatements` returns, and rolls back when it throws. Releases the connection. */
@@ -41,24 +46,32 @@ export class Transaction {
       return result;
     } catch (error) {
       await this.rollBack();
-      // A failed write is the cause of every error after it.
-      await awaitPipeline(this.writeResults);
-      throw error;
+      throw (await this.findWriteError()) ?? error;
     }
   }
 
   private async commit(): Promise<void> {
     const { command } = await this.client.query('commit');
+    this.hasEnded = true;
     if (command !== 'COMMIT') {
       throw new Error(`The commit returned command=${command}, because an earlier statement failed`);
     }
   }
 
-  /** Releasing a client with an error closes its connection, which also ends the transaction. */
-  private rollBack(): Promise<void> {
-    return this.client.query('rollback').then(
-      () => this.client.release(),
-      (error: Error) => this.client.release(error),
-    );
+  private async rollBack(): Promise<void> {
+    try {
+      if (!this.hasEnded) {
+        await this.client.query('rollback');
+      }
+      this.client.release();
+    } catch {
+      // The rollback fails only if the connection is lost. Closing it also ends the transaction.
+      this.client.release(true);
+    }
+  }
+
+  /** A write that failed by itself is the cause of every error after it. */
+  private async findWriteError(): Promise<Error | null | undefined> {
+    return (await Promise.all(this.writeOutcomes)).find((error) => error && !isAbortedTransactionError(error));
   }
 }

@@ -45,7 +45,7 @@ const forbidCaching: onRequestHookHandler = (_request, reply, done) => {
 const helmetMiddleware = helmet();
 
 const setSecurityHeaders: onRequestHookHandler = (request, reply, done) => {
-  helmetMiddleware(request.raw, reply.raw, () => done());
+  helmetMiddleware(request.raw, reply.raw, (error) => done(error instanceof Error ? error : undefined));
 };
 
 function readTlsOptions({ TLS_CERT_FILE, TLS_KEY_FILE }: ServerConfig): ServerOptions | null {

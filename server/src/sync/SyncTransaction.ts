@@ -20,7 +20,7 @@ export class SyncTransaction extends Transaction {
   /** The rows loaded so far, as they were before this transaction wrote any. */
   readonly data = createDataset();
   deletedRows: CollectionRow[] = [];
-  /** The database's clock, read after the latest lock. */
+  /** The database's clock, read after the latest lock. Before the first lock it is this process's clock. */
   now = new Date().toISOString();
 
   private readonly versionsByScopeId = new Map<string, number>();

@@ -28,7 +28,10 @@ async function storeRejection(database: Database, userId: string, rejection: Mut
   return storedRow.result;
 }
 
-/** For a retry, inserting the result fails with a unique violation, which rolls back the mutation's writes. */
+/**
+ * A retry always fails and rolls back: either its rule rejects it, or its result violates the primary key.
+ * `storeRejection` then returns the first result.
+ */
 async function runMutationOnce(
   transaction: SyncTransaction,
   userId: string,

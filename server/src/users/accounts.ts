@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import {
   buildProfileWrites,
   DEFAULT_WORKING_HOURS,
-  DomainError,
   MAX_DISPLAY_NAME_LENGTH,
   requireUserRow,
   truncateText,
@@ -10,7 +9,7 @@ import {
   type User,
 } from '@weeklane/domain';
 import { sql } from 'kysely';
-import { isUniqueViolation } from '../database/errors';
+import { rejectUniqueViolation } from '../database/rejectUniqueViolation';
 import type { Database } from '../database/schema';
 import { selectRows } from '../sync/selectRows';
 import type { SyncTransaction } from '../sync/SyncTransaction';
@@ -87,9 +86,4 @@ export function createAccount(
 }
 
 /** A `catch` handler for a transaction that writes an e-mail address. */
-export function rejectTakenEmail(error: unknown): never {
-  if (isUniqueViolation(error)) {
-    throw new DomainError(409, 'email_taken', 'email belongs to another account');
-  }
-  throw error;
-}
+export const rejectTakenEmail = rejectUniqueViolation('email_taken', 'email belongs to another account');

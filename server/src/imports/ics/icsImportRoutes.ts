@@ -1,4 +1,5 @@
 import { importResultSchema, type ImportResult } from '@weeklane/domain';
+import { rejectUniqueViolation } from '../../database/rejectUniqueViolation';
 import type { Api } from '../../http/createApi';
 import type { ServerContext } from '../../ServerContext';
 import { runSyncTransaction } from '../../sync/SyncTransaction';
@@ -16,7 +17,9 @@ async function importCalendarFile(context: ServerContext, userId: string, conten
   const icsEvents = await parseCalendarFile(content, timeZone, warnings);
   const owner = await loadImportOwner(context.database, userId, icsEvents);
   const calendar = await convertEvents(icsEvents, owner, warnings);
-  await runSyncTransaction(context, (transaction) => saveImportedEvents(transaction, userId, calendar, warnings));
+  await runSyncTransaction(context, (transaction) => saveImportedEvents(transaction, userId, calendar, warnings)).catch(
+    rejectUniqueViolation('id_conflict', 'The id of an imported event is in use by another account'),
+  );
   return { importedCount: calendar.events.length, warnings: warnings.listSentences() };
 }
 

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DomainError } from '@weeklane/domain';
-import { isUniqueViolation } from '../../database/errors';
+import { rejectUniqueViolation } from '../../database/rejectUniqueViolation';
 import type { Database } from '../../database/schema';
 import type { ServerContext } from '../../ServerContext';
 import { runMutation } from '../../sync/runMutation';
@@ -43,17 +42,11 @@ async function insertBoard(transaction: SyncTransaction, { boardId, ownerId, boa
 }
 
 /** Stores the whole board in one transaction and sends no notifications. A retry stores nothing. */
-export async function storeBoard(context: ServerContext, boardImport: BoardImport): Promise<void> {
-  try {
-    await runSyncTransaction(context, async (transaction) => {
-      await transaction.lockUsers([boardImport.ownerId]);
-      if (!(await isAlreadyStored(transaction.database, boardImport))) {
-        await insertBoard(transaction, boardImport);
-      }
-    });
-  } catch (error) {
-    throw isUniqueViolation(error)
-      ? new DomainError(409, 'id_conflict', `boardId=${boardImport.boardId} is already in use`)
-      : error;
-  }
+export function storeBoard(context: ServerContext, boardImport: BoardImport): Promise<void> {
+  return runSyncTransaction(context, async (transaction) => {
+    await transaction.lockUsers([boardImport.ownerId]);
+    if (!(await isAlreadyStored(transaction.database, boardImport))) {
+      await insertBoard(transaction, boardImport);
+    }
+  }).catch(rejectUniqueViolation('id_conflict', `boardId=${boardImport.boardId} is already in use`));
 }

@@ -53,10 +53,15 @@ function buildChangedRowsSql(collection: Collection): string {
     from "${collection}" where ${buildRangeCondition(getScopeColumn(collection))} and ${isLiveSql}`;
 }
 
-/** A scope that is sent from version 0 needs no tombstones, because the device holds none of its rows. */
+/**
+ * A scope that is sent from version 0 needs no tombstones, because the device holds none of its rows.
+ * A tombstone has `boardId` unless it belongs to the user's own scope.
+ */
 const NEW_TOMBSTONES_SQL = `
-  select collection,
-    json_strip_nulls(json_build_object('id', id, 'deleted', true, 'boardId', nullif(scope_id, user_id)))::text, null::uuid
+  select
+    collection,
+    json_strip_nulls(json_build_object('id', id, 'deleted', true, 'boardId', nullif(scope_id, user_id)))::text,
+    null::uuid
   from tombstones where after_version > 0 and ${buildRangeCondition('scopeId')}`;
 
 const CHANGES_SQL = [...COLLECTIONS.map(buildChangedRowsSql), NEW_TOMBSTONES_SQL].join(' union all ');
