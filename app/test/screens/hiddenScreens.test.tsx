@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTeam, type TestTeam } from '@weeklane/dev/testing/createTeam';
-import { openTab, pressButton } from '../support/actions';
+import { openTab, pressButton, pressControl } from '../support/actions';
 import { emitForegroundEvent } from '../support/emitForegroundEvent';
 import { startFakeClock, stopFakeClock } from '../support/fakeClock';
 import { API_URL, createDevice, renderApp } from '../support/renderApp';
@@ -38,7 +38,7 @@ describe('the board behind an edited task', () => {
 
 test('a tab below two screens shows the changes that were made above it', async () => {
   await openTeamTask(team);
-  await fireEvent.press(screen.getByRole('radio', { name: 'Done' }));
+  await pressControl('radio', 'Done');
 
   await pressButton('Back');
   await pressButton('Back');
@@ -58,4 +58,27 @@ test('a tab shows a deadline that passed while it was hidden', async () => {
   await openTab('Home');
 
   expect(screen.getByRole('button', { name: 'View 1 overdue task' })).toBeOnTheScreen();
+});
+
+test('a sheet closes when another screen covers the one that opened it', async () => {
+  const { emitIncomingLink } = await openTeamTask(team);
+  await pressButton('Due, No date');
+  const sheetButton = screen.getByRole('button', { name: 'Date, Pick a date' });
+
+  await act(() => emitIncomingLink('weeklane://join/ABCD2345'));
+
+  expect(sheetButton).not.toBeOnTheScreen();
+});
+
+test('My tasks no longer lists a task that was completed on the screen above it', async () => {
+  await team.owner.createTask(team.boardId, { title: 'Price list', assigneeId: team.owner.id });
+  await renderApp(createDevice(team.owner));
+  await openTab('Boards');
+  await pressButton(/^My tasks/);
+  await pressButton(/^Price list/);
+  await pressControl('radio', 'Done');
+
+  await pressButton('Back');
+
+  expect(screen.queryByText('Price list')).not.toBeOnTheScreen();
 });

@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemedStyles } from '../../context/ThemeContext';
 import { useToastControls } from '../../context/ToastContext';
 import { useBackButton } from '../../hooks/device/useBackButton';
+import { useScreenBlurListener } from '../../hooks/layout/useScreenBlurListener';
 import type { Theme } from '../../styles/theme';
 import { MIN_TOUCH_TARGET, radius, spacing } from '../../styles/tokens';
 import { Text } from '../primitives/Text';
@@ -53,6 +54,8 @@ export function Sheet({ title, action, onClose, children }: SheetProps): ReactEl
   const { dismissToast } = useToastControls();
 
   useBackButton(onClose);
+  // The sheet would cover the next screen, and its props would stop updating with the hidden screen that renders it.
+  useScreenBlurListener(onClose);
   // An earlier toast would cover the sheet's controls.
   useEffect(() => dismissToast(), [dismissToast]);
   useEffect(() => {
