@@ -3,7 +3,10 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import type { StackRoutes } from './routes';
 
-/** True while the route is the current one of its own navigator, or a swipe back reveals it before it has the focus. */
+/**
+ * True while the route is the current one of its own navigator, or a swipe back reveals it before it has the focus.
+ * iOS does not tell the revealed route that the swipe was cancelled, so it then stays true until its next transition.
+ */
 export function useIsRouteVisible(): boolean {
   const navigation = useNavigation<NativeStackNavigationProp<StackRoutes>>();
   const { key } = useRoute();

@@ -20,13 +20,13 @@ function toRemovals(rows: CollectionRow[]): RowChange[] {
   return rows.map(({ collection, row }) => ({ collection, id: row.id, row: undefined }));
 }
 
-/** A pulled row has no `writeTimes`. Without them, it equals the optimistic row that it confirms and causes no render. */
-function omitWriteTimes<Row extends object>(row: Row & { writeTimes?: unknown }): Row {
-  if (row.writeTimes === undefined) {
+/** A pulled row has no `writeTimes`. Without them an optimistic row normally equals its confirmation, which saves a render. */
+function omitWriteTimes(row: RowWrite['row']): RowWrite['row'] {
+  if (!('writeTimes' in row)) {
     return row;
   }
-  const { writeTimes: _writeTimes, ...syncedFields } = row;
-  return syncedFields as Row;
+  const { writeTimes, ...syncedFields } = row;
+  return syncedFields;
 }
 
 /** The device's copy of the data: the confirmed rows with the pending mutations applied on top. */

@@ -1,16 +1,8 @@
+import { hasSameElements } from './hasSameElements';
+
 interface CacheEntry<Value> {
   dependencies: readonly unknown[];
   value: Value;
-}
-
-/** A plain loop, because `every` is three times slower without a JIT compiler. */
-function hasSameElements(left: readonly unknown[], right: readonly unknown[]): boolean {
-  for (let index = 0; index < left.length; index += 1) {
-    if (left[index] !== right[index]) {
-      return false;
-    }
-  }
-  return left.length === right.length;
 }
 
 /** Like React's `useMemo`, with one value for each `key`. A value is released together with its key. */

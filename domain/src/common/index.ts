@@ -2,6 +2,7 @@ export * from './convertHtmlToText';
 export * from './deriveId';
 export * from './DomainError';
 export * from './fieldSchemas';
+export * from './hasSameElements';
 export * from './memoizeByReference';
 export * from './positions';
 export * from './rowLimits';

@@ -25,7 +25,7 @@ export function getEventPeriodKey({ start, end, recurrence }: CalendarEvent): st
 }
 
 /** Lists the keys, other than dates, whose events can overlap the range. One more day at each end covers every offset. */
-export function listLongPeriodKeys({ firstDate, lastDate }: DateRange): string[] {
+export function listMultiDayPeriodKeys({ firstDate, lastDate }: DateRange): string[] {
   const periodKeys = [UNBOUNDED_PERIOD_KEY];
   const firstMonthStart = getMonthStart(addDaysToDate(firstDate, -1));
   const widenedLastDate = addDaysToDate(lastDate, 1);

@@ -27,7 +27,8 @@ export function KanbanBoard({ board }: { board: Board }): ReactElement {
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [columnHeaderHeight, setColumnHeaderHeight] = useState(0);
   const [composerStatus, setComposerStatus] = useState<TaskStatus | null>(null);
-  const isFirstRender = useDeferredValue(false, true);
+  // React can discard the deferred render. FlashList tolerates that here, because the affected lists are still empty.
+  const isOpening = useDeferredValue(false, true);
   const isComposing = composerStatus !== null;
   const columns = dragState?.columns ?? view.columns;
 
@@ -44,7 +45,7 @@ export function KanbanBoard({ board }: { board: Board }): ReactElement {
 
   function renderColumn(status: TaskStatus): ReactElement {
     const tasks = columns[status];
-    const areCardsDeferred = isFirstRender && !INITIALLY_VISIBLE_STATUSES.includes(status);
+    const areCardsDeferred = isOpening && !INITIALLY_VISIBLE_STATUSES.includes(status);
     const hasComposer = status === composerStatus;
     const onAddTask = board.archived || hasComposer ? undefined : () => openComposer(status);
     return (

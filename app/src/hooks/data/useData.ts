@@ -7,6 +7,8 @@ import { isSameSelection } from '../../store/isSameSelection';
 /**
  * Selects from the device's data. `selector` runs after every change while the screen is visible, and the component
  * re-renders only when the result differs by value. The result must consist of arrays, plain objects and primitives.
+ * A hidden component that renders for another reason reads current data with old props, so `selector` must not throw
+ * for a missing row.
  */
 export function useData<Result>(selector: (data: Dataset) => Result): Result {
   const { data } = useSession().engine.database;

@@ -60,17 +60,17 @@ export class RangeAgenda {
 
   /** Time blocks are not resolved. */
   private listUnresolvedDays(data: Dataset, deviceEvents: readonly DeviceEvent[]): AgendaDay[] {
-    const longEventItemsByDay = this.eventItems.listLongEventItemsByDay(data, deviceEvents);
+    const rangeItemsByDay = this.eventItems.listRangeItemsByDay(data, deviceEvents);
     const boards = data.boards.listAll();
     const members = data.members.listAll();
     return this.localDays.map((day, dayIndex) => {
-      const longEventItems: AgendaItem[] = longEventItemsByDay[dayIndex] ?? [];
+      const rangeItems: AgendaItem[] = rangeItemsByDay[dayIndex] ?? [];
       const eventLists = day.utcDates.map((utcDate) => data.events.listBy('period', utcDate));
       const taskLists = day.utcDates.map((utcDate) => data.tasks.listBy('dueDate', utcDate));
-      return this.dayByRowsCache.getValue(day, [longEventItems, boards, members, ...eventLists, ...taskLists], () => {
+      return this.dayByRowsCache.getValue(day, [rangeItems, boards, members, ...eventLists, ...taskLists], () => {
         const eventItems = this.eventItems.listDayItems(concatArrays(eventLists), dayIndex);
         const deadlineItems = this.listDeadlineItems(data, concatArrays(taskLists), day);
-        return this.getDay(day, longEventItems.concat(eventItems, deadlineItems));
+        return this.getDay(day, rangeItems.concat(eventItems, deadlineItems));
       });
     });
   }

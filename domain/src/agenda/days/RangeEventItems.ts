@@ -2,7 +2,7 @@ import { concatArrays } from '../../common/concatArrays';
 import { DependencyCache } from '../../common/DependencyCache';
 import { memoizeByReference } from '../../common/memoizeByReference';
 import { getEventDaySpan, getEventExtent, type EventDaySpan } from '../../events/eventDaySpan';
-import { listLongPeriodKeys } from '../../events/eventIndex';
+import { listMultiDayPeriodKeys } from '../../events/eventIndex';
 import { expandEvent, filterEventsByRange } from '../../events/eventOccurrences';
 import type { CalendarEvent } from '../../events/eventSchemas';
 import type { EventRange, EventTimes } from '../../events/eventTimes';
@@ -62,7 +62,7 @@ export class RangeEventItems {
     private readonly timeZone: string,
   ) {
     this.range = { ...dateRange, ...toInstantRange(dateRange, timeZone) };
-    this.periodKeys = listLongPeriodKeys(dateRange);
+    this.periodKeys = listMultiDayPeriodKeys(dateRange);
     this.firstDay = toEpochDay(Date.parse(dateRange.firstDate));
     this.dayCount = countDaysBetween(dateRange.firstDate, dateRange.lastDate) + 1;
     this.dayItemCaches = Array.from({ length: this.dayCount }, () => new DependencyCache());
@@ -76,10 +76,10 @@ export class RangeEventItems {
   }
 
   /**
-   * Covers the device events and every event that is not indexed by its date. The items of each day are sorted, in an
-   * array that keeps its identity until one of them changes.
+   * Covers what is expanded for the whole range at once: series, events that cross a UTC date, and device events.
+   * The items of each day are sorted, in an array that keeps its identity until one of them changes.
    */
-  listLongEventItemsByDay(data: Dataset, deviceEvents: readonly DeviceEvent[]): AgendaOccurrenceItem[][] {
+  listRangeItemsByDay(data: Dataset, deviceEvents: readonly DeviceEvent[]): AgendaOccurrenceItem[][] {
     const eventLists = this.periodKeys.map((key) => data.events.listBy('period', key));
     return this.itemsByDayCache.getValue(deviceEvents, eventLists, () => {
       const groups = [this.groupDeviceEventItems(deviceEvents), ...eventLists.map(this.groupEventItems)];

@@ -45,7 +45,7 @@ export type RecurrenceRule = z.output<typeof ruleSchema>;
 type RuleParts = RecurrenceRule['parts'];
 
 /** True for a BYDAY such as 2TU or -1FR. */
-export function hasOrdinalWeekday({ BYDAY = [] }: RuleParts): boolean {
+function hasOrdinalWeekday({ BYDAY = [] }: RuleParts): boolean {
   return BYDAY.some((weekday) => !WEEKDAY_CODES.includes(weekday));
 }
 

@@ -3,7 +3,6 @@ import { isTaskOverdue, type Task, type TaskStatus } from '@weeklane/domain';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useShallow } from 'zustand/react/shallow';
 import { useNow } from '../../../context/TimeContext';
 import type { DragState } from '../../../hooks/workspace/drag/DragSession';
 import type { DragControls } from '../../../hooks/workspace/drag/useCardDrag';
@@ -11,6 +10,7 @@ import { useColumnList } from '../../../hooks/workspace/drag/useColumnList';
 import { useDragGesture } from '../../../hooks/workspace/drag/useDragGesture';
 import { listMoveActions, type MoveActionHandler } from '../../../hooks/workspace/useMoveActions';
 import { useNewTaskScroll } from '../../../hooks/workspace/useNewTaskScroll';
+import { useStableArray } from '../../../hooks/workspace/useStableArray';
 import { VirtualList } from '../../lists/VirtualList';
 import { CardCell } from '../cards/CardCell';
 import { DropPlaceholder } from '../cards/DropPlaceholder';
@@ -27,14 +27,10 @@ interface CardListProps {
   footer: ReactNode;
 }
 
-function selectTasks({ tasks }: CardListProps): Task[] {
-  return tasks;
-}
-
 export function CardList(props: CardListProps): ReactElement {
   const { status, isReadOnly, hasComposer, dragState, dragControls, onMoveAction, footer } = props;
   // The board builds a new array for every column, and an unchanged one must not render its cells again.
-  const tasks = useShallow(selectTasks)(props);
+  const tasks = useStableArray(props.tasks);
   const now = useNow();
   const gesture = useDragGesture(status, dragControls, !isReadOnly);
   const { listRef, setContentHeight } = useColumnList(status, tasks, dragControls);
