@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import * as autosavedTextModule from '../../src/hooks/tasks/useAutosavedText';
 import { openTab, pickDateOrTime, pressButton, pressControl, typeText } from '../support/actions';
 import { openBoard } from '../support/boardActions';
+import { emitForegroundEvent } from '../support/emitForegroundEvent';
 import { startFakeClock, stopFakeClock } from '../support/fakeClock';
 import { API_URL, createDevice, renderApp } from '../support/renderApp';
 import { expectMemberToSee, openCard, openTeamTask, typeAndBlur } from '../support/taskActions';
@@ -127,6 +128,15 @@ describe('the due date of a task that is due at 09:30', () => {
     await pressControl('radio', presetLabel);
 
     await expectMemberToSee(team, { dueAt: expectedDueAt });
+  });
+
+  test('has no preset Next Monday on a Sunday, when Tomorrow is that date', async () => {
+    jest.setSystemTime(new Date('2027-01-10T12:00:00+01:00'));
+
+    await emitForegroundEvent();
+
+    expect(screen.getByRole('radio', { name: 'Tomorrow' })).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: 'Next Monday' })).not.toBeOnTheScreen();
   });
 
   test('is removed by Clear', async () => {

@@ -22,12 +22,24 @@ import { OptionRow } from '../rows/OptionRow';
 import { RowGroup } from '../rows/RowGroup';
 import type { TaskSheetProps } from './TaskSheetProps';
 
-function listPresets(today: LocalDate): { label: string; icon: IconName; date: LocalDate }[] {
-  return [
+interface DatePreset {
+  label: string;
+  icon: IconName;
+  date: LocalDate;
+}
+
+/** On a Sunday, the next Monday is tomorrow and is listed once. */
+function listPresets(today: LocalDate): DatePreset[] {
+  const tomorrow = addDaysToDate(today, 1);
+  const nextMonday = getNextMonday(today);
+  const presets: DatePreset[] = [
     { label: 'Today', icon: 'calendar-today', date: today },
-    { label: 'Tomorrow', icon: 'weather-sunset-up', date: addDaysToDate(today, 1) },
-    { label: 'Next Monday', icon: 'calendar-arrow-right', date: getNextMonday(today) },
+    { label: 'Tomorrow', icon: 'weather-sunset-up', date: tomorrow },
   ];
+  if (nextMonday !== tomorrow) {
+    presets.push({ label: 'Next Monday', icon: 'calendar-arrow-right', date: nextMonday });
+  }
+  return presets;
 }
 
 /** A preset keeps the task's time of day and closes the sheet. The date and time pickers leave it open. */
