@@ -68,6 +68,11 @@ test('profile of a new account', async ({ page, context }) => {
   await captureScreen(page, 'profile-photo-remove');
   await getButton(page, 'Cancel').click();
 
+  await context.grantPermissions([]);
+  await getButton(page, 'Take a photo').click();
+  await expect(page.getByText('Camera access is off')).toBeVisible();
+  await captureScreen(page, 'profile-photo-camera-denied');
+
   await context.setOffline(true);
   await getButton(page, 'Choose from library').click();
   await expect(page.getByText(/^We can’t reach Weeklane/)).toBeVisible();

@@ -103,6 +103,12 @@ test('a board with 50 members', async ({ page }) => {
   await openTab(page, 'Boards');
   await captureScreen(page, 'boards-50-members');
 
+  await openTab(page, 'Profile');
+  await getButton(page, /in common$/)
+    .first()
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'profile-50-members');
+
   await openBoard(page, 'Client A');
   await getButton(page, 'Board settings').click();
   await captureScreen(page, 'board-settings-50-members');
