@@ -1,5 +1,5 @@
 import { listCurrentMembers, type TaskFilter } from '@weeklane/domain';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSession } from '../../../context/SessionContext';
 import { useData } from '../../../hooks/data/useData';
@@ -14,7 +14,7 @@ interface FilterBarProps {
   onChange: (filter: TaskFilter) => void;
 }
 
-export function FilterBar({ boardId, filter, onChange }: FilterBarProps): ReactElement {
+export const FilterBar = memo(function FilterBar({ boardId, filter, onChange }: FilterBarProps): ReactElement {
   const { userId } = useSession();
   const members = useData((data) => listCurrentMembers(data, boardId));
   const assigneeOptions = useMemo(() => listAssigneeOptions(members, userId), [members, userId]);
@@ -53,7 +53,7 @@ export function FilterBar({ boardId, filter, onChange }: FilterBarProps): ReactE
       )}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chips: { gap: spacing.sm, paddingVertical: spacing.xs, paddingHorizontal: spacing.gutter },
