@@ -19,7 +19,7 @@ export function useAccountTime(): AccountTime {
   return useRequiredContext(AccountTimeContext, 'AccountTimeContext');
 }
 
-/** The current ISO instant. While the screen is visible, it changes every minute and when the app returns to the foreground. */
+/** The current ISO instant. On a visible screen it changes every minute and when the app returns to the foreground. */
 export function useNow(): string {
   return useRequiredContext(NowContext, 'NowContext');
 }

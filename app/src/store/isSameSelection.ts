@@ -7,8 +7,8 @@ function isObject(value: unknown): value is object {
 }
 
 /**
- * Compares two immutable results of a selector by value. A subscriber keeps `previous` while they are equal, so the pair
- * is remembered. Otherwise a cached result with a new identity would be compared in full after every later change.
+ * Compares two immutable results of a selector by value. A subscriber keeps `previous` while they are equal, so the
+ * pair is remembered. Otherwise a cached result with a new identity would be compared in full after every change.
  */
 export function isSameSelection(previous: unknown, next: unknown): boolean {
   if (previous === next || !isObject(previous) || !isObject(next)) {

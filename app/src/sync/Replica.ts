@@ -20,7 +20,7 @@ function toRemovals(rows: CollectionRow[]): RowChange[] {
   return rows.map(({ collection, row }) => ({ collection, id: row.id, row: undefined }));
 }
 
-/** A pulled row has no `writeTimes`. Without them an optimistic row normally equals its confirmation, which saves a render. */
+/** A pulled row has no `writeTimes`. Without them, confirming an optimistic row normally causes no render. */
 function omitWriteTimes(row: RowWrite['row']): RowWrite['row'] {
   if (!('writeTimes' in row)) {
     return row;

@@ -11,7 +11,7 @@ import type { CalendarEvent } from './eventSchemas';
 /** The index key of series, and of events that are not confined to one month. Every range query reads them. */
 const UNBOUNDED_PERIOD_KEY = 'unbounded';
 
-/** Returns the shortest period that holds the whole event: a date, a month or UNBOUNDED_PERIOD_KEY. Instants count in UTC. */
+/** Returns the shortest period, in UTC, that holds the whole event: a date, a month or UNBOUNDED_PERIOD_KEY. */
 export function getEventPeriodKey({ start, end, recurrence }: CalendarEvent): string {
   if (recurrence !== null) {
     return UNBOUNDED_PERIOD_KEY;
@@ -24,7 +24,7 @@ export function getEventPeriodKey({ start, end, recurrence }: CalendarEvent): st
   return end.startsWith(startMonth) ? startMonth : UNBOUNDED_PERIOD_KEY;
 }
 
-/** Lists the keys, other than dates, whose events can overlap the range. One more day at each end covers every offset. */
+/** Lists the non-date keys whose events can overlap the range. One more day at each end covers every UTC offset. */
 export function listMultiDayPeriodKeys({ firstDate, lastDate }: DateRange): string[] {
   const periodKeys = [UNBOUNDED_PERIOD_KEY];
   const firstMonthStart = getMonthStart(addDaysToDate(firstDate, -1));

@@ -4,7 +4,7 @@ import { isAbortedTransactionError } from './errors';
 import type { Database } from './schema';
 import { sendPreparedStatement } from './sendPreparedStatement';
 
-/** The driver can always serialize these, so a write fails only in PostgreSQL, which turns the commit into a rollback. */
+/** The driver can always serialize these, so a write fails only in PostgreSQL, which then rolls back. */
 type WriteParameter = string | number | null | readonly string[];
 
 /** One transaction on a connection from the pool. PostgreSQL runs its statements in the order of the calls. */
