@@ -1,10 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
+import * as cardDragModule from '../../src/hooks/workspace/drag/useCardDrag';
 import { pressButton, pressControl } from '../support/actions';
-import { dragCard, dragCardToColumn, listCardTitles } from '../support/dragActions';
-import { listServerTitles, openNewWorkspace } from '../support/workspaceActions';
+import { dragCard, dragCardToColumn, holdFirstCard, listCardTitles } from '../support/dragActions';
+import { startFakeClock, stopFakeClock } from '../support/fakeClock';
+import { listServerTitles, openLargeBoard, openNewWorkspace } from '../support/workspaceActions';
 
 const TASKS = [{ title: 'A' }, { title: 'B' }, { title: 'C' }];
+
+afterEach(stopFakeClock);
 
 async function performCardAction(title: string, actionName: string) {
   const card = screen.getByRole('button', { name: `${title}, Medium priority` });
@@ -71,4 +75,28 @@ test('a screen-reader action moves a card to the adjacent column', async () => {
   await performCardAction('B', 'in_progress');
 
   expect(listCardTitles('in_progress')).toEqual(['B']);
+});
+
+test('of 2,000 cards only those near the screen mount', async () => {
+  await openLargeBoard(2000);
+
+  expect(listCardTitles('todo').length).toBeLessThan(25);
+});
+
+test('on a board of 2,000 cards, a moving pointer causes no render until the drop index changes', async () => {
+  // The board also renders when the minute changes.
+  startFakeClock('2027-01-12T09:41:00+01:00');
+  // Every render of the board calls useCardDrag once.
+  const boardRenderSpy = jest.spyOn(cardDragModule, 'useCardDrag');
+  await openLargeBoard(2000);
+  const movePointer = await holdFirstCard();
+  const renderCounts: number[] = [];
+
+  for (const rowCount of [0.1, 0.2, 1, 1.1]) {
+    boardRenderSpy.mockClear();
+    await movePointer(rowCount);
+    renderCounts.push(boardRenderSpy.mock.calls.length);
+  }
+
+  expect(renderCounts).toEqual([0, 0, 1, 0]);
 });

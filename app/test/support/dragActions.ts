@@ -59,6 +59,16 @@ export async function dragCard(
   await waitFor(() => expect(screen.queryByTestId('drop-placeholder')).not.toBeOnTheScreen());
 }
 
+/** Long-presses the first card of To Do. The returned function moves the pointer, which is never released. */
+export async function holdFirstCard(): Promise<(rowCount: number) => Promise<void>> {
+  const event = { x: Dimensions.get('window').width / 2, y: CARD_HEIGHT / 2, translationX: 0, translationY: 0 };
+  // fireGestureHandler always ends its gesture, so the handlers are called directly.
+  const getHandlers = () => (getByGestureTestId('card-drag-todo') as PanGesture).handlers;
+  await act(() => getHandlers().onStart?.(event as never));
+  await screen.findByTestId('drop-placeholder');
+  return (rowCount) => act(() => getHandlers().onUpdate?.({ ...event, translationY: rowCount * CARD_HEIGHT } as never));
+}
+
 /** Drags a card of the open Workspace towards `status`. One drag reaches only an adjacent column. */
 export async function dragCardToColumn(title: string, status: TaskStatus): Promise<void> {
   const columnCount = TASK_STATUSES.indexOf(status) - TASK_STATUSES.indexOf(await findCardStatus(title));
