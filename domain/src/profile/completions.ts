@@ -2,8 +2,8 @@ import { memoizeByReference } from '../common/memoizeByReference';
 import type { Dataset } from '../sync/Dataset';
 import type { Task } from '../tasks/taskSchemas';
 import { DAYS_PER_WEEK } from '../time/durations';
-import { addDaysToDate, listDates, toEpochDay, type LocalDate } from '../time/localDates';
-import { toInstantRange, toWallClockMs } from '../time/timeZones';
+import { addDaysToDate, listDates, type LocalDate } from '../time/localDates';
+import { toInstantRange, toLocalDate } from '../time/timeZones';
 
 export interface CompletionDay {
   date: LocalDate;
@@ -42,16 +42,13 @@ export function summarizeCompletions(completionTimes: string[], today: LocalDate
   const dateRange = { firstDate: addDaysToDate(today, 1 - SUMMARY_DAY_COUNT), lastDate: today };
   const { start } = toInstantRange(dateRange, timeZone);
 
-  const taskCountsByDay = new Map<number, number>();
+  const taskCountsByDate = new Map<LocalDate, number>();
   for (const completedAt of completionTimes.filter((time) => time >= start)) {
-    const epochDay = toEpochDay(toWallClockMs(Date.parse(completedAt), timeZone));
-    taskCountsByDay.set(epochDay, (taskCountsByDay.get(epochDay) ?? 0) + 1);
+    const date = toLocalDate(completedAt, timeZone);
+    taskCountsByDate.set(date, (taskCountsByDate.get(date) ?? 0) + 1);
   }
 
-  const days = listDates(dateRange).map((date) => ({
-    date,
-    taskCount: taskCountsByDay.get(toEpochDay(Date.parse(date))) ?? 0,
-  }));
+  const days = listDates(dateRange).map((date) => ({ date, taskCount: taskCountsByDate.get(date) ?? 0 }));
   return {
     last7DaysCount: sumTaskCounts(days.slice(-DAYS_PER_WEEK)),
     last30DaysCount: sumTaskCounts(days),

@@ -75,7 +75,7 @@ export class RangeAgenda {
     });
   }
 
-  /** A UTC date overlaps two local days, so a changed index entry need not change the day's `items`. */
+  /** A changed row need not change this day's `items`: a UTC date overlaps two days, and a series skips some. */
   private getDay(day: LocalDay, items: AgendaItem[]): AgendaDay {
     return this.dayByItemsCache.getValue(day, items, () => ({
       date: day.date,

@@ -9,7 +9,7 @@ import type { EventRange, EventTimes } from '../../events/eventTimes';
 import type { Dataset } from '../../sync/Dataset';
 import { countDaysBetween, toEpochDay, type DateRange } from '../../time/localDates';
 import { toInstantRange } from '../../time/timeZones';
-import { compareAgendaItems, type AgendaOccurrenceItem } from '../agendaItems';
+import type { AgendaOccurrenceItem } from '../agendaItems';
 import type { DeviceEvent } from '../DeviceEvent';
 
 /** `dayIndex` is 0 on the first day of the range. */
@@ -29,7 +29,6 @@ export class RangeEventItems {
   private readonly firstDay: number;
   private readonly dayCount: number;
   private readonly itemsByDayCache = new DependencyCache<AgendaOccurrenceItem[][]>();
-  private readonly dayItemCaches: DependencyCache<AgendaOccurrenceItem[]>[];
 
   private readonly listEventItems = memoizeByReference((event: CalendarEvent) =>
     this.splitByDay(expandEvent(event, this.range), (occurrence, span) => ({
@@ -65,7 +64,6 @@ export class RangeEventItems {
     this.periodKeys = listMultiDayPeriodKeys(dateRange);
     this.firstDay = toEpochDay(Date.parse(dateRange.firstDate));
     this.dayCount = countDaysBetween(dateRange.firstDate, dateRange.lastDate) + 1;
-    this.dayItemCaches = Array.from({ length: this.dayCount }, () => new DependencyCache());
   }
 
   /** Returns the items that single `events` have on one day of the range. */
@@ -77,16 +75,15 @@ export class RangeEventItems {
 
   /**
    * Covers what is expanded for the whole range at once: series, events that cross a UTC date, and device events.
-   * The items of each day are sorted, in an array that keeps its identity until one of them changes.
+   * The items of each day are unordered. The result keeps its identity until one of those events changes.
    */
   listRangeItemsByDay(data: Dataset, deviceEvents: readonly DeviceEvent[]): AgendaOccurrenceItem[][] {
     const eventLists = this.periodKeys.map((key) => data.events.listBy('period', key));
     return this.itemsByDayCache.getValue(deviceEvents, eventLists, () => {
       const groups = [this.groupDeviceEventItems(deviceEvents), ...eventLists.map(this.groupEventItems)];
-      return this.dayItemCaches.map((cache, dayIndex) => {
-        const items = concatArrays(groups.map((itemsByDay) => itemsByDay[dayIndex] ?? []));
-        return cache.getValue(data, items, () => [...items].sort(compareAgendaItems));
-      });
+      return Array.from({ length: this.dayCount }, (_, dayIndex) =>
+        concatArrays(groups.map((itemsByDay) => itemsByDay[dayIndex] ?? [])),
+      );
     });
   }
 

@@ -131,5 +131,7 @@ test('a month grid reads only the events of its 35 days and the day before out o
   listAgendaDays(data, { dateRange: getMonthGridRange('2027-06-10'), timeZone: 'Europe/Berlin', now: NOW });
 
   const readEvents = listBy.mock.results.flatMap((result) => (result.type === 'return' ? result.value : []));
+  // Each day overlaps two UTC dates.
+  expect(readEvents).toHaveLength(70);
   expect(new Set(readEvents).size).toBe(36);
 });
