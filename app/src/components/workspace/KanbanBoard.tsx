@@ -28,7 +28,7 @@ export function KanbanBoard({ board }: { board: Board }): ReactElement {
   const [columnHeaderHeight, setColumnHeaderHeight] = useState(0);
   const [composerStatus, setComposerStatus] = useState<TaskStatus | null>(null);
   // React can discard the deferred render. FlashList tolerates that here, because the affected lists are still empty.
-  const isOpening = useDeferredValue(false, true);
+  const isOpening = useDeferredValue(false, true) && pager.status === TASK_STATUSES[0];
   const isComposing = composerStatus !== null;
   const columns = dragState?.columns ?? view.columns;
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
@@ -26,8 +26,6 @@ export function TaskDetailScreen({ navigation, route }: StackScreenProps<'TaskDe
   const task = useData((data) => data.tasks.get(route.params.taskId));
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const { contentRef, scrollToAnchor, scrollToEnd } = useCommentScroll(scrollRef);
-  // The screen starts to slide in after its first commit, so the lower sections render after that.
-  const isOpening = useDeferredValue(false, true);
   useMarkTaskNotificationsRead(route.params.taskId);
   if (!board || !task) {
     return <MissingContentScreen kind={board ? 'Task' : 'Board'} />;
@@ -51,17 +49,9 @@ export function TaskDetailScreen({ navigation, route }: StackScreenProps<'TaskDe
             <TaskDescription {...sectionProps} />
             <TaskFields {...sectionProps} />
           </View>
-          {!isOpening && (
-            <>
-              <ChecklistSection {...sectionProps} scrollRef={scrollRef} />
-              <AttachmentSection {...sectionProps} />
-              <ActivitySection
-                {...sectionProps}
-                targetCommentId={route.params.commentId}
-                onTargetLayout={scrollToAnchor}
-              />
-            </>
-          )}
+          <ChecklistSection {...sectionProps} scrollRef={scrollRef} />
+          <AttachmentSection {...sectionProps} />
+          <ActivitySection {...sectionProps} targetCommentId={route.params.commentId} onTargetLayout={scrollToAnchor} />
         </View>
       </ScrollContent>
       {!board.archived && (
